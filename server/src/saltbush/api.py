@@ -1,0 +1,59 @@
+"""The HTTP API: routes, error handlers and the OpenAPI description."""
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from saltbush.auth.router import router as auth_router
+from saltbush.billing.router import router as billing_router
+from saltbush.catalogue.router import router as catalogue_router
+from saltbush.community.router import router as community_router
+from saltbush.errors import add_error_handlers
+from saltbush.guide.router import router as guide_router
+from saltbush.itineraries.router import router as itineraries_router
+from saltbush.lifespan import manage_lifespan
+from saltbush.live.router import router as live_router
+from saltbush.maps.router import router as maps_router
+from saltbush.media.router import router as media_router
+from saltbush.moderation.router import router as moderation_router
+from saltbush.places.router import router as places_router
+from saltbush.planning.router import router as planning_router
+from saltbush.routing.router import router as routing_router
+from saltbush.schemas import ErrorBody
+
+ROUTERS = [
+    auth_router,
+    billing_router,
+    places_router,
+    catalogue_router,
+    routing_router,
+    planning_router,
+    itineraries_router,
+    live_router,
+    guide_router,
+    community_router,
+    moderation_router,
+    media_router,
+    maps_router,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_api() -> FastAPI:
+    api = FastAPI(
+        title="Saltbush",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
+        docs_url=None,
+        redoc_url=None,
+    )
+    add_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

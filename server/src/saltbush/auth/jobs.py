@@ -1,0 +1,3 @@
+from saltbush.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from saltbush.auth import models  # noqa: F401
+
+router = APIRouter(tags=["auth"])

@@ -1,0 +1,26 @@
+"""The production entry: `uvicorn --factory saltbush.main:create_production_app`."""
+
+import httpx
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from saltbush.app import create_app
+from saltbush.clients import create_clients
+from saltbush.settings import Settings
+
+
+def load_settings() -> Settings:
+    """Exits with one line per invalid setting, leaving out the values, which may be secrets."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings()
+    return create_app(settings, create_clients(settings, httpx.AsyncClient()))

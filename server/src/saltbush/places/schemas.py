@@ -1,0 +1,87 @@
+from enum import StrEnum
+from uuid import UUID
+
+from saltbush.geo import Coordinates, State
+from saltbush.schemas import ApiModel
+
+
+class Category(StrEnum):
+    CAMPSITE = "campsite"
+    TRACK = "track"
+    LOOKOUT = "lookout"
+    SWIMMING = "swimming"
+    FUEL = "fuel"
+    TOWN = "town"
+    OTHER = "other"
+
+
+class Landscape(StrEnum):
+    """Selects the backdrop, foreground and palette of cover art."""
+
+    RED_CENTRE = "red-centre"
+    TROPICAL_NORTH = "tropical-north"
+    HIGH_COUNTRY = "high-country"
+    COAST = "coast"
+    GOLDEN_PLAINS = "golden-plains"
+
+
+class PlaceOrigin(StrEnum):
+    CURATED = "curated"
+    AI = "ai"
+    COMMUNITY = "community"
+
+
+class PlaceSource(StrEnum):
+    CATALOGUE = "catalogue"
+    OPENSTREETMAP = "openstreetmap"
+    SUBMISSION = "submission"
+
+
+class PlaceStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class Facilities(ApiModel):
+    """None means "not recorded", which differs from False."""
+
+    has_toilets: bool | None = None
+    has_drinking_water: bool | None = None
+    has_showers: bool | None = None
+    is_free: bool | None = None
+    allows_dogs: bool | None = None
+    has_fuel: bool | None = None
+    has_diesel: bool | None = None
+    requires_four_wheel_drive: bool | None = None
+
+
+class TrackSection(ApiModel):
+    """At most a day's drive of a 4WD track, with `points` ordered from one end to the other."""
+
+    length_km: float
+    points: list[Coordinates]
+
+
+class PlaceRead(Coordinates):
+    id: UUID
+    name: str
+    category: Category
+    state: State
+    description: str
+    origin: PlaceOrigin
+    source: PlaceSource
+    verified: bool
+    map_url: str
+    rating_avg: float
+    rating_count: int
+    status: PlaceStatus
+    created_by: UUID | None
+    time_zone: str
+    is_coastal: bool
+    facilities: Facilities
+    landscape: Landscape
+    nearest_town: str | None
+    park_name: str | None
+    track: TrackSection | None
+    photo_id: UUID | None
