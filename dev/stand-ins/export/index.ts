@@ -1,0 +1,3 @@
+import type { ExportAdapters } from '@/shared/device';
+
+export const browserExportAdapters: ExportAdapters = {};

@@ -1,0 +1,3 @@
+import type { StorageAdapters } from '@/shared/device';
+
+export const browserStorageAdapters: StorageAdapters = {};

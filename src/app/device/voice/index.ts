@@ -1,0 +1,3 @@
+import type { VoiceAdapters } from '@/shared/device';
+
+export const voiceAdapters: VoiceAdapters = {};

@@ -1,0 +1,46 @@
+import '../styles/global.css';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { createQueryClient, setApiUrl } from '@/shared/api';
+import { AppConfigContext, type AppConfig } from '@/shared/config';
+import { DeviceContext, type Device } from '@/shared/device';
+
+import { Navigation } from '../navigation/Navigation';
+import { AccountProvider } from '../providers/AccountProvider';
+import { ItineraryProvider } from '../providers/ItineraryProvider';
+import { MapProvider } from '../providers/MapProvider';
+import { SyncProvider } from '../providers/SyncProvider';
+import { UiProvider } from '../providers/UiProvider';
+import { useDeviceStateListeners } from './use-device-state-listeners';
+
+type AppProps = PropsWithChildren<{ config: AppConfig; device: Device }>;
+
+/** The root component. `children` render above the screens, inside every provider. */
+export function App({ config, device, children }: AppProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  useLayoutEffect(() => setApiUrl(config.apiUrl), [config.apiUrl]);
+  useDeviceStateListeners();
+
+  return (
+    <AppConfigContext value={config}>
+      <DeviceContext value={device}>
+        <QueryClientProvider client={queryClient}>
+          <UiProvider>
+            <AccountProvider>
+              <ItineraryProvider>
+                <SyncProvider>
+                  <MapProvider>
+                    <Navigation />
+                    {children}
+                  </MapProvider>
+                </SyncProvider>
+              </ItineraryProvider>
+            </AccountProvider>
+          </UiProvider>
+        </QueryClientProvider>
+      </DeviceContext>
+    </AppConfigContext>
+  );
+}

@@ -1,0 +1,7 @@
+import { ItineraryEditorPage } from '@/pages/itinerary-editor';
+import { RouteMapPage } from '@/pages/route-map';
+
+export const editorScreens = {
+  ItineraryEditor: { screen: ItineraryEditorPage, linking: 'trips/:itineraryId' },
+  RouteMap: { screen: RouteMapPage, linking: 'trips/:itineraryId/map' },
+} as const;

@@ -1,0 +1,9 @@
+import { ItineraryPlannerPage } from '@/pages/itinerary-planner';
+import { ItineraryTemplatePage } from '@/pages/itinerary-template';
+import { ItineraryTemplatesPage } from '@/pages/itinerary-templates';
+
+export const planningScreens = {
+  ItineraryPlanner: { screen: ItineraryPlannerPage, linking: 'plan' },
+  ItineraryTemplates: { screen: ItineraryTemplatesPage, linking: 'ready-made' },
+  ItineraryTemplate: { screen: ItineraryTemplatePage, linking: 'ready-made/:templateId' },
+} as const;

@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { CommunityPage } from '@/pages/community';
+import { ExplorePage } from '@/pages/explore';
+import { GuidePage } from '@/pages/guide';
+import { HomePage } from '@/pages/home';
+import { ItineraryListPage } from '@/pages/itinerary-list';
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomePage, linking: '' },
+    Explore: { screen: ExplorePage, linking: 'explore' },
+    ItineraryList: { screen: ItineraryListPage, linking: 'trips', options: { title: 'Trips' } },
+    Guide: { screen: GuidePage, linking: 'guide' },
+    Community: { screen: CommunityPage, linking: 'community' },
+  },
+});

@@ -1,0 +1,1 @@
+export { BlockedUsersPage } from './ui/BlockedUsersPage';

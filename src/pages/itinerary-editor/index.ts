@@ -1,0 +1,1 @@
+export { ItineraryEditorPage } from './ui/ItineraryEditorPage';

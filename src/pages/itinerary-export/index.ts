@@ -1,0 +1,1 @@
+export { ItineraryExportPage } from './ui/ItineraryExportPage';

@@ -1,0 +1,1 @@
+export { ItineraryListPage } from './ui/ItineraryListPage';

@@ -1,0 +1,1 @@
+export { ItineraryPlannerPage } from './ui/ItineraryPlannerPage';

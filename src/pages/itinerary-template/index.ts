@@ -1,0 +1,1 @@
+export { ItineraryTemplatePage } from './ui/ItineraryTemplatePage';

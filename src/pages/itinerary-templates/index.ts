@@ -1,0 +1,1 @@
+export { ItineraryTemplatesPage } from './ui/ItineraryTemplatesPage';

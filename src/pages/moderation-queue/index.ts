@@ -1,0 +1,1 @@
+export { ModerationQueuePage } from './ui/ModerationQueuePage';

@@ -1,0 +1,1 @@
+export { RouteMapPage } from './ui/RouteMapPage';

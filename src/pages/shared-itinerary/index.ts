@@ -1,0 +1,1 @@
+export { SharedItineraryPage } from './ui/SharedItineraryPage';

@@ -1,0 +1,60 @@
+import { onlineManager } from '@tanstack/react-query';
+import { create, isCancel, type AxiosRequestConfig } from 'axios';
+
+import { createOfflineError, toApiError, type ApiError } from './api-error';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+type ApiErrorListener = (error: ApiError, request: AxiosRequestConfig) => void;
+
+// `indexes: null` writes arrays as repeated parameters, which is the form that FastAPI reads.
+const httpClient = create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: { indexes: null } });
+const errorListeners = new Set<ApiErrorListener>();
+let sessionToken: string | null = null;
+
+export function setApiUrl(apiUrl: string): void {
+  httpClient.defaults.baseURL = apiUrl;
+}
+
+/** Returns the absolute URL of `path` on the API server. */
+export function buildApiUrl(path: string): string {
+  return httpClient.getUri({ url: path });
+}
+
+export function setSessionToken(token: string | null): void {
+  sessionToken = token;
+}
+
+export function getSessionToken(): string | null {
+  return sessionToken;
+}
+
+/** Calls `listener` for each failed request of the current session. Returns the unsubscriber. */
+export function subscribeToApiErrors(listener: ApiErrorListener): () => void {
+  errorListeners.add(listener);
+  return () => errorListeners.delete(listener);
+}
+
+export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  if (!onlineManager.isOnline()) throw createOfflineError();
+  const requestToken = sessionToken;
+  const headers = {
+    ...config.headers,
+    ...(requestToken && { Authorization: `Bearer ${requestToken}` }),
+  };
+  try {
+    return (await httpClient.request<Body>({ ...config, headers })).data;
+  } catch (error) {
+    if (isCancel(error)) throw error;
+    const apiError = toApiError(error);
+    // A late 401 for a previous token must not end the session that replaced it.
+    if (requestToken === sessionToken) {
+      errorListeners.forEach((listener) => listener(apiError, config));
+    }
+    throw apiError;
+  }
+}
+
+/** Read by orval as the error type of every generated hook. */
+// eslint-disable-next-line @typescript-eslint/no-unused-vars -- orval passes a type argument
+export type ErrorType<_Body> = ApiError;

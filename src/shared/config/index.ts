@@ -1,0 +1,1 @@
+export { AppConfigContext, parseAppConfig, useAppConfig, type AppConfig } from './app-config';

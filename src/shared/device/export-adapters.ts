@@ -1,0 +1,1 @@
+export type ExportAdapters = Record<never, never>;

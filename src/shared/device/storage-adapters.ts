@@ -1,0 +1,1 @@
+export type StorageAdapters = Record<never, never>;

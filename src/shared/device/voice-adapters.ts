@@ -1,0 +1,1 @@
+export type VoiceAdapters = Record<never, never>;
