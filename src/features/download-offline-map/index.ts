@@ -1,0 +1,1 @@
+export { OfflineMapSettings } from './ui/OfflineMapSettings';

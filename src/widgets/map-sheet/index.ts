@@ -1,0 +1,1 @@
+export { MapSheet, type MapSheetHandle, type SheetSnapPoint } from './ui/MapSheet';
