@@ -1,0 +1,120 @@
+import { DEFAULT_STAY_DURATION_MIN } from '../factories';
+import type { Itinerary, PlaceSnapshot, Stop } from '../itinerary';
+import { assertNoteLength, ItineraryLimitError, MAX_STAY_DURATION_MIN } from '../limits';
+import { normaliseCustomLocationName } from '../place-snapshot';
+import { findPreviousStop, findStop, listStops } from '../selectors';
+import { buildWaypoints, resolveTrackDirection } from '../waypoints';
+import { insertItem, mergeChanges, replaceDay } from './replace-days';
+
+/** `index` is the stop's index in the day after the edit. The default is the end of the day. */
+export type StopDestination = { dayId: string; index?: number };
+
+function replaceStop(
+  itinerary: Itinerary,
+  stopId: string,
+  buildChanges: (stop: Stop) => Partial<Stop>,
+): Itinerary {
+  const found = findStop(itinerary, stopId);
+  if (!found) return itinerary;
+  const changedStop = mergeChanges(found.stop, buildChanges(found.stop));
+  if (changedStop === found.stop) return itinerary;
+  return replaceDay(itinerary, found.day.id, (day) => ({
+    ...day,
+    stops: day.stops.map((stop) => (stop.id === stopId ? changedStop : stop)),
+  }));
+}
+
+export function addStop(itinerary: Itinerary, stop: Stop, destination: StopDestination): Itinerary {
+  // A sync from another device can remove the day while a sheet still refers to it.
+  if (!itinerary.days.some((day) => day.id === destination.dayId)) {
+    throw new ItineraryLimitError('That day is no longer in this trip.');
+  }
+  return replaceDay(itinerary, destination.dayId, (day) => ({
+    ...day,
+    stops: insertItem(day.stops, stop, destination.index),
+  }));
+}
+
+export function removeStop(itinerary: Itinerary, stopId: string): Itinerary {
+  const found = findStop(itinerary, stopId);
+  if (!found) return itinerary;
+  return replaceDay(itinerary, found.day.id, (day) => ({
+    ...day,
+    stops: day.stops.filter((stop) => stop.id !== stopId),
+  }));
+}
+
+export function moveStop(
+  itinerary: Itinerary,
+  stopId: string,
+  destination: StopDestination,
+): Itinerary {
+  const found = findStop(itinerary, stopId);
+  if (!found) return itinerary;
+  const lastIndex = found.day.stops.length - 1;
+  const indexInSameDay = Math.max(0, Math.min(destination.index ?? lastIndex, lastIndex));
+  if (found.day.id === destination.dayId && found.stop.order === indexInSameDay) return itinerary;
+  return addStop(removeStop(itinerary, stopId), found.stop, destination);
+}
+
+/** Orders a day's stops as `stopIds`. Changes nothing unless `stopIds` names exactly those stops. */
+export function reorderStops(itinerary: Itinerary, dayId: string, stopIds: string[]): Itinerary {
+  return replaceDay(itinerary, dayId, (day) => {
+    const stops = [...new Set(stopIds)].flatMap((id) => day.stops.filter((stop) => stop.id === id));
+    const isPermutation = stops.length === day.stops.length && stops.length === stopIds.length;
+    const isChanged = stops.some((stop, index) => stop.order !== index);
+    return isPermutation && isChanged ? { ...day, stops } : day;
+  });
+}
+
+export function setStopNote(itinerary: Itinerary, stopId: string, note: string): Itinerary {
+  assertNoteLength(note);
+  return replaceStop(itinerary, stopId, () => ({ note }));
+}
+
+export function setStayDuration(
+  itinerary: Itinerary,
+  stopId: string,
+  stayDurationMin: number,
+): Itinerary {
+  if (!(stayDurationMin >= 0 && stayDurationMin <= MAX_STAY_DURATION_MIN)) {
+    throw new ItineraryLimitError('A stay can last up to 24 hours. Add a rest day to stay longer.');
+  }
+  return replaceStop(itinerary, stopId, () => ({ stayDurationMin: Math.round(stayDurationMin) }));
+}
+
+/** Renames a custom location. A place keeps its name. */
+export function renameStop(itinerary: Itinerary, stopId: string, name: string): Itinerary {
+  return replaceStop(itinerary, stopId, (stop) =>
+    stop.placeId === null ? { name: normaliseCustomLocationName(name) } : {},
+  );
+}
+
+/** Keeps the stop's id, index and note, and a length of stay that the user changed. */
+export function replaceStopPlace(
+  itinerary: Itinerary,
+  stopId: string,
+  place: PlaceSnapshot,
+): Itinerary {
+  return replaceStop(itinerary, stopId, ({ id, order, note, category, stayDurationMin }) => {
+    const hasDefaultStay = stayDurationMin === DEFAULT_STAY_DURATION_MIN[category];
+    return {
+      ...place,
+      id,
+      order,
+      note,
+      stayDurationMin: hasDefaultStay ? DEFAULT_STAY_DURATION_MIN[place.category] : stayDurationMin,
+      trackDirection: 'auto',
+    };
+  });
+}
+
+export function reverseTrack(itinerary: Itinerary, stopId: string): Itinerary {
+  const previousStop = findPreviousStop(itinerary, stopId);
+  const origin = previousStop && buildWaypoints(listStops(itinerary)).get(previousStop.id);
+  return replaceStop(itinerary, stopId, (stop) => {
+    if (!stop.track) return {};
+    const isForward = resolveTrackDirection(stop, origin ?? null) === 'forward';
+    return { trackDirection: isForward ? 'backward' : 'forward' };
+  });
+}
