@@ -1,0 +1,88 @@
+import fonts from './generated/fonts.json';
+
+export type TextStyle = {
+  sizePt: number;
+  lineHeightPt: number;
+  weight: 400 | 600 | 700;
+  letterSpacingEm?: number;
+};
+
+// Glyphs outside the inlined font come from a system font, so their widths are upper estimates.
+const FALLBACK_WIDTHS_EM: [pattern: RegExp, widthEm: number][] = [
+  [/[\p{Mn}\p{Cf}]/u, 0],
+  [/[\u0590-\u06FF\u0900-\u097F\u0E00-\u0EFF]/, 0.9], // Hebrew, Arabic, Devanagari, Thai, Lao
+  [/[\u0180-\u058F\u1E00-\u1FFF\u3000-\uD7A3\uFF00-\uFFEF]/, 1.05], // Latin, Greek, Cyrillic, CJK
+];
+const DEFAULT_FALLBACK_WIDTH_EM = 1.45;
+
+// Hermes has no Intl.Segmenter. This keeps flags, combining marks and joined emoji whole.
+const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\u200D.|[\p{M}\p{Cf}\u{1F3FB}-\u{1F3FF}])*/gu;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+function estimateFallbackWidthEm(character: string): number {
+  const match = FALLBACK_WIDTHS_EM.find(([pattern]) => pattern.test(character));
+  return match ? match[1] : DEFAULT_FALLBACK_WIDTH_EM;
+}
+
+/** Returns the width of `text` on one line, without kerning. */
+export function measureTextWidthPt(text: string, style: TextStyle): number {
+  const widthsEm: Record<string, number> = fonts[style.weight].widthsEm;
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += widthsEm[character] ?? estimateFallbackWidthEm(character);
+    widthEm += style.letterSpacingEm ?? 0;
+  }
+  return widthEm * style.sizePt;
+}
+
+export function splitGraphemes(text: string): string[] {
+  return text.match(GRAPHEME) ?? [];
+}
+
+function wrapParagraph(paragraph: string, style: TextStyle, maxWidthPt: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  let lineWidthPt = 0;
+
+  function appendSegment(segment: string, separator: string): void {
+    const addedWidthPt = measureTextWidthPt(separator + segment, style);
+    if (line && lineWidthPt + addedWidthPt <= maxWidthPt) {
+      line += separator + segment;
+      lineWidthPt += addedWidthPt;
+      return;
+    }
+    if (line) lines.push(line);
+    line = segment;
+    lineWidthPt = measureTextWidthPt(segment, style);
+  }
+
+  for (const word of paragraph.split(/[ \t]+/)) {
+    const segments = measureTextWidthPt(word, style) > maxWidthPt ? splitGraphemes(word) : [word];
+    segments.forEach((segment, index) => appendSegment(segment, index === 0 ? ' ' : ''));
+  }
+  return [...lines, line];
+}
+
+/**
+ * Breaks `text` into lines of at most `maxWidthPt`. Line breaks are kept, consecutive blank lines
+ * become one, and a word wider than a line is broken between graphemes.
+ */
+export function wrapText(text: string, style: TextStyle, maxWidthPt: number): string[] {
+  return text
+    .trim()
+    .split(LINE_BREAK)
+    .map((paragraph) => paragraph.trim())
+    .filter((paragraph, index, paragraphs) => paragraph || paragraphs[index - 1])
+    .flatMap((paragraph) => wrapParagraph(paragraph, style, maxWidthPt));
+}
+
+/** Shortens `text` to one line with an ellipsis. For labels whose full text is printed elsewhere. */
+export function truncateText(text: string, style: TextStyle, maxWidthPt: number): string {
+  if (measureTextWidthPt(text, style) <= maxWidthPt) return text;
+  let prefix = '';
+  for (const grapheme of splitGraphemes(text)) {
+    if (measureTextWidthPt(`${prefix}${grapheme}…`, style) > maxWidthPt) break;
+    prefix += grapheme;
+  }
+  return `${prefix.trimEnd()}…`;
+}
