@@ -1,1 +1,2 @@
 export { App } from './entrypoint/App';
+export { Navigation } from './navigation/Navigation';

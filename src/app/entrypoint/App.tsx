@@ -6,6 +6,7 @@ import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } fro
 import { createQueryClient, setApiUrl } from '@/shared/api';
 import { AppConfigContext, type AppConfig } from '@/shared/config';
 import { DeviceContext, type Device } from '@/shared/device';
+import { OverlayHost } from '@/shared/ui';
 
 import { Navigation } from '../navigation/Navigation';
 import { AccountProvider } from '../providers/AccountProvider';
@@ -14,15 +15,18 @@ import { MapProvider } from '../providers/MapProvider';
 import { SyncProvider } from '../providers/SyncProvider';
 import { UiProvider } from '../providers/UiProvider';
 import { useDeviceStateListeners } from './use-device-state-listeners';
+import { useIsAppLoaded } from './use-is-app-loaded';
 
 type AppProps = PropsWithChildren<{ config: AppConfig; device: Device }>;
 
-/** The root component. `children` render above the screens, inside every provider. */
-export function App({ config, device, children }: AppProps): ReactNode {
+/** The root component. `children` render inside every provider. */
+export function App({ config, device, children = <Navigation /> }: AppProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   useLayoutEffect(() => setApiUrl(config.apiUrl), [config.apiUrl]);
   useDeviceStateListeners();
+  const isLoaded = useIsAppLoaded();
 
+  if (!isLoaded) return null;
   return (
     <AppConfigContext value={config}>
       <DeviceContext value={device}>
@@ -32,8 +36,7 @@ export function App({ config, device, children }: AppProps): ReactNode {
               <ItineraryProvider>
                 <SyncProvider>
                   <MapProvider>
-                    <Navigation />
-                    {children}
+                    <OverlayHost>{children}</OverlayHost>
                   </MapProvider>
                 </SyncProvider>
               </ItineraryProvider>

@@ -1,10 +1,14 @@
-import { createStaticNavigation } from '@react-navigation/native';
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { navigationRef } from '@/shared/navigation';
+import { useTheme } from '@/shared/ui';
 
 import { RootStack } from './root-stack';
+
+void preventAutoHideAsync();
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
@@ -16,5 +20,18 @@ const linking = {
 };
 
 export function Navigation(): ReactNode {
-  return <StaticNavigation ref={navigationRef} linking={linking} />;
+  const { colors, colorScheme } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <StaticNavigation
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      onReady={hideSplashScreen}
+    />
+  );
 }

@@ -6,12 +6,16 @@ import { GuidePage } from '@/pages/guide';
 import { HomePage } from '@/pages/home';
 import { ItineraryListPage } from '@/pages/itinerary-list';
 
+import { NavigationTabBar } from './NavigationTabBar';
+
 export const Tabs = createBottomTabNavigator({
+  backBehavior: 'history',
+  tabBar: (props) => <NavigationTabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomePage, linking: '' },
     Explore: { screen: ExplorePage, linking: 'explore' },
-    ItineraryList: { screen: ItineraryListPage, linking: 'trips', options: { title: 'Trips' } },
+    ItineraryList: { screen: ItineraryListPage, linking: 'trips' },
     Guide: { screen: GuidePage, linking: 'guide' },
     Community: { screen: CommunityPage, linking: 'community' },
   },

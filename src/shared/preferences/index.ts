@@ -1,0 +1,1 @@
+export { usePreferences, useUnits, type Preferences, type Vehicle } from './preferences';

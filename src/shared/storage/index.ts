@@ -1,0 +1,6 @@
+export {
+  createPersistedStore,
+  hydratePersistedStores,
+  resetPersistedStores,
+  subscribeToWriteErrors,
+} from './persisted-store';

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+
+type PersistedStoreOptions<State> = {
+  name: string;
+  version: number;
+  /** Parses the stored state of this and every earlier version into the current shape. */
+  schema: z.ZodType<State>;
+  initialState: State;
+};
+
+const registeredStores: { hydrate: () => unknown; reset: () => void }[] = [];
+const writeErrorListeners = new Set<() => void>();
+
+function createCheckedStorage<State>({
+  schema,
+  version,
+}: PersistedStoreOptions<State>): PersistStorage<State> {
+  return {
+    async getItem(key) {
+      const row = await AsyncStorage.getItem(key);
+      if (row === null) return null;
+      try {
+        return { state: schema.parse(JSON.parse(row).state), version };
+      } catch {
+        // The next write replaces the row, so an unreadable one is first copied aside.
+        await AsyncStorage.setItem(`${key}:quarantined`, row);
+        return null;
+      }
+    },
+    setItem: (key, value) =>
+      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() =>
+        writeErrorListeners.forEach((listener) => listener()),
+      ),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  };
+}
+
+/** Creates a data-only Zustand store that is saved to one AsyncStorage row on every `setState`. */
+export function createPersistedStore<State extends object>(
+  options: PersistedStoreOptions<State>,
+): UseBoundStore<StoreApi<State>> {
+  const key = `saltbush:${options.name}`;
+  const useStore = create<State>()(
+    persist(() => options.initialState, {
+      name: key,
+      version: options.version,
+      storage: createCheckedStorage(options),
+      skipHydration: true,
+    }),
+  );
+  registeredStores.push({
+    hydrate: useStore.persist.rehydrate,
+    reset: () => {
+      useStore.setState(options.initialState, true);
+      void AsyncStorage.removeItem(`${key}:quarantined`);
+    },
+  });
+  return useStore;
+}
+
+/** Loads every persisted store. The app awaits this before it renders. */
+export async function hydratePersistedStores(): Promise<void> {
+  await Promise.all(registeredStores.map((store) => store.hydrate()));
+}
+
+export function resetPersistedStores(): void {
+  registeredStores.forEach((store) => store.reset());
+}
+
+/** Calls `listener` whenever a store fails to save. Returns the unsubscriber. */
+export function subscribeToWriteErrors(listener: () => void): () => void {
+  writeErrorListeners.add(listener);
+  return () => writeErrorListeners.delete(listener);
+}

@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { FONT_FAMILIES } from '@/shared/theme';
+
+import { useTheme } from '../theme/use-theme';
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** A themed TextInput with no border: its container shows focus. */
+export function Input({ style, ...props }: InputProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      keyboardAppearance={colorScheme}
+      style={[
+        {
+          color: colors.text,
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: 15,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

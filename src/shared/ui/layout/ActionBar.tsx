@@ -1,0 +1,20 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The row of buttons at the bottom of a screen, under an optional `caption`. */
+export function ActionBar({
+  caption,
+  children,
+}: PropsWithChildren<{ caption?: ReactNode }>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="gap-2.5 border-t border-border bg-background px-4 pt-3"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+    >
+      {caption}
+      <View className="flex-row gap-2.5">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,139 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/use-theme';
+import { useBackHandler } from './use-back-handler';
+
+export const SHEET_ANIMATION_MS = 220;
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+export type SheetContentProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /**
+   * By default the sheet fits its padded, scrolling content. With this it fills the screen, and the
+   * children bring their own padding and `BottomSheetFlatList`.
+   */
+  isFullHeight?: boolean;
+}>;
+
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  isFullHeight = false,
+  isShown,
+  children,
+}: SheetContentProps & { isShown: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  // Re-runs the effect below, which reopens a swiped-down sheet whose parent declined to close it.
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  useBackHandler(isShown, onClose);
+  useEffect(() => {
+    if (isShown) {
+      sheetRef.current?.expand();
+    } else {
+      Keyboard.dismiss();
+      sheetRef.current?.close();
+    }
+  }, [isShown, swipeCount]);
+
+  function handleClosed(): void {
+    if (!isShown) return;
+    onClose();
+    setSwipeCount((count) => count + 1);
+  }
+
+  const header = (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text role="heading" variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="close" label="Close" variant="tonal" size={34} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isShown}
+      aria-hidden={!isShown}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isShown ? 'auto' : 'none' }]}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
+      >
+        <Pressable aria-hidden className="flex-1" onPress={() => onClose()} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + 16}
+        bottomInset={keyboardHeight}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        backgroundComponent={null}
+        style={{
+          backgroundColor: colors.background,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+        }}
+        handleComponent={SheetHandle}
+        onClose={handleClosed}
+      >
+        {isFullHeight ? (
+          <>
+            <View className="px-4 pb-3">{header}</View>
+            {children}
+          </>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-4 px-4"
+              style={{ paddingBottom: keyboardHeight > 0 ? 16 : Math.max(insets.bottom, 16) }}
+            >
+              {header}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
