@@ -1,6 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import Field
+
 from saltbush.geo import Coordinates, State
 from saltbush.schemas import ApiModel
 
@@ -61,6 +63,33 @@ class TrackSection(ApiModel):
 
     length_km: float
     points: list[Coordinates]
+
+
+class Region(Coordinates):
+    id: str
+    name: str
+    aliases: list[str]
+    states: list[State]
+    radius_km: float
+    landscape: Landscape
+
+
+class PlaceAttributes(Coordinates):
+    """What the catalogue, an extract or a submission says about a place."""
+
+    name: str
+    category: Category
+    state: State
+    time_zone: str
+    description: str = ""
+    is_coastal: bool = False
+    facilities: Facilities = Facilities()
+    nearest_town: str | None = None
+    park_name: str | None = None
+    track: TrackSection | None = None
+    osm_reference: str | None = Field(None, pattern=r"^(node|way|relation)/\d+$")
+    importance: int = Field(30, ge=0, le=100)
+    """Ranks search results and plans: below 60 if imported, 60 or more in the catalogue."""
 
 
 class PlaceRead(Coordinates):
