@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("osm_reference", sa.Text(), unique=True),
         sa.Column("source", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("category", sa.String(32), nullable=False),
         sa.Column("state", sa.String(32), nullable=False),
@@ -62,7 +63,6 @@ def upgrade() -> None:
     op.create_index("ix_places_keywords", "places", ["keywords"], postgresql_using="gin")
 
     op.create_table("search_terms", sa.Column("term", sa.Text(collation="C"), primary_key=True))
-    op.create_index("ix_search_terms_reversed", "search_terms", [sa.text("reverse(term)")])
     op.execute(CREATE_RECORD_SEARCH_TERMS)
     for event in ("insert", "update"):
         op.execute(

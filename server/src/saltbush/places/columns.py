@@ -52,6 +52,7 @@ def build_place_columns(attributes: PlaceAttributes) -> dict[str, Any]:
                 attributes.park_name,
                 attributes.nearest_town,
                 attributes.state,
+                STATE_NAMES[attributes.state],
                 CATEGORY_KEYWORDS[attributes.category],
                 *region_names,
             ]

@@ -55,6 +55,8 @@ class Place(Base):
     osm_reference: Mapped[str | None] = mapped_column(unique=True)
     source: Mapped[PlaceSource]
     status: Mapped[PlaceStatus] = mapped_column(default=PlaceStatus.APPROVED)
+    # A place that left its source is hidden, not deleted, so that its id and reviews survive.
+    is_retired: Mapped[bool] = mapped_column(default=False)
 
     name: Mapped[str]
     category: Mapped[Category]
@@ -98,9 +100,11 @@ class Place(Base):
 
 
 class SearchTerm(Base):
-    """A keyword of some place: the dictionary against which typos are corrected."""
+    """A keyword of some place: the dictionary against which typos are corrected.
+
+    Triggers on the places table fill it.
+    """
 
     __tablename__ = "search_terms"
-    __table_args__ = (Index("ix_search_terms_reversed", text("reverse(term)")),)
 
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)

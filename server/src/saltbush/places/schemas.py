@@ -1,10 +1,11 @@
 from enum import StrEnum
+from typing import Annotated, Literal, NamedTuple
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from saltbush.geo import Coordinates, State
-from saltbush.schemas import ApiModel
+from saltbush.schemas import ApiModel, Page
 
 
 class Category(StrEnum):
@@ -87,8 +88,8 @@ class PlaceAttributes(Coordinates):
     nearest_town: str | None = None
     park_name: str | None = None
     track: TrackSection | None = None
-    osm_reference: str | None = Field(None, pattern=r"^(node|way|relation)/\d+$")
-    importance: int = Field(30, ge=0, le=100)
+    osm_reference: str | None = Field(default=None, pattern=r"^(node|way|relation)/-?\d+")
+    importance: int = Field(default=30, ge=0, le=100)
     """Ranks search results and plans: below 60 if imported, 60 or more in the catalogue."""
 
 
@@ -114,3 +115,72 @@ class PlaceRead(Coordinates):
     park_name: str | None
     track: TrackSection | None
     photo_id: UUID | None
+
+
+class Facility(StrEnum):
+    TOILETS = "toilets"
+    DRINKING_WATER = "drinkingWater"
+    FREE = "free"
+    DOGS = "dogs"
+    DIESEL = "diesel"
+
+
+class Bounds(NamedTuple):
+    west: float
+    south: float
+    east: float
+    north: float
+
+
+def parse_bbox(bbox: str) -> Bounds:
+    match [float(part) for part in bbox.split(",")]:
+        case [west, south, east, north] if (
+            -360 <= west <= east <= 360 and -90 <= south <= north <= 90
+        ):
+            return Bounds(west, south, east, north)
+    raise ValueError(f"bbox={bbox!r} is not west,south,east,north in degrees")
+
+
+def validate_bbox(bbox: str) -> str:
+    parse_bbox(bbox)
+    return bbox
+
+
+FilterName = Literal["bbox", "facility", "category", "state"]
+
+
+class PlaceQuery(ApiModel):
+    q: str = Field(default="", max_length=200)
+    state: list[State] = Field(default=[], max_length=20)
+    category: list[Category] = Field(default=[], max_length=20)
+    facility: list[Facility] = Field(default=[], max_length=20)
+    bbox: Annotated[str, Field(max_length=120), AfterValidator(validate_bbox)] | None = Field(
+        default=None, description="west,south,east,north"
+    )
+
+
+class PagedPlaceQuery(PlaceQuery):
+    limit: int = Field(default=30, ge=1, le=200)
+    cursor: str | None = Field(default=None, pattern=r"^[0-9]\.[0-9]{1,3}\.[0-9a-f]{32}$")
+
+
+class PlacePage(Page[PlaceRead]):
+    blocking_filters: list[FilterName] = Field(
+        default=[], description="With no match: the fewest filters whose removal gives one."
+    )
+
+
+class PlacePin(Coordinates):
+    id: UUID
+    name: str
+    category: Category
+
+
+class PlacePins(ApiModel):
+    items: list[PlacePin]
+    is_truncated: bool
+
+
+class NearbyPlace(ApiModel):
+    place: PlaceRead
+    distance_km: float = Field(description="In a straight line.")

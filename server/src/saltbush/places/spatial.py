@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, Double, func, or_
 from saltbush.geo import Position
 from saltbush.places.models import Place
 from saltbush.places.regions import KM_PER_DEGREE
+from saltbush.places.schemas import Region
 
 EARTH_RADIUS_KM = 6371.0
 MAX_CORRIDOR_BOX_COUNT = 40
@@ -43,6 +44,10 @@ def build_radius_filter(centre: Position, radius_km: float) -> ColumnElement[boo
     """Matches places within `radius_km` of `centre`."""
     is_in_box = build_bounds_filter(centre.lng, centre.lat, centre.lng, centre.lat, radius_km)
     return is_in_box & (build_distance_km(centre) <= radius_km)
+
+
+def build_region_filter(region: Region) -> ColumnElement[bool]:
+    return build_radius_filter(region, region.radius_km) & Place.state.in_(region.states)
 
 
 def build_corridor_filter(

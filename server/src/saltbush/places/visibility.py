@@ -12,7 +12,7 @@ from saltbush.places.schemas import PlaceSource, PlaceStatus
 
 def build_visibility_filter(*, is_premium: bool) -> ColumnElement[bool]:
     """Matches approved places, and among them submissions only if `is_premium`."""
-    is_approved = Place.status == PlaceStatus.APPROVED
+    is_approved = (Place.status == PlaceStatus.APPROVED) & ~Place.is_retired
     return is_approved if is_premium else is_approved & (Place.source != PlaceSource.SUBMISSION)
 
 

@@ -1,0 +1,133 @@
+"""Finds, ranks and pages places."""
+
+from collections.abc import Collection
+from itertools import combinations
+from typing import NamedTuple, Self
+from uuid import UUID
+
+from sqlalchemy import or_, select, true, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from saltbush.places.filters import Filter, build_query_filters, build_rank_filters
+from saltbush.places.models import Place
+from saltbush.places.names import normalise_name
+from saltbush.places.schemas import (
+    FilterName,
+    PagedPlaceQuery,
+    PlacePage,
+    PlacePin,
+    PlacePins,
+    PlaceQuery,
+    PlaceRead,
+)
+from saltbush.places.typos import find_corrections
+from saltbush.places.visibility import build_visibility_filter
+
+MAX_PIN_COUNT = 1000
+RESULT_ORDER = (Place.importance.desc(), Place.id.desc())
+
+
+class Cursor(NamedTuple):
+    """The sort key of a result."""
+
+    rank: int
+    importance: int
+    place_id: UUID
+
+    @classmethod
+    def parse(cls, text: str) -> Self:
+        rank, importance, place_id = text.split(".")
+        return cls(int(rank), int(importance), UUID(place_id))
+
+    def __str__(self) -> str:
+        return f"{self.rank}.{self.importance}.{self.place_id.hex}"
+
+
+class PlaceSearch:
+    """One search. Results are ordered by how well the text matches (rank), then by importance."""
+
+    def __init__(self, session: AsyncSession, query: PlaceQuery, *, is_premium: bool) -> None:
+        self.session = session
+        self.text = query.q.strip()
+        self.visibility_filter = build_visibility_filter(is_premium=is_premium)
+        self.query_filters = build_query_filters(query)
+        self.rank_filters = build_rank_filters([self.text]) if self.text else [true()]
+
+    def get_filters(self, omitted_names: Collection[FilterName] = ()) -> list[Filter]:
+        kept_names = [name for name in self.query_filters if name not in omitted_names]
+        return [self.visibility_filter, *(self.query_filters[name] for name in kept_names)]
+
+    async def has_match(self, omitted_names: Collection[FilterName]) -> bool:
+        statement = select(Place.id).where(*self.get_filters(omitted_names), or_(*self.rank_filters))
+        # Without an order, PostgreSQL would scan the table in the hope of an early match.
+        return await self.session.scalar(statement.order_by(*RESULT_ORDER).limit(1)) is not None
+
+    async def correct_typo(self) -> bool:
+        """Searches for corrections from now on if the text matches no place, whatever the filters."""
+        if not self.text or await self.has_match(omitted_names=self.query_filters):
+            return False
+        corrections = await find_corrections(self.session, normalise_name(self.text))
+        if corrections:
+            self.rank_filters = build_rank_filters(corrections)
+        return bool(corrections)
+
+    async def find_blocking_filters(self) -> list[FilterName]:
+        """Returns the fewest filters whose removal gives a match."""
+        for filter_count in range(1, len(self.query_filters) + 1):
+            for names in combinations(self.query_filters, filter_count):
+                if await self.has_match(omitted_names=names):
+                    return list(names)
+        return []
+
+    async def fetch_places(self, limit: int, after: Cursor | None) -> list[tuple[Cursor, Place]]:
+        """Queries one rank at a time, so that an index serves each and the last are often skipped."""
+        results: list[tuple[Cursor, Place]] = []
+        for rank in range(after.rank if after else 0, len(self.rank_filters)):
+            statement = select(Place).where(
+                *self.get_filters(),
+                self.rank_filters[rank],
+                *(~better_filter for better_filter in self.rank_filters[:rank]),
+            )
+            if after and rank == after.rank:
+                sort_key = tuple_(Place.importance, Place.id)
+                statement = statement.where(sort_key < (after.importance, after.place_id))
+            places = await self.session.scalars(
+                statement.order_by(*RESULT_ORDER).limit(limit - len(results))
+            )
+            results += [(Cursor(rank, place.importance, place.id), place) for place in places]
+            if len(results) == limit:
+                break
+        return results
+
+    async def fetch_pins(self, limit: int) -> list[PlacePin]:
+        rows = await self.session.execute(
+            select(Place.id, Place.name, Place.category, Place.lat, Place.lng)
+            .where(*self.get_filters(), or_(*self.rank_filters))
+            .order_by(*RESULT_ORDER)
+            .limit(limit)
+        )
+        return [PlacePin.model_validate(row) for row in rows]
+
+
+async def search_places(
+    session: AsyncSession, query: PagedPlaceQuery, *, is_premium: bool
+) -> PlacePage:
+    search = PlaceSearch(session, query, is_premium=is_premium)
+    after = Cursor.parse(query.cursor) if query.cursor else None
+    results = await search.fetch_places(query.limit + 1, after)
+    if not results and await search.correct_typo():
+        results = await search.fetch_places(query.limit + 1, after)
+    return PlacePage(
+        items=[PlaceRead.model_validate(place) for _, place in results[: query.limit]],
+        next_cursor=str(results[query.limit - 1][0]) if len(results) > query.limit else None,
+        blocking_filters=[] if results or after else await search.find_blocking_filters(),
+    )
+
+
+async def search_pins(session: AsyncSession, query: PlaceQuery, *, is_premium: bool) -> PlacePins:
+    """Returns the positions of the `MAX_PIN_COUNT` most important matches."""
+    search = PlaceSearch(session, query, is_premium=is_premium)
+    pins = await search.fetch_pins(MAX_PIN_COUNT + 1)
+    if not pins and await search.correct_typo():
+        pins = await search.fetch_pins(MAX_PIN_COUNT + 1)
+    return PlacePins(items=pins[:MAX_PIN_COUNT], is_truncated=len(pins) > MAX_PIN_COUNT)
