@@ -8,7 +8,14 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from saltbush.places.models import Place
 from saltbush.places.names import ABBREVIATIONS, normalise_name, split_words
 from saltbush.places.regions import find_region
-from saltbush.places.schemas import Category, Facilities, Facility, FilterName, PlaceQuery, parse_bbox
+from saltbush.places.schemas import (
+    Category,
+    Facilities,
+    Facility,
+    FilterName,
+    PlaceQuery,
+    parse_bbox,
+)
 from saltbush.places.spatial import build_bounds_filter, build_region_filter
 
 type Filter = ColumnElement[bool]
@@ -20,7 +27,9 @@ FACILITY_FIELDS = {
     Facility.DOGS: "allows_dogs",
     Facility.DIESEL: "has_diesel",
 }
-SELLS_FUEL = (Place.category == Category.FUEL) | Place.facilities.contains(Facilities(has_fuel=True))
+SELLS_FUEL = (Place.category == Category.FUEL) | Place.facilities.contains(
+    Facilities(has_fuel=True)
+)
 
 
 def build_query_filters(query: PlaceQuery) -> dict[FilterName, Filter]:

@@ -58,7 +58,9 @@ class PlaceSearch:
         return [self.visibility_filter, *(self.query_filters[name] for name in kept_names)]
 
     async def has_match(self, omitted_names: Collection[FilterName]) -> bool:
-        statement = select(Place.id).where(*self.get_filters(omitted_names), or_(*self.rank_filters))
+        statement = select(Place.id).where(
+            *self.get_filters(omitted_names), or_(*self.rank_filters)
+        )
         # Without an order, PostgreSQL would scan the table in the hope of an early match.
         return await self.session.scalar(statement.order_by(*RESULT_ORDER).limit(1)) is not None
 

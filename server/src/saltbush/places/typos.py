@@ -30,7 +30,9 @@ async def find_known_prefixes(session: AsyncSession, words: set[str]) -> dict[st
     next_term = (
         select(SearchTerm.term).where(SearchTerm.term >= word).order_by(SearchTerm.term).limit(1)
     ).lateral()
-    rows = await session.execute(select(word, next_term.c.term).where(func.starts_with(next_term.c.term, word)))
+    rows = await session.execute(
+        select(word, next_term.c.term).where(func.starts_with(next_term.c.term, word))
+    )
     return {prefix: term for prefix, term in rows}
 
 
