@@ -1,0 +1,46 @@
+"""Converts the table of named routes to the location-dependent data that the profile reads."""
+
+import re
+from pathlib import Path
+from typing import Any
+
+import shapely
+import yaml
+from pydantic import BaseModel, ConfigDict, TypeAdapter
+
+
+class RouteArea(BaseModel):
+    model_config = ConfigDict(extra="forbid")
+
+    area: str
+    bounds: tuple[float, float, float, float]
+    tracks: dict[int, list[str]] = {}
+    unsealed: list[str] = []
+    closed: bool = False
+
+
+def build_tag_key(kind: str, road_name: str) -> str:
+    return f"{kind}:{re.sub('[^a-z0-9]', '', road_name.lower())}"
+
+
+def build_location_tags(area: RouteArea) -> dict[str, int | bool]:
+    tags: dict[str, int | bool] = {build_tag_key("unsealed", name): True for name in area.unsealed}
+    for speed_kmh, names in area.tracks.items():
+        tags |= {build_tag_key("track", name): speed_kmh for name in names}
+    if area.closed:
+        tags["closed"] = True
+    return tags
+
+
+def build_location_data(table_path: Path) -> dict[str, Any]:
+    """Returns the GeoJSON for the `--location-dependent-data` option of osrm-extract."""
+    areas = TypeAdapter(list[RouteArea]).validate_python(yaml.safe_load(table_path.read_bytes()))
+    features = [
+        {
+            "type": "Feature",
+            "geometry": shapely.box(*area.bounds).__geo_interface__,
+            "properties": build_location_tags(area),
+        }
+        for area in areas
+    ]
+    return {"type": "FeatureCollection", "features": features}
