@@ -6,13 +6,14 @@ from typing import Any
 
 from fastapi import FastAPI
 
+from dev.accounts import sessions
 from dev.options import DevOptions
 from saltbush.clients import Clients
 
 
 def get_account_settings(options: DevOptions) -> dict[str, Any]:
     """Returns development values for the required fields of AuthSettings and BillingSettings."""
-    return {}
+    return {"session_secret": "5f0c1b7e9a2d4863b1e7c90d3a6f48e2-saltbush-dev"}
 
 
 class AccountStandIns:
@@ -20,7 +21,7 @@ class AccountStandIns:
         return clients
 
     def add_routes(self, app: FastAPI) -> None:
-        pass
+        app.include_router(sessions.router)
 
 
 @contextmanager

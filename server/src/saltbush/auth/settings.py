@@ -1,5 +1,6 @@
+from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
 
 class AuthSettings(BaseSettings):
-    """Settings of the auth domain."""
+    session_secret: SecretStr
