@@ -20,18 +20,22 @@ class SessionClaims:
     session_id: UUID
 
 
+def load_signing_key(settings: AuthSettings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), "HS256")
+
+
 async def create_session_token(session: AsyncSession, settings: AuthSettings, user: User) -> str:
     user_session = UserSession(user_id=user.id, expires_at=datetime.now(UTC) + SESSION_IDLE_TIMEOUT)
     session.add(user_session)
     await session.flush()
     payload = {"sub": str(user.id), "jti": str(user_session.id)}
-    return jwt.encode(payload, settings.session_secret.get_secret_value(), "HS256")
+    return jwt.encode(payload, load_signing_key(settings))
 
 
 def decode_session_token(settings: AuthSettings, token: str) -> SessionClaims | None:
     """Checks the signature only: the session may have expired or been revoked."""
     try:
-        payload = jwt.decode(token, settings.session_secret.get_secret_value(), ["HS256"])
+        payload = jwt.decode(token, load_signing_key(settings))
     except jwt.InvalidTokenError:
         return None
     return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["jti"]))
