@@ -1,0 +1,294 @@
+points:
+  aberdeen: {lat: -32.1692, lng: 150.8946}
+  bandon-grove: {lat: -32.3017, lng: 151.7152}
+  barrington: {lat: -31.9732, lng: 151.9117}
+  barrington-trail-north: {lat: -31.948, lng: 151.4439}
+  barrington-trail-ridge: {lat: -31.9725, lng: 151.4441}
+  belltrees: {lat: -31.9969, lng: 151.1165}
+  berrico: {lat: -32.0661, lng: 151.8171}
+  bimbadeen-lookout: {lat: -32.8526, lng: 151.2831}
+  boolambayte: {lat: -32.402, lng: 152.2685}
+  booral: {lat: -32.467, lng: 151.9594}
+  branxton: {lat: -32.6608, lng: 151.3501}
+  broke: {lat: -32.7479, lng: 151.1019}
+  bulahdelah: {lat: -32.4129, lng: 152.2074}
+  bungwahl: {lat: -32.3871, lng: 152.445}
+  cessnock: {lat: -32.8317, lng: 151.3511}
+  clarence-town: {lat: -32.5872, lng: 151.7806}
+  cobark: {lat: -31.9299, lng: 151.6992}
+  cobark-lookout: {lat: -31.8949, lng: 151.6048}
+  cobark-park: {lat: -31.8992, lng: 151.6239}
+  cooranbong: {lat: -33.076, lng: 151.4532}
+  copeland: {lat: -31.9968, lng: 151.8388}
+  dark-point: {lat: -32.6025, lng: 152.2378}
+  devils-hole-lookout: {lat: -31.9176, lng: 151.4844}
+  dilgry-river-camping-area: {lat: -31.8939, lng: 151.5256}
+  dilgry-turn-off: {lat: -31.887, lng: 151.5597}
+  dungog: {lat: -32.4047, lng: 151.7551}
+  east-gresford: {lat: -32.4282, lng: 151.5534}
+  eccleston: {lat: -32.2663, lng: 151.4867}
+  eg-ampol-gloucester: {lat: -32.0102, lng: 151.9582}
+  freemans-waterhole: {lat: -32.981, lng: 151.484}
+  frying-pan-camping-area: {lat: -32.2184, lng: 151.7613}
+  gloucester: {lat: -32.0072, lng: 151.9594}
+  gloucester-river-camping-area: {lat: -32.0582, lng: 151.684}
+  gloucester-tops-turn-off: {lat: -32.0844, lng: 151.9321}
+  gundy: {lat: -32.0133, lng: 150.9985}
+  hawks-nest: {lat: -32.6719, lng: 152.1781}
+  hexham: {lat: -32.826, lng: 151.6837}
+  honeysuckle: {lat: -31.9008, lng: 151.5338}
+  horse-swamp-campground: {lat: -31.9268, lng: 151.3871}
+  invergordon: {lat: -32.0526, lng: 151.7137}
+  junction-pools-campground: {lat: -32.0307, lng: 151.4432}
+  junction-pools-turn-off: {lat: -32.0181, lng: 151.4303}
+  ladies-well: {lat: -32.1534, lng: 151.4868}
+  lake-glenbawn: {lat: -32.108, lng: 150.9887}
+  lakes-way-turn-off: {lat: -32.3865, lng: 152.237}
+  liberty-scone: {lat: -32.0552, lng: 150.8687}
+  little-murray-campground: {lat: -31.9815, lng: 151.4589}
+  little-murray-turn-off: {lat: -31.9809, lng: 151.4503}
+  maitland: {lat: -32.7317, lng: 151.551}
+  martinsville: {lat: -33.0552, lng: 151.4065}
+  millfield: {lat: -32.89, lng: 151.2588}
+  mograni-lookout: {lat: -31.9915, lng: 151.9982}
+  moonan-brook: {lat: -31.9409, lng: 151.2751}
+  moonan-flat: {lat: -31.9222, lng: 151.2357}
+  moonan-lookout: {lat: -31.9327, lng: 151.3469}
+  morisset: {lat: -33.1102, lng: 151.4667}
+  mount-barrington: {lat: -32.0358, lng: 151.4056}
+  mungo-brush: {lat: -32.543, lng: 152.3097}
+  muswellbrook: {lat: -32.2652, lng: 150.8886}
+  newcastle: {lat: -32.9273, lng: 151.7814}
+  pokolbin: {lat: -32.7719, lng: 151.295}
+  polblue-campground: {lat: -31.9568, lng: 151.4266}
+  quorrobolong: {lat: -32.9227, lng: 151.3661}
+  raymond-terrace: {lat: -32.7609, lng: 151.7453}
+  rookhurst: {lat: -31.8981, lng: 151.8798}
+  scone: {lat: -32.0502, lng: 150.8688}
+  scone-road-turn-off: {lat: -31.9718, lng: 151.8965}
+  seaham: {lat: -32.6608, lng: 151.7269}
+  seal-rocks: {lat: -32.4362, lng: 152.5301}
+  segenhoe-turn-off: {lat: -32.0635, lng: 150.9342}
+  singleton: {lat: -32.5666, lng: 151.1734}
+  stroud: {lat: -32.4026, lng: 151.9674}
+  stroud-road: {lat: -32.3452, lng: 151.9298}
+  sydney: {lat: -33.8698, lng: 151.2083}
+  tea-gardens-turn-off: {lat: -32.611, lng: 152.0885}
+  the-firs-picnic-area: {lat: -31.9384, lng: 151.3704}
+  the-grandis: {lat: -32.365, lng: 152.2924}
+  the-pines-camping-area: {lat: -33.0628, lng: 151.3361}
+  the-steps-barrington-campground: {lat: -32.0324, lng: 151.8381}
+  thunderbolts-lookout: {lat: -31.9134, lng: 151.5033}
+  tubrabucca-turn-off: {lat: -31.9366, lng: 151.368}
+  twelve-mile-creek: {lat: -32.6526, lng: 151.8661}
+  watagan-forest-north: {lat: -32.97, lng: 151.402}
+  watagan-forest-south: {lat: -33.193, lng: 151.3198}
+  watagan-road-junction: {lat: -33.0588, lng: 151.333}
+  whoota-turn-off: {lat: -32.3745, lng: 152.4595}
+  whoota-whoota-lookout: {lat: -32.2991, lng: 152.4646}
+  woko-campground: {lat: -31.8, lng: 151.792}
+  wollombi: {lat: -32.9378, lng: 151.1416}
+  yagon-campground: {lat: -32.4531, lng: 152.4945}
+
+highways:
+  - name: Pacific Highway
+    points: [sydney, morisset, freemans-waterhole, hexham, raymond-terrace, twelve-mile-creek,
+      tea-gardens-turn-off, bulahdelah, lakes-way-turn-off]
+  - name: New England Highway
+    points: [hexham, maitland, branxton, singleton, muswellbrook, aberdeen, scone]
+
+roads:
+  - name: Maitland Road
+    road_class: primary
+    surface: paved
+    odometer_km: {hexham: 0, newcastle: 16.2}
+  - name: The Bucketts Way
+    road_class: secondary
+    surface: paved
+    odometer_km: {twelve-mile-creek: 0, booral: 23.5, stroud: 31, stroud-road: 38.8,
+      gloucester-tops-turn-off: 70.3, eg-ampol-gloucester: 79.3, gloucester: 79.8,
+      mograni-lookout: 84.4}
+  - name: Booral Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {booral: 0, bulahdelah: 30.4}
+  - name: Thunderbolts Way
+    road_class: secondary
+    surface: paved
+    odometer_km: {gloucester: 0, barrington: 6.7, scone-road-turn-off: 8.2, rookhurst: 17.3}
+  - name: Curricabark Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {rookhurst: 0, woko-campground: 16.1}
+  - name: Barrington West Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {barrington: 0, the-steps-barrington-campground: 14.9}
+  - name: Scone Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {scone-road-turn-off: 0, copeland: 7.4, cobark: 26.2}
+  - name: Barrington Tops Forest Road
+    road_class: tertiary
+    surface: unpaved
+    odometer_km: {cobark: 0, cobark-park: 11.6, cobark-lookout: 13.8, dilgry-turn-off: 19.8,
+      honeysuckle: 23.7, thunderbolts-lookout: 27.3, devils-hole-lookout: 29.5,
+      barrington-trail-north: 34.8, polblue-campground: 37.2, tubrabucca-turn-off: 43.5,
+      the-firs-picnic-area: 43.9, moonan-lookout: 46.5, moonan-brook: 57.8}
+  - name: Moonan Brook Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {moonan-brook: 0, moonan-flat: 5.4}
+  - name: Hunter Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {moonan-flat: 0, belltrees: 18.3, gundy: 36.6}
+  - name: Gundy Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {gundy: 0, segenhoe-turn-off: 11.5, liberty-scone: 19, scone: 19.7}
+  - name: Glenbawn Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {segenhoe-turn-off: 0, lake-glenbawn: 9.2}
+  - name: Rouchel Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {lake-glenbawn: 0, aberdeen: 14.1}
+  - name: Dilgry Circle
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {dilgry-turn-off: 0, dilgry-river-camping-area: 5.5}
+  - name: Tubrabucca Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {tubrabucca-turn-off: 0, horse-swamp-campground: 2.4}
+  - name: Barrington Trail
+    road_class: track
+    surface: unpaved
+    odometer_km: {barrington-trail-north: 0, barrington-trail-ridge: 3.4,
+      little-murray-turn-off: 4.9, junction-pools-turn-off: 10.9, mount-barrington: 14.3}
+  - name: Little Murray Trail
+    road_class: track
+    surface: unpaved
+    odometer_km: {little-murray-turn-off: 0, little-murray-campground: 1.1}
+  - name: Junction Pools Trail
+    road_class: track
+    surface: unpaved
+    odometer_km: {junction-pools-turn-off: 0, junction-pools-campground: 2.4}
+  - name: Gloucester Tops Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {gloucester-tops-turn-off: 0, berrico: 12.2, invergordon: 27.6}
+  - name: Gloucester Tops Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {invergordon: 0, gloucester-river-camping-area: 4.2}
+  - name: Stroud Hill Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {stroud-road: 0, dungog: 23.5}
+  - name: Clarence Town Road
+    road_class: secondary
+    surface: paved
+    odometer_km: {dungog: 0, clarence-town: 23, seaham: 37, raymond-terrace: 50.2}
+  - name: Chichester Dam Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {dungog: 0, bandon-grove: 13.2}
+  - name: Wangat Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {bandon-grove: 0, frying-pan-camping-area: 16.9}
+  - name: Bingleburra Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {dungog: 0, east-gresford: 26.7}
+  - name: Allyn River Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {east-gresford: 0, eccleston: 23.7}
+  - name: Allyn River Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {eccleston: 0, ladies-well: 17.1}
+  - name: Gresford Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {east-gresford: 0, singleton: 44.5}
+  - name: The Lakes Way
+    road_class: secondary
+    surface: paved
+    odometer_km: {lakes-way-turn-off: 0, boolambayte: 4.8, bungwahl: 25.3, whoota-turn-off: 27.6}
+  - name: Stoney Creek Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {boolambayte: 0, the-grandis: 7.1}
+  - name: Sugar Creek Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {whoota-turn-off: 0, whoota-whoota-lookout: 13.8}
+  - name: Seal Rocks Road
+    road_class: unclassified
+    surface: paved
+    odometer_km: {bungwahl: 0, seal-rocks: 11.9}
+  - name: Thomas Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {seal-rocks: 0, yagon-campground: 4.4}
+  - name: Myall Way
+    road_class: tertiary
+    surface: paved
+    odometer_km: {tea-gardens-turn-off: 0, hawks-nest: 14.5}
+  - name: Mungo Brush Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {hawks-nest: 0, dark-point: 10, mungo-brush: 20.1}
+  - name: Broke Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {singleton: 0, broke: 25.5, pokolbin: 46.3, cessnock: 58.1}
+  - name: Wine Country Drive
+    road_class: secondary
+    surface: paved
+    odometer_km: {branxton: 0, cessnock: 21.5}
+  - name: Mount View Road
+    road_class: unclassified
+    surface: paved
+    odometer_km: {cessnock: 0, bimbadeen-lookout: 9.8}
+  - name: Wollombi Road
+    road_class: secondary
+    surface: paved
+    odometer_km: {cessnock: 0, millfield: 12.4, wollombi: 29.4}
+  - name: Paynes Crossing Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {wollombi: 0, broke: 30.3}
+  - name: Lake Road
+    road_class: secondary
+    surface: paved
+    odometer_km: {cessnock: 0, freemans-waterhole: 25.8}
+  - name: Quorrobolong Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {cessnock: 0, quorrobolong: 11.7}
+  - name: Heaton Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {quorrobolong: 0, watagan-forest-north: 8}
+  - name: Watagan Forest Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {watagan-forest-north: 0, watagan-road-junction: 18.5, watagan-forest-south: 39}
+  - name: Palmers Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {watagan-road-junction: 0, the-pines-camping-area: 0.7}
+  - name: Martinsville Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {watagan-road-junction: 0, martinsville: 11.5}
+  - name: Freemans Drive
+    road_class: tertiary
+    surface: paved
+    odometer_km: {martinsville: 0, cooranbong: 5.7, morisset: 12.2}
