@@ -1,3 +1,6 @@
-from saltbush.jobs import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from saltbush.jobs import Job
+from saltbush.routing.cache import evict_legs
+
+JOBS = [Job("evict_cached_legs", timedelta(hours=1), lambda session, _: evict_legs(session))]

@@ -1,1 +1,16 @@
 """Tables of the routing domain."""
+
+from datetime import datetime
+
+from sqlalchemy import func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from saltbush.database import Base
+
+
+class CachedLeg(Base):
+    __tablename__ = "cached_legs"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    leg_json: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)

@@ -1,0 +1,111 @@
+"""The HTTP client of one osrm-routed server."""
+
+import logging
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+import httpx
+import numpy as np
+from numpy.typing import NDArray
+
+from saltbush.errors import ApiError
+from saltbush.geo import Coordinates, Position
+
+logger = logging.getLogger(__name__)
+
+type FloatArray = NDArray[np.float64]
+type OsrmStep = dict[str, Any]
+
+# osrm-routed must be started with at least this --max-table-size.
+MAX_TABLE_SIZE = 400
+VERSION_TIMEOUT_S = 3
+QUERY_TIMEOUT_S = 20
+NO_ROUTE_CODES = {"NoRoute", "NoSegment"}
+VERSION_PROBE_POSITION = Coordinates(lat=-32.0, lng=151.96)
+
+
+class RoutingUnavailableError(ApiError):
+    def __init__(self) -> None:
+        message = "We can't work out drive times just now. Try again in a moment."
+        super().__init__(503, "routing_unavailable", message, {"Retry-After": "5"})
+
+
+@dataclass(frozen=True)
+class OsrmRoute:
+    steps: list[OsrmStep]
+    snapped_points: list[Coordinates]
+
+
+@dataclass(frozen=True)
+class OsrmTable:
+    """Rows are sources and columns are destinations. An unconnected pair holds infinity."""
+
+    durations_min: FloatArray
+    distances_km: FloatArray
+    snapped_sources: list[Coordinates]
+    snapped_destinations: list[Coordinates]
+
+
+def parse_snapped_points(waypoints: list[dict[str, Any]]) -> list[Coordinates]:
+    return [Coordinates(lng=each["location"][0], lat=each["location"][1]) for each in waypoints]
+
+
+def parse_matrix(rows: list[list[float | None]]) -> FloatArray:
+    return np.nan_to_num(np.array(rows, dtype=float), nan=np.inf).clip(min=0)
+
+
+@dataclass(frozen=True)
+class OsrmClient:
+    """Every method raises `RoutingUnavailableError` if the server gives no usable reply."""
+
+    base_url: str
+    http_client: httpx.AsyncClient
+
+    async def fetch_data_version(self) -> str:
+        reply = await self._send_query("nearest", [VERSION_PROBE_POSITION], {}, VERSION_TIMEOUT_S)
+        return str(reply.get("data_version", ""))
+
+    async def fetch_route(self, points: Sequence[Position]) -> OsrmRoute | None:
+        """Returns the route through `points`, or None if no roads connect them."""
+        options = {"steps": "true", "overview": "false", "geometries": "geojson"}
+        reply = await self._send_query("route", points, options, QUERY_TIMEOUT_S)
+        if reply["code"] in NO_ROUTE_CODES:
+            return None
+        steps = [step for leg in reply["routes"][0]["legs"] for step in leg["steps"]]
+        return OsrmRoute(steps, parse_snapped_points(reply["waypoints"]))
+
+    async def fetch_table(
+        self, sources: Sequence[Position], destinations: Sequence[Position]
+    ) -> OsrmTable:
+        points = [*sources, *destinations]
+        options = {
+            "annotations": "duration,distance",
+            "sources": ";".join(map(str, range(len(sources)))),
+            "destinations": ";".join(map(str, range(len(sources), len(points)))),
+        }
+        reply = await self._send_query("table", points, options, QUERY_TIMEOUT_S)
+        return OsrmTable(
+            durations_min=parse_matrix(reply["durations"]) / 60,
+            distances_km=parse_matrix(reply["distances"]) / 1000,
+            snapped_sources=parse_snapped_points(reply["sources"]),
+            snapped_destinations=parse_snapped_points(reply["destinations"]),
+        )
+
+    async def _send_query(
+        self, service: str, points: Sequence[Position], options: dict[str, str], timeout_s: float
+    ) -> dict[str, Any]:
+        coordinates = ";".join(f"{point.lng:.6f},{point.lat:.6f}" for point in points)
+        try:
+            response = await self.http_client.get(
+                f"{self.base_url.rstrip('/')}/{service}/v1/driving/{coordinates}",
+                params=options | {"generate_hints": "false"},
+                timeout=timeout_s,
+            )
+            reply: dict[str, Any] = response.json()
+            if reply.get("code") not in {"Ok", *NO_ROUTE_CODES}:
+                raise ValueError(f"status_code={response.status_code}, body={response.text[:200]}")
+        except (httpx.HTTPError, ValueError) as error:
+            logger.warning("OSRM %s query to %s failed: %r", service, self.base_url, error)
+            raise RoutingUnavailableError from error
+        return reply

@@ -1,0 +1,79 @@
+"""Splits OSRM's steps into sections that have one name and one surface."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import groupby, pairwise
+
+import numpy as np
+
+from saltbush.geo import WGS84
+from saltbush.routing.osrm import FloatArray, OsrmStep
+from saltbush.routing.schemas import RoadDistances, Surface
+
+
+@dataclass(frozen=True)
+class RoadSection:
+    name: str | None
+    surface: Surface
+    is_track: bool
+    lng_lat_points: FloatArray
+    distance_km: float
+
+
+def measure_cumulative_km(lng_lat_points: FloatArray) -> FloatArray:
+    """Returns the distance of each point from the first, along the line."""
+    lengths_m = WGS84.line_lengths(lng_lat_points[:, 0], lng_lat_points[:, 1])
+    return np.cumulative_sum(np.asarray(lengths_m, dtype=float), include_initial=True) / 1000
+
+
+def split_step(step: OsrmStep) -> Iterator[RoadSection]:
+    """A step spans changes of surface; each intersection has the classes of the road after it."""
+    coordinates = step["geometry"]["coordinates"]
+    start_indexes: list[int] = []
+    class_lists: list[list[str]] = []
+    index = 0
+    for classes, intersections in groupby(step["intersections"], lambda x: x.get("classes", [])):
+        if start_indexes:
+            index = coordinates.index(next(intersections)["location"], index)
+        start_indexes.append(index)
+        class_lists.append(classes)
+
+    index_ranges = pairwise([*start_indexes, len(coordinates) - 1])
+    for classes, (start_index, end_index) in zip(class_lists, index_ranges, strict=True):
+        points = np.array(coordinates[start_index : end_index + 1], dtype=float)
+        if len(points) > 1 and (distance_km := float(measure_cumulative_km(points)[-1])):
+            yield RoadSection(
+                name=step["name"] or None,
+                surface=next((each for each in Surface if each in classes), Surface.SEALED),
+                is_track="track" in classes,
+                lng_lat_points=points,
+                distance_km=distance_km,
+            )
+
+
+def join_points(sections: Sequence[RoadSection]) -> FloatArray:
+    """Returns the line of consecutive `sections`, with each shared end point once."""
+    first_point = sections[0].lng_lat_points[:1]
+    return np.concatenate([first_point, *(each.lng_lat_points[1:] for each in sections)])
+
+
+def sum_distances(sections: Sequence[RoadSection], limit_km: float = np.inf) -> RoadDistances:
+    """Returns the distances by surface over the first `limit_km` of `sections`."""
+    surface_km = dict.fromkeys(Surface, 0.0)
+    track_km = 0.0
+    remaining_km = limit_km
+    for section in sections:
+        distance_km = min(section.distance_km, remaining_km)
+        remaining_km -= distance_km
+        surface_km[section.surface] += distance_km
+        if section.is_track:
+            track_km += distance_km
+    rounded_km = {surface: round(distance_km, 2) for surface, distance_km in surface_km.items()}
+    return RoadDistances(
+        distance_km=round(sum(rounded_km.values()), 2),
+        sealed_km=rounded_km[Surface.SEALED],
+        unsealed_km=rounded_km[Surface.UNSEALED],
+        unrecorded_km=rounded_km[Surface.UNRECORDED],
+        ferry_km=rounded_km[Surface.FERRY],
+        track_km=round(track_km, 2),
+    )
