@@ -1,0 +1,1 @@
+ARCHIVE_FILE_NAME = "detailed.pmtiles"
