@@ -9,8 +9,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.auth.models import User
-from saltbush.auth.schemas import SessionRead, UserRead
-from saltbush.auth.sessions import create_session_token
+from saltbush.auth.schemas import SessionRead
+from saltbush.auth.sessions import start_session
 from saltbush.billing.models import Store, Subscription
 from saltbush.billing.tiers import Tier
 from saltbush.context import Context, DatabaseSession
@@ -74,5 +74,4 @@ async def create_dev_session(
         await add_user(session, user, ACCOUNT_TIERS[body.account])
     else:
         user = await get_or_create_test_user(session, body.account)
-    token = await create_session_token(session, context.settings, user)
-    return SessionRead(token=token, user=UserRead.model_validate(user))
+    return await start_session(session, context.settings, user)

@@ -2,28 +2,52 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
+from dataclasses import dataclass, replace
 
+import httpx
 from fastapi import FastAPI
 
-from dev.accounts import sessions
+from dev.accounts import identity_provider, sessions
+from dev.accounts.mailbox import Mailbox, run_mailbox
+from dev.accounts.settings import get_account_settings
+from dev.accounts.store import FakeStore, create_store_router
 from dev.options import DevOptions
+from saltbush.auth.clients import create_auth_clients
+from saltbush.billing.clients import BillingClients
+from saltbush.billing.models import Store
 from saltbush.clients import Clients
 
-
-def get_account_settings(options: DevOptions) -> dict[str, Any]:
-    """Returns development values for the required fields of AuthSettings and BillingSettings."""
-    return {"session_secret": "5f0c1b7e9a2d4863b1e7c90d3a6f48e2-saltbush-dev"}
+__all__ = ["AccountStandIns", "get_account_settings", "run_account_stand_ins"]
 
 
+@dataclass(frozen=True)
 class AccountStandIns:
+    identity_url: str
+    mailbox: Mailbox
+    store: FakeStore
+
     def replace_clients(self, clients: Clients) -> Clients:
-        return clients
+        local_addresses = {
+            "smtp_port": self.mailbox.port,
+            "apple_auth_url": self.identity_url,
+            "google_keys_url": f"{self.identity_url}/keys",
+        }
+        settings = clients.auth.mailer.settings.model_copy(update=local_addresses)
+        return replace(
+            clients,
+            auth=create_auth_clients(settings, httpx.AsyncClient()),
+            billing=BillingClients(dict.fromkeys(Store, self.store)),
+        )
 
     def add_routes(self, app: FastAPI) -> None:
         app.include_router(sessions.router)
+        app.include_router(identity_provider.router)
+        app.include_router(create_store_router(self.store))
+        app.add_api_route("/dev/mailbox", self.mailbox.list_emails)
 
 
 @contextmanager
 def run_account_stand_ins(options: DevOptions) -> Iterator[AccountStandIns]:
-    yield AccountStandIns()
+    identity_url = options.api_url + identity_provider.router.prefix
+    with run_mailbox() as mailbox:
+        yield AccountStandIns(identity_url, mailbox, FakeStore())

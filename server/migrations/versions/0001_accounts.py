@@ -41,7 +41,6 @@ def upgrade() -> None:
     op.create_table(
         "email_codes",
         sa.Column("code_hash", sa.Text(), primary_key=True),
-        sa.Column("email", sa.Text(), nullable=False),
         sa.Column("expires_at", TIMESTAMP, nullable=False),
     )
     op.create_table(

@@ -53,7 +53,6 @@ class EmailCode(Base):
     __tablename__ = "email_codes"
 
     code_hash: Mapped[str] = mapped_column(primary_key=True)
-    email: Mapped[str]
     expires_at: Mapped[datetime]
 
 

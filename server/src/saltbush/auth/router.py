@@ -1,13 +1,15 @@
 from fastapi import APIRouter
 
-from saltbush import rate_limits  # noqa: F401
+from saltbush.auth import pages_router, sign_in_router
 from saltbush.auth.account_deletion import delete_user
 from saltbush.auth.dependencies import SessionId, SignedInUser
-from saltbush.auth.schemas import UserRead
-from saltbush.auth.sessions import extend_session
+from saltbush.auth.schemas import UserRead, UserUpdate
+from saltbush.auth.sessions import extend_session, revoke_session
 from saltbush.context import Context, DatabaseSession
 
 router = APIRouter(tags=["auth"])
+router.include_router(sign_in_router.router)
+router.include_router(pages_router.router)
 
 
 @router.get("/me")
@@ -19,6 +21,17 @@ async def get_account(
     return UserRead.model_validate(user)
 
 
+@router.patch("/me")
+async def update_account(body: UserUpdate, user: SignedInUser) -> UserRead:
+    user.display_name = body.display_name
+    return UserRead.model_validate(user)
+
+
 @router.delete("/me", status_code=204)
 async def delete_account(user: SignedInUser, session: DatabaseSession, context: Context) -> None:
     await delete_user(session, context, user)
+
+
+@router.delete("/me/session", status_code=204)
+async def delete_session(session_id: SessionId, session: DatabaseSession) -> None:
+    await revoke_session(session, session_id)

@@ -9,6 +9,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.auth.models import User, UserSession
+from saltbush.auth.schemas import SessionRead, UserRead
 from saltbush.auth.settings import AuthSettings
 
 SESSION_IDLE_TIMEOUT = timedelta(days=400)
@@ -24,12 +25,13 @@ def load_signing_key(settings: AuthSettings) -> jwt.Key:
     return jwt.Key.from_secret(settings.session_secret.get_secret_value(), "HS256")
 
 
-async def create_session_token(session: AsyncSession, settings: AuthSettings, user: User) -> str:
+async def start_session(session: AsyncSession, settings: AuthSettings, user: User) -> SessionRead:
     user_session = UserSession(user_id=user.id, expires_at=datetime.now(UTC) + SESSION_IDLE_TIMEOUT)
     session.add(user_session)
     await session.flush()
     payload = {"sub": str(user.id), "jti": str(user_session.id)}
-    return jwt.encode(payload, load_signing_key(settings))
+    token = jwt.encode(payload, load_signing_key(settings))
+    return SessionRead(token=token, user=UserRead.model_validate(user))
 
 
 def decode_session_token(settings: AuthSettings, token: str) -> SessionClaims | None:
