@@ -7,4 +7,5 @@ export {
   KM_PER_MILE,
   type Units,
 } from './format';
+export { toggleItem } from './toggle-item';
 export { useDebouncedValue } from './use-debounced-value';

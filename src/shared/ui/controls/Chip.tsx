@@ -16,6 +16,7 @@ type ChipProps = Omit<TouchableProps, 'children' | 'onPress' | 'style'> & {
   trailingIcon?: IconName;
   /** Adds a shadow, for a chip above a map. */
   isFloating?: boolean;
+  isCompact?: boolean;
 };
 
 export function Chip({
@@ -26,6 +27,7 @@ export function Chip({
   iconTint,
   trailingIcon,
   isFloating = false,
+  isCompact = false,
   role = isSelected === undefined ? 'button' : 'checkbox',
   className = '',
   ...props
@@ -40,7 +42,7 @@ export function Chip({
       aria-selected={role === 'tab' ? isSelected : undefined}
       hitSlop={4}
       onPress={() => onPress()}
-      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent' : unselectedClassName} ${className}`}
+      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border ${isCompact ? 'px-1' : 'px-3.5'} ${isSelected ? 'border-accent bg-accent' : unselectedClassName} ${className}`}
       style={isFloating && SHADOWS.floating}
       {...props}
     >

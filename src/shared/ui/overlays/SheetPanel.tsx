@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/use-theme';
+import { hideToast } from './toast';
 import { useBackHandler } from './use-back-handler';
 
 export const SHEET_ANIMATION_MS = 220;
@@ -44,6 +45,8 @@ export function SheetPanel({
   const [swipeCount, setSwipeCount] = useState(0);
 
   useBackHandler(isShown, onClose);
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(hideToast, []);
   useEffect(() => {
     if (isShown) {
       sheetRef.current?.expand();

@@ -1,0 +1,16 @@
+import type { PlaceRead } from '@/shared/api';
+import { formatDistance, joinDetails, type Units } from '@/shared/lib';
+
+import { CATEGORY_LABELS } from '../config/labels';
+
+/** Returns "Campsite · near Gloucester, NSW", which tells namesakes apart. */
+export function describePlace(
+  { name, category, state, nearestTown, track }: PlaceRead,
+  units: Units,
+): string {
+  return joinDetails(
+    CATEGORY_LABELS[category],
+    track && formatDistance(track.lengthKm, units),
+    nearestTown && nearestTown !== name ? `near ${nearestTown}, ${state}` : state,
+  );
+}
