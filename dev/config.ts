@@ -1,11 +1,15 @@
-import { parseAppConfig } from '@/shared/config';
+import { parseAppConfig, type AppConfig } from '@/shared/config';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-
-export const devConfig = parseAppConfig({
-  apiUrl,
+export const liveWeatherConfig = parseAppConfig({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
   supportEmail: 'support@saltbush.test',
-  forecastApiUrl: `${apiUrl}/dev/open-meteo`,
-  marineApiUrl: `${apiUrl}/dev/open-meteo`,
   googleClientId: 'saltbush-dev',
 });
+
+const weatherStandInUrl = `${liveWeatherConfig.apiUrl}/dev/open-meteo`;
+
+export const devConfig: AppConfig = {
+  ...liveWeatherConfig,
+  forecastApiUrl: weatherStandInUrl,
+  marineApiUrl: weatherStandInUrl,
+};

@@ -1,13 +1,11 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '@/app';
 import type { Device } from '@/shared/device';
 
-import { devConfig } from './config';
+import { DevApp } from './shell/DevApp';
 
 // Several native modules throw when a browser evaluates them, so only one branch may be loaded.
 /* eslint-disable @typescript-eslint/no-require-imports */
@@ -17,8 +15,4 @@ const { device }: { device: Device } =
     : require('./stand-ins/native-device');
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-function DevApp(): ReactNode {
-  return <App config={devConfig} device={device} />;
-}
-
-registerRootComponent(DevApp);
+registerRootComponent(() => <DevApp device={device} />);
