@@ -1,3 +1,9 @@
+export * from './index.core';
+export * from './model/actions';
+export { itineraryStore, legCache } from './model/instances';
+export { clearAccountItineraries, loadItineraries, startRouting } from './model/lifecycle';
+export * from './model/use-itineraries';
+export { useAreLegsStored, useRouteTotals, useTimeline } from './model/use-timeline';
 export * from './model/edits/day-edits';
 export * from './model/edits/itinerary-edits';
 export * from './model/edits/stop-edits';
@@ -10,15 +16,5 @@ export {
   createStop,
   type PlanContent,
 } from './model/factories';
-export type { Day, Itinerary, ItineraryEdit, PlaceSnapshot, Stop } from './model/itinerary';
-export {
-  ItineraryLimitError,
-  MAX_NOTE_LENGTH,
-  MAX_STAY_DURATION_MIN,
-  MAX_STOP_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-} from './model/limits';
-export { snapshotCustomLocation, snapshotFuelStop, snapshotPlace } from './model/place-snapshot';
-export * from './model/selectors';
-export type * from './model/timeline/timeline';
-export { buildWaypoints } from './model/waypoints';
+export { EMPTY_HISTORY, ItineraryStore } from './model/store/itinerary-store';
+export { confirmAndAddItinerary, runWithinLimits } from './model/confirm-and-add';

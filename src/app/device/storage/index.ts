@@ -1,3 +1,5 @@
 import type { StorageAdapters } from '@/shared/device';
 
-export const storageAdapters: StorageAdapters = {};
+import { createTextFileStore } from './text-file-store';
+
+export const storageAdapters: StorageAdapters = { legFiles: createTextFileStore('legs') };

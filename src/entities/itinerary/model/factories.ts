@@ -1,25 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Category, PlanStop, RoadPreference } from '@/shared/api';
+import type { PlanStop, RoadPreference } from '@/shared/api';
 
+import { DEFAULT_DEPARTURE_MINUTE, DEFAULT_STAY_DURATION_MIN } from '../config/defaults';
 import { replaceDays } from './edits/replace-days';
 import type { Day, Itinerary, PlaceSnapshot, Position, Stop } from './itinerary';
 import { MAX_TITLE_LENGTH } from './limits';
 import { snapshotPlace } from './place-snapshot';
 import { buildWaypoint, resolveTrackDirection } from './waypoints';
-
-const DEFAULT_DEPARTURE_MINUTE = 8 * 60;
-
-export const DEFAULT_STAY_DURATION_MIN: Record<Category, number> = {
-  campsite: 30,
-  // The time on a track is the drive time of its leg.
-  track: 0,
-  lookout: 30,
-  swimming: 60,
-  fuel: 15,
-  town: 30,
-  other: 30,
-};
 
 /** The part that plans, templates and guide proposals have in common. */
 export type PlanContent = {

@@ -7,6 +7,7 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_STOP_NAME_LENGTH = 80;
 export const MAX_STAY_DURATION_MIN = 24 * 60;
+const MAX_ITINERARY_COUNT = 500;
 const MAX_SERIALISED_BYTES = 1_500_000;
 
 /** Thrown by an edit that would break a limit. `message` is fit to display. */
@@ -26,6 +27,12 @@ export function assertCountLimits(itinerary: Itinerary): void {
   }
   if (countStops(itinerary) > MAX_STOP_COUNT) {
     throw new ItineraryLimitError('A trip can have up to 1,500 stops.');
+  }
+}
+
+export function assertItineraryCount(itineraryCount: number): void {
+  if (itineraryCount > MAX_ITINERARY_COUNT) {
+    throw new ItineraryLimitError('You can keep up to 500 trips. Delete one to make room.');
   }
 }
 

@@ -1,5 +1,5 @@
 import { createDay } from '../factories';
-import type { Itinerary } from '../itinerary';
+import type { Itinerary, Stop } from '../itinerary';
 import { assertNoteLength, ItineraryLimitError } from '../limits';
 import { findStop } from '../selectors';
 import { insertItem, mergeChanges, replaceDay, replaceDays } from './replace-days';
@@ -7,6 +7,10 @@ import { insertItem, mergeChanges, replaceDay, replaceDays } from './replace-day
 /** Inserts an empty day at `index`. The default is the end of the itinerary. */
 export function addDay(itinerary: Itinerary, index?: number): Itinerary {
   return replaceDays(itinerary, insertItem(itinerary.days, createDay(), index));
+}
+
+export function appendDayWithStop(itinerary: Itinerary, stop: Stop): Itinerary {
+  return replaceDays(itinerary, [...itinerary.days, createDay({ stops: [stop] })]);
 }
 
 /** Inserts a day at `index` that is spent where the previous day ends. */

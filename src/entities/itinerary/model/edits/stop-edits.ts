@@ -1,4 +1,4 @@
-import { DEFAULT_STAY_DURATION_MIN } from '../factories';
+import { DEFAULT_STAY_DURATION_MIN } from '../../config/defaults';
 import type { Itinerary, PlaceSnapshot, Stop } from '../itinerary';
 import { assertNoteLength, ItineraryLimitError, MAX_STAY_DURATION_MIN } from '../limits';
 import { normaliseCustomLocationName } from '../place-snapshot';

@@ -1,9 +1,7 @@
 import type { Leg, RoadDistances } from '@/shared/api';
 
+import type { ZonedTime } from '../../lib/zoned-time';
 import type { Day, Itinerary, PlaceSnapshot, Stop } from '../itinerary';
-
-/** An instant, with the UTC offset that `timeZone` has at that instant. */
-export type ZonedTime = { epochMs: number; timeZone: string; utcOffsetMin: number };
 
 /**
  * `pending` awaits a route request. `approximate` is a straight line because that request failed
@@ -68,6 +66,7 @@ export type FuelPlan = {
   /** The worst status of `gaps`. */
   status: FuelGap['status'];
   gaps: FuelGap[];
+  /** The gap that uses the most fuel. */
   longestGap: FuelGap | null;
   rangeKm: number;
   /** `rangeKm` less the reserve. */

@@ -1,0 +1,56 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { TextFileStore } from '@/shared/device';
+
+import { itineraryStore, legCache, legRouter } from './instances';
+import { listLegRequests } from './legs/leg-requests';
+import { selectListedRecords } from './store/itinerary-store';
+import type { RecordState } from './store/record-store';
+
+async function deleteUnusedLegFiles(): Promise<void> {
+  const { records, unreadableIds } = itineraryStore.state.getState();
+  // The legs of an unreadable row are unknown, and the row may be readable at the next launch.
+  if (unreadableIds.length > 0) return;
+  const requests = Object.values(records).flatMap(({ itinerary }) => listLegRequests(itinerary));
+  await legCache.deleteUnusedFiles(new Set(requests.map(({ key }) => key)));
+}
+
+export async function loadItineraries(legFiles: TextFileStore): Promise<void> {
+  await Promise.all([itineraryStore.loadRecords(), legCache.openFiles(legFiles)]);
+  await deleteUnusedLegFiles();
+}
+
+/** Removes a deleted account's itineraries, queued edits and leg files from the device. */
+export async function clearAccountItineraries(userId: string): Promise<void> {
+  await itineraryStore.removeAccountRecords(userId);
+  await deleteUnusedLegFiles();
+}
+
+function updateStoredRequests(state: RecordState, previous: RecordState): void {
+  const itineraries = selectListedRecords(state).map(({ itinerary }) => itinerary);
+  const isEdit = itineraries.some((itinerary) => {
+    const previousItinerary = previous.records[itinerary.id]?.itinerary;
+    return previousItinerary !== undefined && previousItinerary !== itinerary;
+  });
+  legRouter.setStoredRequests(itineraries.flatMap(listLegRequests), { isEdit });
+}
+
+/** Routes missing legs after edits, on reconnection and on foregrounding. Returns the stopper. */
+export function startRouting(): () => void {
+  const unsubscribers = [
+    itineraryStore.state.subscribe((state, previous) => {
+      const isChanged =
+        state.records !== previous.records || state.accountId !== previous.accountId;
+      if (isChanged) updateStoredRequests(state, previous);
+    }),
+    onlineManager.subscribe((isOnline) => isOnline && void legRouter.routeNow()),
+    focusManager.subscribe((isFocused) => isFocused && void legRouter.routeNow()),
+  ];
+  const state = itineraryStore.state.getState();
+  updateStoredRequests(state, state);
+  legRouter.start();
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    legRouter.stop();
+  };
+}

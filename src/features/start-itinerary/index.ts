@@ -1,0 +1,1 @@
+export { useStartItinerary } from './model/use-start-itinerary';

@@ -1,0 +1,2 @@
+export { SyncNotices } from './ui/SyncNotices';
+export { SyncStatusLabel } from './ui/SyncStatusLabel';
