@@ -1,44 +1,44 @@
 points:
-  aberdeen: {lat: -32.1692, lng: 150.8946}
-  bandon-grove: {lat: -32.3017, lng: 151.7152}
-  barrington: {lat: -31.9732, lng: 151.9117}
+  aberdeen: {lat: -32.1786, lng: 150.8898}
+  bandon-grove: {lat: -32.3011, lng: 151.7167}
+  barrington: {lat: -31.9737, lng: 151.9099}
   barrington-trail-north: {lat: -31.948, lng: 151.4439}
   barrington-trail-ridge: {lat: -31.9725, lng: 151.4441}
-  belltrees: {lat: -31.9969, lng: 151.1165}
-  berrico: {lat: -32.0661, lng: 151.8171}
+  belltrees: {lat: -31.9871, lng: 151.1125}
+  berrico: {lat: -32.0663, lng: 151.8173}
   bimbadeen-lookout: {lat: -32.8526, lng: 151.2831}
   boolambayte: {lat: -32.402, lng: 152.2685}
   booral: {lat: -32.467, lng: 151.9594}
-  branxton: {lat: -32.6608, lng: 151.3501}
+  branxton: {lat: -32.6558, lng: 151.3449}
   broke: {lat: -32.7479, lng: 151.1019}
   bulahdelah: {lat: -32.4129, lng: 152.2074}
-  bungwahl: {lat: -32.3871, lng: 152.445}
+  bungwahl: {lat: -32.3867, lng: 152.4449}
   cessnock: {lat: -32.8317, lng: 151.3511}
-  clarence-town: {lat: -32.5872, lng: 151.7806}
+  clarence-town: {lat: -32.5822, lng: 151.7768}
   cobark: {lat: -31.9299, lng: 151.6992}
   cobark-lookout: {lat: -31.8949, lng: 151.6048}
   cobark-park: {lat: -31.8992, lng: 151.6239}
-  cooranbong: {lat: -33.076, lng: 151.4532}
+  cooranbong: {lat: -33.0768, lng: 151.4532}
   copeland: {lat: -31.9968, lng: 151.8388}
   dark-point: {lat: -32.6025, lng: 152.2378}
   devils-hole-lookout: {lat: -31.9176, lng: 151.4844}
   dilgry-river-camping-area: {lat: -31.8939, lng: 151.5256}
-  dilgry-turn-off: {lat: -31.887, lng: 151.5597}
+  dilgry-turn-off: {lat: -31.8941, lng: 151.5577}
   dungog: {lat: -32.4047, lng: 151.7551}
-  east-gresford: {lat: -32.4282, lng: 151.5534}
-  eccleston: {lat: -32.2663, lng: 151.4867}
+  east-gresford: {lat: -32.4273, lng: 151.5543}
+  eccleston: {lat: -32.2675, lng: 151.4939}
   eg-ampol-gloucester: {lat: -32.0102, lng: 151.9582}
   freemans-waterhole: {lat: -32.981, lng: 151.484}
   frying-pan-camping-area: {lat: -32.2184, lng: 151.7613}
   gloucester: {lat: -32.0072, lng: 151.9594}
   gloucester-river-camping-area: {lat: -32.0582, lng: 151.684}
   gloucester-tops-turn-off: {lat: -32.0844, lng: 151.9321}
-  gundy: {lat: -32.0133, lng: 150.9985}
-  hawks-nest: {lat: -32.6719, lng: 152.1781}
-  hexham: {lat: -32.826, lng: 151.6837}
-  honeysuckle: {lat: -31.9008, lng: 151.5338}
+  gundy: {lat: -32.0045, lng: 151.0068}
+  hawks-nest: {lat: -32.6515, lng: 152.1489}
+  hexham: {lat: -32.826, lng: 151.6833}
+  honeysuckle: {lat: -31.9007, lng: 151.5339}
   horse-swamp-campground: {lat: -31.9268, lng: 151.3871}
-  invergordon: {lat: -32.0526, lng: 151.7137}
+  invergordon: {lat: -32.0558, lng: 151.7127}
   junction-pools-campground: {lat: -32.0307, lng: 151.4432}
   junction-pools-turn-off: {lat: -32.0181, lng: 151.4303}
   ladies-well: {lat: -32.1534, lng: 151.4868}
@@ -47,32 +47,32 @@ points:
   liberty-scone: {lat: -32.0552, lng: 150.8687}
   little-murray-campground: {lat: -31.9815, lng: 151.4589}
   little-murray-turn-off: {lat: -31.9809, lng: 151.4503}
-  maitland: {lat: -32.7317, lng: 151.551}
-  martinsville: {lat: -33.0552, lng: 151.4065}
-  millfield: {lat: -32.89, lng: 151.2588}
+  maitland: {lat: -32.7387, lng: 151.5501}
+  martinsville: {lat: -33.0559, lng: 151.4064}
+  millfield: {lat: -32.8892, lng: 151.2588}
   mograni-lookout: {lat: -31.9915, lng: 151.9982}
-  moonan-brook: {lat: -31.9409, lng: 151.2751}
+  moonan-brook: {lat: -31.9408, lng: 151.275}
   moonan-flat: {lat: -31.9222, lng: 151.2357}
   moonan-lookout: {lat: -31.9327, lng: 151.3469}
   morisset: {lat: -33.1102, lng: 151.4667}
-  mount-barrington: {lat: -32.0358, lng: 151.4056}
+  mount-barrington: {lat: -32.0356, lng: 151.4057}
   mungo-brush: {lat: -32.543, lng: 152.3097}
   muswellbrook: {lat: -32.2652, lng: 150.8886}
   newcastle: {lat: -32.9273, lng: 151.7814}
   pokolbin: {lat: -32.7719, lng: 151.295}
   polblue-campground: {lat: -31.9568, lng: 151.4266}
-  quorrobolong: {lat: -32.9227, lng: 151.3661}
-  raymond-terrace: {lat: -32.7609, lng: 151.7453}
+  quorrobolong: {lat: -32.9212, lng: 151.3636}
+  raymond-terrace: {lat: -32.7736, lng: 151.758}
   rookhurst: {lat: -31.8981, lng: 151.8798}
   scone: {lat: -32.0502, lng: 150.8688}
   scone-road-turn-off: {lat: -31.9718, lng: 151.8965}
-  seaham: {lat: -32.6608, lng: 151.7269}
+  seaham: {lat: -32.6608, lng: 151.7234}
   seal-rocks: {lat: -32.4362, lng: 152.5301}
   segenhoe-turn-off: {lat: -32.0635, lng: 150.9342}
   singleton: {lat: -32.5666, lng: 151.1734}
-  stroud: {lat: -32.4026, lng: 151.9674}
+  stroud: {lat: -32.4166, lng: 151.9675}
   stroud-road: {lat: -32.3452, lng: 151.9298}
-  sydney: {lat: -33.8698, lng: 151.2083}
+  sydney: {lat: -33.8437, lng: 151.2107}
   tea-gardens-turn-off: {lat: -32.611, lng: 152.0885}
   the-firs-picnic-area: {lat: -31.9384, lng: 151.3704}
   the-grandis: {lat: -32.365, lng: 152.2924}
@@ -81,7 +81,7 @@ points:
   thunderbolts-lookout: {lat: -31.9134, lng: 151.5033}
   tubrabucca-turn-off: {lat: -31.9366, lng: 151.368}
   twelve-mile-creek: {lat: -32.6526, lng: 151.8661}
-  watagan-forest-north: {lat: -32.97, lng: 151.402}
+  watagan-forest-north: {lat: -32.9695, lng: 151.401}
   watagan-forest-south: {lat: -33.193, lng: 151.3198}
   watagan-road-junction: {lat: -33.0588, lng: 151.333}
   whoota-turn-off: {lat: -32.3745, lng: 152.4595}
@@ -105,9 +105,9 @@ roads:
   - name: The Bucketts Way
     road_class: secondary
     surface: paved
-    odometer_km: {twelve-mile-creek: 0, booral: 23.5, stroud: 31, stroud-road: 38.8,
-      gloucester-tops-turn-off: 70.3, eg-ampol-gloucester: 79.3, gloucester: 79.8,
-      mograni-lookout: 84.4}
+    odometer_km: {twelve-mile-creek: 0, booral: 23.5, stroud: 29.4, stroud-road: 38.7,
+      gloucester-tops-turn-off: 70.2, eg-ampol-gloucester: 79.2, gloucester: 79.7,
+      mograni-lookout: 84.3}
   - name: Booral Road
     road_class: tertiary
     surface: paved
@@ -115,7 +115,7 @@ roads:
   - name: Thunderbolts Way
     road_class: secondary
     surface: paved
-    odometer_km: {gloucester: 0, barrington: 6.7, scone-road-turn-off: 8.2, rookhurst: 17.3}
+    odometer_km: {gloucester: 0, barrington: 6.9, scone-road-turn-off: 8.2, rookhurst: 17.3}
   - name: Curricabark Road
     road_class: unclassified
     surface: unpaved
@@ -123,7 +123,7 @@ roads:
   - name: Barrington West Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {barrington: 0, the-steps-barrington-campground: 14.9}
+    odometer_km: {barrington: 0, the-steps-barrington-campground: 14.8}
   - name: Scone Road
     road_class: tertiary
     surface: paved
@@ -131,10 +131,10 @@ roads:
   - name: Barrington Tops Forest Road
     road_class: tertiary
     surface: unpaved
-    odometer_km: {cobark: 0, cobark-park: 11.6, cobark-lookout: 13.8, dilgry-turn-off: 19.8,
-      honeysuckle: 23.7, thunderbolts-lookout: 27.3, devils-hole-lookout: 29.5,
-      barrington-trail-north: 34.8, polblue-campground: 37.2, tubrabucca-turn-off: 43.5,
-      the-firs-picnic-area: 43.9, moonan-lookout: 46.5, moonan-brook: 57.8}
+    odometer_km: {cobark: 0, cobark-park: 11.6, cobark-lookout: 13.8, dilgry-turn-off: 18.5,
+      honeysuckle: 20.9, thunderbolts-lookout: 24.5, devils-hole-lookout: 26.7,
+      barrington-trail-north: 32, polblue-campground: 34.4, tubrabucca-turn-off: 40.7,
+      the-firs-picnic-area: 41.1, moonan-lookout: 43.7, moonan-brook: 54.9}
   - name: Moonan Brook Road
     road_class: tertiary
     surface: paved
@@ -142,11 +142,11 @@ roads:
   - name: Hunter Road
     road_class: tertiary
     surface: paved
-    odometer_km: {moonan-flat: 0, belltrees: 18.3, gundy: 36.6}
+    odometer_km: {moonan-flat: 0, belltrees: 17.9, gundy: 30.5}
   - name: Gundy Road
     road_class: tertiary
     surface: paved
-    odometer_km: {gundy: 0, segenhoe-turn-off: 11.5, liberty-scone: 19, scone: 19.7}
+    odometer_km: {gundy: 0, segenhoe-turn-off: 12.9, liberty-scone: 20.4, scone: 21.1}
   - name: Glenbawn Road
     road_class: tertiary
     surface: paved
@@ -154,11 +154,11 @@ roads:
   - name: Rouchel Road
     road_class: tertiary
     surface: paved
-    odometer_km: {lake-glenbawn: 0, aberdeen: 14.1}
+    odometer_km: {lake-glenbawn: 0, aberdeen: 14.8}
   - name: Dilgry Circle
     road_class: unclassified
     surface: unpaved
-    odometer_km: {dilgry-turn-off: 0, dilgry-river-camping-area: 5.5}
+    odometer_km: {dilgry-turn-off: 0, dilgry-river-camping-area: 4}
   - name: Tubrabucca Road
     road_class: unclassified
     surface: unpaved
@@ -179,11 +179,11 @@ roads:
   - name: Gloucester Tops Road
     road_class: tertiary
     surface: paved
-    odometer_km: {gloucester-tops-turn-off: 0, berrico: 12.2, invergordon: 27.6}
+    odometer_km: {gloucester-tops-turn-off: 0, berrico: 12.1, invergordon: 27}
   - name: Gloucester Tops Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {invergordon: 0, gloucester-river-camping-area: 4.2}
+    odometer_km: {invergordon: 0, gloucester-river-camping-area: 3.9}
   - name: Stroud Hill Road
     road_class: tertiary
     surface: paved
@@ -191,11 +191,11 @@ roads:
   - name: Clarence Town Road
     road_class: secondary
     surface: paved
-    odometer_km: {dungog: 0, clarence-town: 23, seaham: 37, raymond-terrace: 50.2}
+    odometer_km: {dungog: 0, clarence-town: 22.1, seaham: 36.2, raymond-terrace: 54.4}
   - name: Chichester Dam Road
     road_class: tertiary
     surface: paved
-    odometer_km: {dungog: 0, bandon-grove: 13.2}
+    odometer_km: {dungog: 0, bandon-grove: 12.9}
   - name: Wangat Road
     road_class: unclassified
     surface: unpaved
@@ -203,23 +203,23 @@ roads:
   - name: Bingleburra Road
     road_class: tertiary
     surface: paved
-    odometer_km: {dungog: 0, east-gresford: 26.7}
+    odometer_km: {dungog: 0, east-gresford: 26.5}
   - name: Allyn River Road
     road_class: tertiary
     surface: paved
-    odometer_km: {east-gresford: 0, eccleston: 23.7}
+    odometer_km: {east-gresford: 0, eccleston: 23.3}
   - name: Allyn River Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {eccleston: 0, ladies-well: 17.1}
+    odometer_km: {eccleston: 0, ladies-well: 15.9}
   - name: Gresford Road
     road_class: tertiary
     surface: paved
-    odometer_km: {east-gresford: 0, singleton: 44.5}
+    odometer_km: {east-gresford: 0, singleton: 44.6}
   - name: The Lakes Way
     road_class: secondary
     surface: paved
-    odometer_km: {lakes-way-turn-off: 0, boolambayte: 4.8, bungwahl: 25.3, whoota-turn-off: 27.6}
+    odometer_km: {lakes-way-turn-off: 0, boolambayte: 4.8, bungwahl: 25.3, whoota-turn-off: 27.5}
   - name: Stoney Creek Road
     road_class: unclassified
     surface: unpaved
@@ -239,11 +239,11 @@ roads:
   - name: Myall Way
     road_class: tertiary
     surface: paved
-    odometer_km: {tea-gardens-turn-off: 0, hawks-nest: 14.5}
+    odometer_km: {tea-gardens-turn-off: 0, hawks-nest: 9.9}
   - name: Mungo Brush Road
     road_class: tertiary
     surface: paved
-    odometer_km: {hawks-nest: 0, dark-point: 10, mungo-brush: 20.1}
+    odometer_km: {hawks-nest: 0, dark-point: 13.6, mungo-brush: 23.7}
   - name: Broke Road
     road_class: tertiary
     surface: paved
@@ -251,7 +251,7 @@ roads:
   - name: Wine Country Drive
     road_class: secondary
     surface: paved
-    odometer_km: {branxton: 0, cessnock: 21.5}
+    odometer_km: {branxton: 0, cessnock: 22.6}
   - name: Mount View Road
     road_class: unclassified
     surface: paved
@@ -259,7 +259,7 @@ roads:
   - name: Wollombi Road
     road_class: secondary
     surface: paved
-    odometer_km: {cessnock: 0, millfield: 12.4, wollombi: 29.4}
+    odometer_km: {cessnock: 0, millfield: 12.2, wollombi: 29.1}
   - name: Paynes Crossing Road
     road_class: tertiary
     surface: paved
@@ -271,15 +271,15 @@ roads:
   - name: Quorrobolong Road
     road_class: tertiary
     surface: paved
-    odometer_km: {cessnock: 0, quorrobolong: 11.7}
+    odometer_km: {cessnock: 0, quorrobolong: 11.3}
   - name: Heaton Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {quorrobolong: 0, watagan-forest-north: 8}
+    odometer_km: {quorrobolong: 0, watagan-forest-north: 8.3}
   - name: Watagan Forest Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {watagan-forest-north: 0, watagan-road-junction: 18.5, watagan-forest-south: 39}
+    odometer_km: {watagan-forest-north: 0, watagan-road-junction: 18.7, watagan-forest-south: 39.2}
   - name: Palmers Road
     road_class: unclassified
     surface: unpaved
@@ -287,8 +287,8 @@ roads:
   - name: Martinsville Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {watagan-road-junction: 0, martinsville: 11.5}
+    odometer_km: {watagan-road-junction: 0, martinsville: 11.4}
   - name: Freemans Drive
     road_class: tertiary
     surface: paved
-    odometer_km: {martinsville: 0, cooranbong: 5.7, morisset: 12.2}
+    odometer_km: {martinsville: 0, cooranbong: 5.6, morisset: 12}

@@ -168,7 +168,7 @@ barrington-trail:
       - {lat: -31.9725, lng: 151.4441}
       - {lat: -31.9809, lng: 151.4503}
       - {lat: -32.0181, lng: 151.4303}
-      - {lat: -32.0358, lng: 151.4056}
+      - {lat: -32.0356, lng: 151.4057}
 
 little-murray-campground:
   name: Little Murray Campground
@@ -492,9 +492,9 @@ watagan-forest-road:
   time_zone: Australia/Sydney
   nearest_town: Morisset
   track:
-    length_km: 39
+    length_km: 39.2
     points:
-      - {lat: -32.97, lng: 151.402}
+      - {lat: -32.9695, lng: 151.401}
       - {lat: -33.0588, lng: 151.333}
       - {lat: -33.193, lng: 151.3198}
 
