@@ -1,11 +1,11 @@
 /** Writes the fonts, glyph widths and icon paths that the PDF export inlines. */
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import * as mdi from '@mdi/js';
 import { create as createFont, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 
-const OUTPUT_DIRECTORY = 'src/pages/itinerary-export/lib/pdf/generated';
+const OUTPUT_DIRECTORY = 'assets/generated';
 
 const FONT_STYLES = { 400: '400Regular', 600: '600SemiBold', 700: '700Bold' };
 
@@ -43,11 +43,16 @@ const CHARACTERS = CODE_POINT_RANGES.flatMap(([first, last]) =>
 type PrintFont = { woff2Base64: string; widthsEm: Record<string, number> };
 
 async function buildPrintFont(style: string): Promise<PrintFont> {
-  const source = await readFile(`node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+  const source = await readFile(
+    `node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
+  );
   // Ligatures and contextual alternates are dropped, since they change widths and copied text.
   // Name ids 13 and 14 are the licence, which must accompany the font.
   const options = { keepFeatures: ['kern'], noHinting: true, preserveNameIds: [13, 14] };
-  const woff2 = await subsetFont(source, CHARACTERS.join(''), { ...options, targetFormat: 'woff2' });
+  const woff2 = await subsetFont(source, CHARACTERS.join(''), {
+    ...options,
+    targetFormat: 'woff2',
+  });
   const font = createFont(source) as Font;
   const widthsEm = CHARACTERS.flatMap((character) => {
     const glyph = font.glyphForCodePoint(character.charCodeAt(0));
@@ -58,7 +63,7 @@ async function buildPrintFont(style: string): Promise<PrintFont> {
 }
 
 async function writeJson(fileName: string, value: unknown): Promise<void> {
-  await writeFile(`${OUTPUT_DIRECTORY}/${fileName}`, `${JSON.stringify(value, null, 2)}\n`);
+  await writeFile(`${OUTPUT_DIRECTORY}/${fileName}`, JSON.stringify(value));
 }
 
 async function writePrintAssets(): Promise<void> {
@@ -66,8 +71,9 @@ async function writePrintAssets(): Promise<void> {
   for (const [weight, style] of Object.entries(FONT_STYLES)) {
     fonts[weight] = await buildPrintFont(style);
   }
-  await writeJson('fonts.json', fonts);
-  await writeJson('icons.json', ICON_PATHS);
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeJson('print-fonts.json', fonts);
+  await writeJson('print-icons.json', ICON_PATHS);
 }
 
 void writePrintAssets();
