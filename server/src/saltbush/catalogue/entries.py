@@ -21,6 +21,8 @@ class CatalogueEntry(PlaceAttributes):
     description: str = Field(min_length=20, max_length=400)
     importance: int = Field(ge=60, le=100)
     time_zone: str = Field(pattern=r"^Australia/")
+    osm_name: str | None = None
+    """The name in OpenStreetMap, where travellers know the place by another."""
 
     @model_validator(mode="after")
     def validate_position(self) -> Self:

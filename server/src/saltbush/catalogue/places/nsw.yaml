@@ -492,7 +492,7 @@ watagan-forest-road:
   time_zone: Australia/Sydney
   nearest_town: Morisset
   track:
-    length_km: 39.2
+    length_km: 33.4
     points:
       - {lat: -32.9695, lng: 151.401}
       - {lat: -33.0588, lng: 151.333}
@@ -523,3 +523,627 @@ newcastle:
   is_coastal: true
   osm_reference: node/25841904
   facilities: {has_fuel: true}
+
+sydney:
+  name: Sydney
+  category: town
+  description: >-
+    The state capital. Allow for slow traffic on the way in and out.
+  importance: 60
+  lat: -33.86984
+  lng: 151.20828
+  time_zone: Australia/Sydney
+  osm_reference: node/13766899
+  facilities: {has_fuel: true, has_diesel: true}
+
+katoomba:
+  name: Katoomba
+  category: town
+  description: >-
+    The main town of the Blue Mountains, on the cliffs above the Jamison Valley.
+  importance: 70
+  lat: -33.71404
+  lng: 150.3116
+  time_zone: Australia/Sydney
+  osm_reference: node/20968413
+  facilities: {has_fuel: true}
+
+echo-point-lookout:
+  name: Echo Point Lookout
+  category: lookout
+  description: >-
+    The famous view of the Three Sisters and the Jamison Valley. Come early to beat the crowds.
+  importance: 90
+  lat: -33.73272
+  lng: 150.31202
+  time_zone: Australia/Sydney
+  nearest_town: Katoomba
+  osm_reference: node/20973765
+  facilities: {has_toilets: true}
+
+govetts-leap-lookout:
+  name: Govetts Leap Lookout
+  category: lookout
+  description: >-
+    Clifftop view at Blackheath into the Grose Valley, with a long, thin waterfall to one side.
+  importance: 80
+  lat: -33.62793
+  lng: 150.31152
+  time_zone: Australia/Sydney
+  nearest_town: Blackheath
+  park_name: Blue Mountains National Park
+  osm_reference: node/2484527968
+  facilities: {has_toilets: true}
+
+lithgow:
+  name: Lithgow
+  category: town
+  description: >-
+    Old coal and steel town on the western edge of the Blue Mountains.
+  importance: 60
+  lat: -33.48154
+  lng: 150.15649
+  time_zone: Australia/Sydney
+  osm_reference: node/78078822
+  facilities: {has_fuel: true, has_diesel: true}
+
+glow-worm-tunnel-road:
+  name: Glow Worm Tunnel Road
+  category: track
+  description: >-
+    Dirt road across the Newnes Plateau, partly on an old railway bed among pagoda rocks. It ends at
+    the walk to the tunnel.
+  importance: 80
+  lat: -33.3629
+  lng: 150.2473
+  time_zone: Australia/Sydney
+  nearest_town: Lithgow
+  track:
+    length_km: 30.6
+    points:
+      - {lat: -33.448, lng: 150.1762}
+      - {lat: -33.3629, lng: 150.2473}
+      - {lat: -33.248, lng: 150.2236}
+
+pearsons-lookout:
+  name: Pearsons Lookout
+  category: lookout
+  description: >-
+    Highway stop with a wide view over the cliff-ringed Capertee Valley.
+  importance: 70
+  lat: -33.16651
+  lng: 149.99803
+  time_zone: Australia/Sydney
+  nearest_town: Capertee
+  osm_reference: node/4378249176
+
+mudgee:
+  name: Mudgee
+  category: town
+  description: >-
+    Wine town on the Cudgegong River, with wide streets of colonial buildings.
+  importance: 70
+  lat: -32.59807
+  lng: 149.58864
+  time_zone: Australia/Sydney
+  osm_reference: node/114608650
+  facilities: {has_fuel: true, has_diesel: true}
+
+rylstone:
+  name: Rylstone
+  category: town
+  description: >-
+    Village of stone buildings, and the last supplies before Dunns Swamp.
+  importance: 60
+  lat: -32.79836
+  lng: 149.97186
+  time_zone: Australia/Sydney
+  osm_reference: node/3337380133
+  facilities: {has_fuel: true}
+
+hill-end:
+  name: Hill End
+  category: town
+  description: >-
+    Gold-rush village that has changed little since the 1870s.
+  importance: 80
+  lat: -33.03167
+  lng: 149.41778
+  time_zone: Australia/Sydney
+  osm_reference: node/113746221
+  facilities: {has_fuel: true}
+
+sofala:
+  name: Sofala
+  category: town
+  description: >-
+    Old gold town of narrow streets and timber buildings on the Turon River.
+  importance: 70
+  lat: -33.08047
+  lng: 149.69148
+  time_zone: Australia/Sydney
+  osm_reference: node/113746726
+
+bathurst:
+  name: Bathurst
+  category: town
+  description: >-
+    Inland city on the Macquarie River, home of the Mount Panorama circuit.
+  importance: 60
+  lat: -33.41665
+  lng: 149.58037
+  time_zone: Australia/Sydney
+  osm_reference: node/172987017
+  facilities: {has_fuel: true, has_diesel: true}
+
+coolah:
+  name: Coolah
+  category: town
+  description: >-
+    Small grazing town, and the last supplies before Coolah Tops.
+  importance: 60
+  lat: -31.823
+  lng: 149.72054
+  time_zone: Australia/Sydney
+  osm_reference: node/113727311
+  facilities: {has_fuel: true, has_diesel: true}
+
+coonabarabran:
+  name: Coonabarabran
+  category: town
+  description: >-
+    Stargazing town on the Newell Highway, and the gateway to the Warrumbungles.
+  importance: 60
+  lat: -31.27281
+  lng: 149.27332
+  time_zone: Australia/Sydney
+  osm_reference: node/113727413
+  facilities: {has_fuel: true, has_diesel: true}
+
+whitegum-lookout:
+  name: Whitegum Lookout
+  category: lookout
+  description: >-
+    An easy path to a view of the whole Warrumbungle skyline.
+  importance: 70
+  lat: -31.29257
+  lng: 149.03876
+  time_zone: Australia/Sydney
+  nearest_town: Tooraweenah
+  park_name: Warrumbungle National Park
+  osm_reference: node/987501682
+
+dubbo:
+  name: Dubbo
+  category: town
+  description: >-
+    Large service city where the highways of western New South Wales meet.
+  importance: 60
+  lat: -32.2479
+  lng: 148.60265
+  time_zone: Australia/Sydney
+  osm_reference: node/114370819
+  facilities: {has_fuel: true, has_diesel: true}
+
+tamworth:
+  name: Tamworth
+  category: town
+  description: >-
+    Regional city on the Peel River, known for its country music festival.
+  importance: 60
+  lat: -31.09007
+  lng: 150.92902
+  time_zone: Australia/Sydney
+  osm_reference: node/114638747
+  facilities: {has_fuel: true, has_diesel: true}
+
+tenterfield:
+  name: Tenterfield
+  category: town
+  description: >-
+    Granite country town near the Queensland border.
+  importance: 60
+  lat: -29.04833
+  lng: 152.01778
+  time_zone: Australia/Sydney
+  osm_reference: node/91294880
+  facilities: {has_fuel: true, has_diesel: true}
+
+coffs-harbour:
+  name: Coffs Harbour
+  category: town
+  description: >-
+    Beach city on the Pacific Highway between Sydney and Brisbane.
+  importance: 60
+  lat: -30.29624
+  lng: 153.11353
+  time_zone: Australia/Sydney
+  is_coastal: true
+  osm_reference: node/25976250
+  facilities: {has_fuel: true, has_diesel: true}
+
+mount-franklin-road:
+  name: Mount Franklin Road
+  category: track
+  description: >-
+    High gravel road along the crest of the Brindabella Range, through snow gums. Gates close it
+    when there is snow.
+  importance: 80
+  lat: -35.4822
+  lng: 148.7691
+  time_zone: Australia/Sydney
+  nearest_town: Uriarra Village
+  park_name: Bimberi Nature Reserve
+  track:
+    length_km: 23.8
+    points:
+      - {lat: -35.3591, lng: 148.7997}
+      - {lat: -35.388, lng: 148.8047}
+      - {lat: -35.4822, lng: 148.7691}
+      - {lat: -35.5255, lng: 148.7776}
+
+two-sticks-road:
+  name: Two Sticks Road
+  category: track
+  description: >-
+    Forest road that climbs from Uriarra around Mount Coree to Piccadilly Circus. Slippery when wet.
+  importance: 70
+  lat: -35.2971
+  lng: 148.8063
+  time_zone: Australia/Sydney
+  nearest_town: Uriarra Village
+  park_name: Brindabella National Park
+  track:
+    length_km: 21.8
+    points:
+      - {lat: -35.2619, lng: 148.9145}
+      - {lat: -35.2971, lng: 148.8063}
+      - {lat: -35.3591, lng: 148.7997}
+
+mount-coree:
+  name: Mount Coree
+  category: lookout
+  description: >-
+    A steep, rocky climb to a fire tower on the border, with views over Canberra and the ranges.
+  importance: 80
+  lat: -35.30738
+  lng: 148.81016
+  time_zone: Australia/Sydney
+  nearest_town: Uriarra Village
+  park_name: Brindabella National Park
+  osm_reference: node/2973139591
+  facilities: {requires_four_wheel_drive: true}
+
+adaminaby:
+  name: Adaminaby
+  category: town
+  description: >-
+    Trout-fishing town that was moved here when Lake Eucumbene flooded the original.
+  importance: 60
+  lat: -35.99556
+  lng: 148.77472
+  time_zone: Australia/Sydney
+  osm_reference: node/113372218
+  facilities: {has_fuel: true}
+
+cooma:
+  name: Cooma
+  category: town
+  description: >-
+    The main service town of the Monaro and the Snowy Mountains.
+  importance: 60
+  lat: -36.2359
+  lng: 149.12631
+  time_zone: Australia/Sydney
+  osm_reference: node/113486287
+  facilities: {has_fuel: true, has_diesel: true}
+
+jindabyne:
+  name: Jindabyne
+  category: town
+  description: >-
+    Lakeside town below the ski fields. Fill up here before the Barry Way.
+  importance: 70
+  lat: -36.41709
+  lng: 148.61996
+  time_zone: Australia/Sydney
+  osm_reference: node/321954666
+  facilities: {has_fuel: true, has_diesel: true}
+
+tumut:
+  name: Tumut
+  category: town
+  description: >-
+    River town at the northern foot of the Snowy Mountains, known for its autumn colour.
+  importance: 60
+  lat: -35.3016
+  lng: 148.22267
+  time_zone: Australia/Sydney
+  osm_reference: node/113713214
+  facilities: {has_fuel: true, has_diesel: true}
+
+blue-waterholes-campground:
+  name: Blue Waterholes Campground
+  category: campsite
+  description: >-
+    Camp beside a clear limestone creek, with a walk through Clarke Gorge. The road in is closed
+    over winter.
+  importance: 90
+  lat: -35.62306
+  lng: 148.68304
+  time_zone: Australia/Sydney
+  nearest_town: Talbingo
+  park_name: Kosciuszko National Park
+  osm_reference: way/583631231
+  facilities: {has_toilets: true, has_showers: false}
+
+long-plain-road:
+  name: Long Plain Road
+  category: track
+  description: >-
+    Gravel road over open frost plains and past historic huts in northern Kosciuszko. Closed over
+    winter.
+  importance: 70
+  lat: -35.6584
+  lng: 148.5653
+  time_zone: Australia/Sydney
+  nearest_town: Talbingo
+  park_name: Kosciuszko National Park
+  track:
+    length_km: 19.3
+    points:
+      - {lat: -35.721, lng: 148.5312}
+      - {lat: -35.6584, lng: 148.5653}
+      - {lat: -35.6001, lng: 148.6148}
+
+yarrangobilly-thermal-pool:
+  name: Yarrangobilly Thermal Pool
+  category: swimming
+  description: >-
+    Spring-fed pool that stays at about 27 °C all year, at the bottom of a steep walk from the
+    caves.
+  importance: 80
+  lat: -35.731
+  lng: 148.48592
+  time_zone: Australia/Sydney
+  nearest_town: Talbingo
+  park_name: Kosciuszko National Park
+  osm_reference: way/92551352
+  facilities: {has_drinking_water: false, has_toilets: true, is_free: true}
+
+wallace-craigie-lookout:
+  name: Wallace Craigie Lookout
+  category: lookout
+  description: >-
+    View over the steep, dry ranges of the lower Snowy, from the top of the Barry Way descent.
+  importance: 70
+  lat: -36.69226
+  lng: 148.45096
+  time_zone: Australia/Sydney
+  nearest_town: Thredbo
+  park_name: Kosciuszko National Park
+  osm_reference: node/453026034
+  facilities: {has_toilets: true}
+
+gundagai:
+  name: Gundagai
+  category: town
+  description: >-
+    Hume Highway town on the Murrumbidgee, home of the Dog on the Tuckerbox.
+  importance: 60
+  lat: -35.06273
+  lng: 148.10068
+  time_zone: Australia/Sydney
+  osm_reference: node/30674102
+  facilities: {has_fuel: true}
+
+bourke:
+  name: Bourke
+  category: town
+  description: >-
+    Old paddle-steamer port on the Darling, and the start of the run down the river.
+  importance: 70
+  lat: -30.09145
+  lng: 145.94299
+  time_zone: Australia/Sydney
+  osm_reference: node/113460906
+  facilities: {has_fuel: true, has_diesel: true}
+
+dry-tank-campground:
+  name: Dry Tank Campground
+  category: campsite
+  description: >-
+    Mulga camp in Gundabooka, with a walk to a view of the range and Aboriginal rock art further
+    along the road.
+  importance: 80
+  lat: -30.51762
+  lng: 145.71435
+  time_zone: Australia/Sydney
+  nearest_town: Bourke
+  park_name: Gundabooka National Park
+  osm_reference: way/1443702380
+  facilities: {has_toilets: true, has_showers: false, is_free: false}
+
+louth:
+  name: Louth
+  category: town
+  description: >-
+    A pub and a handful of houses on the Darling, known for its annual race meeting.
+  importance: 60
+  lat: -30.588
+  lng: 144.857
+  time_zone: Australia/Sydney
+
+tilpa:
+  name: Tilpa
+  category: town
+  description: >-
+    Darling River settlement whose corrugated-iron pub is covered in travellers' signatures.
+  importance: 70
+  lat: -30.993
+  lng: 144.408
+  time_zone: Australia/Sydney
+
+darling-river-run-tilpa-to-wilcannia:
+  name: 'Darling River Run: Tilpa to Wilcannia'
+  category: track
+  description: >-
+    Black-soil station road down the western bank of the Darling. Easy when dry, and closed after
+    rain.
+  importance: 80
+  lat: -31.2892
+  lng: 143.9212
+  time_zone: Australia/Sydney
+  nearest_town: Tilpa
+  track:
+    length_km: 146.1
+    points:
+      - {lat: -30.993, lng: 144.408}
+      - {lat: -31.2892, lng: 143.9212}
+      - {lat: -31.5592, lng: 143.3746}
+
+wilcannia:
+  name: Wilcannia
+  category: town
+  description: >-
+    Once a busy river port, with fine sandstone buildings beside the Darling.
+  importance: 60
+  lat: -31.55917
+  lng: 143.37458
+  time_zone: Australia/Sydney
+  osm_reference: node/113465471
+  facilities: {has_fuel: true, has_diesel: true}
+
+cobar:
+  name: Cobar
+  category: town
+  description: >-
+    Copper-mining town on the Barrier Highway.
+  importance: 60
+  lat: -31.49833
+  lng: 145.83444
+  time_zone: Australia/Sydney
+  osm_reference: node/113468291
+  facilities: {has_fuel: true, has_diesel: true}
+
+white-cliffs:
+  name: White Cliffs
+  category: town
+  description: >-
+    Opal town where many people live underground to escape the heat.
+  importance: 80
+  lat: -30.85038
+  lng: 143.09002
+  time_zone: Australia/Sydney
+  osm_reference: node/113465480
+  facilities: {has_fuel: true}
+
+homestead-creek-campground:
+  name: Homestead Creek Campground
+  category: campsite
+  description: >-
+    Camp among river red gums at Mutawintji, near gorge walks and Aboriginal rock art.
+  importance: 80
+  lat: -31.28249
+  lng: 142.29536
+  time_zone: Australia/Sydney
+  nearest_town: White Cliffs
+  park_name: Mutawintji National Park
+  osm_reference: way/240323766
+  facilities: {has_toilets: true, has_showers: true, is_free: false}
+
+broken-hill:
+  name: Broken Hill
+  category: town
+  description: >-
+    Heritage-listed mining city, with galleries and every service an outback trip needs.
+  importance: 80
+  lat: -31.965
+  lng: 141.45111
+  time_zone: Australia/Broken_Hill
+  osm_reference: node/113763535
+  facilities: {has_fuel: true, has_diesel: true}
+
+silverton:
+  name: Silverton
+  category: town
+  description: >-
+    Near-empty silver town and much-used film set, with a well-known pub.
+  importance: 80
+  lat: -31.885
+  lng: 141.223
+  time_zone: Australia/Broken_Hill
+
+mundi-mundi-lookout:
+  name: Mundi Mundi Lookout
+  category: lookout
+  description: >-
+    The Barrier Ranges end here, above a plain that runs flat to the horizon. Best at sunset.
+  importance: 80
+  lat: -31.8474
+  lng: 141.20263
+  time_zone: Australia/Broken_Hill
+  nearest_town: Silverton
+  osm_reference: node/1756289105
+
+menindee:
+  name: Menindee
+  category: town
+  description: >-
+    Darling River town beside a chain of lakes. Burke and Wills stayed here in 1860.
+  importance: 70
+  lat: -32.39223
+  lng: 142.4163
+  time_zone: Australia/Sydney
+  osm_reference: node/113465381
+  facilities: {has_fuel: true}
+
+pooncarie:
+  name: Pooncarie
+  category: town
+  description: >-
+    Small former river port on the Darling, north-west of Mungo.
+  importance: 60
+  lat: -33.38167
+  lng: 142.56778
+  time_zone: Australia/Sydney
+  osm_reference: node/117211266
+  facilities: {has_fuel: true}
+
+walls-of-china:
+  name: Walls of China
+  category: lookout
+  description: >-
+    Wind-carved sand and clay on the shore of dry Lake Mungo, where people have lived for more than
+    40,000 years.
+  importance: 90
+  lat: -33.74165
+  lng: 143.12783
+  time_zone: Australia/Sydney
+  nearest_town: Pooncarie
+  park_name: Mungo National Park
+  osm_reference: node/1936300596
+
+wentworth:
+  name: Wentworth
+  category: town
+  description: >-
+    River town where the Darling meets the Murray.
+  importance: 60
+  lat: -34.10773
+  lng: 141.9193
+  time_zone: Australia/Sydney
+  osm_reference: node/72773523
+  facilities: {has_fuel: true}
+
+hay:
+  name: Hay
+  category: town
+  description: >-
+    Murrumbidgee town in the middle of a vast, flat saltbush plain.
+  importance: 60
+  lat: -34.50879
+  lng: 144.84366
+  time_zone: Australia/Sydney
+  osm_reference: node/1887069258
+  facilities: {has_fuel: true, has_diesel: true}

@@ -1,0 +1,518 @@
+alice-springs:
+  name: Alice Springs
+  category: town
+  description: >-
+    The hub of Central Australia, between the East and West MacDonnell Ranges, with every service.
+  importance: 80
+  lat: -23.69839
+  lng: 133.88129
+  time_zone: Australia/Darwin
+  osm_reference: node/29341070
+  facilities: {has_fuel: true, has_diesel: true}
+
+anzac-hill:
+  name: Anzac Hill
+  category: lookout
+  description: >-
+    War memorial with a view over Alice Springs to Heavitree Gap.
+  importance: 70
+  lat: -23.69472
+  lng: 133.88218
+  time_zone: Australia/Darwin
+  nearest_town: Alice Springs
+  osm_reference: node/300759105
+
+simpsons-gap:
+  name: Simpsons Gap
+  category: other
+  description: >-
+    A short walk up a sandy creek to a cleft in the range, where rock-wallabies live.
+  importance: 80
+  lat: -23.72309
+  lng: 133.73501
+  time_zone: Australia/Darwin
+  nearest_town: Ilparpa
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/322865750
+  facilities: {has_toilets: true}
+
+standley-chasm:
+  name: Standley Chasm
+  category: other
+  description: >-
+    Angkerle Atwatye is a narrow slot whose walls glow red around midday. Aboriginal owned, with an
+    entry fee.
+  importance: 80
+  lat: -23.71613
+  lng: 133.4707
+  time_zone: Australia/Darwin
+  nearest_town: Ilparpa
+
+ellery-creek-big-hole:
+  name: Ellery Creek Big Hole
+  category: swimming
+  description: >-
+    Deep waterhole between red cliffs. The water is very cold, even in summer.
+  importance: 90
+  lat: -23.77951
+  lng: 133.07295
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/1811173014
+  facilities: {has_toilets: true}
+
+ormiston-gorge:
+  name: Ormiston Gorge
+  category: swimming
+  description: >-
+    Near-permanent waterhole under towering walls, and the start of the Pound walk.
+  importance: 90
+  lat: -23.62675
+  lng: 132.72838
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/77923044
+
+mount-sonder-lookout:
+  name: Mount Sonder Lookout
+  category: lookout
+  description: >-
+    View across the Finke River to Mount Sonder (Rwetyepme), which Albert Namatjira often painted.
+  importance: 70
+  lat: -23.67715
+  lng: 132.66931
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/77962027
+
+hermannsburg:
+  name: Hermannsburg
+  category: town
+  description: >-
+    Ntaria is a Western Arrernte community with a historic Lutheran mission.
+  importance: 70
+  lat: -23.94277
+  lng: 132.77946
+  time_zone: Australia/Darwin
+  osm_reference: node/2365278670
+  facilities: {has_fuel: true}
+
+palm-valley-track:
+  name: Palm Valley Track
+  category: track
+  description: >-
+    Follows the sandy, rocky bed of the Finke River to a valley of rare red cabbage palms. Needs
+    high clearance.
+  importance: 90
+  lat: -24.0575
+  lng: 132.7466
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Finke Gorge National Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 21.1
+    points:
+      - {lat: -23.9428, lng: 132.7795}
+      - {lat: -24.0575, lng: 132.7466}
+      - {lat: -24.0479, lng: 132.7111}
+
+palm-valley-campground:
+  name: Palm Valley Campground
+  category: campsite
+  description: >-
+    Creekside camp under red cliffs in Finke Gorge.
+  importance: 80
+  lat: -24.05754
+  lng: 132.7466
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Finke Gorge National Park
+  osm_reference: node/1811191345
+  facilities: {has_toilets: true, has_showers: true, requires_four_wheel_drive: true}
+
+mereenie-loop:
+  name: Mereenie Loop
+  category: track
+  description: >-
+    Corrugated back road through Aboriginal land between the West MacDonnells and Kings Canyon. A
+    permit is needed.
+  importance: 80
+  lat: -24.0601
+  lng: 131.4012
+  time_zone: Australia/Darwin
+  nearest_town: Kings Canyon Resort
+  track:
+    length_km: 156.7
+    points:
+      - {lat: -23.891, lng: 132.3554}
+      - {lat: -23.8875, lng: 131.7946}
+      - {lat: -24.0601, lng: 131.4012}
+      - {lat: -24.2494, lng: 131.5125}
+
+kings-canyon:
+  name: Kings Canyon
+  category: other
+  description: >-
+    Sheer sandstone walls and weathered domes at Watarrka. Start the 6 km rim walk early, before the
+    heat.
+  importance: 100
+  lat: -24.25012
+  lng: 131.57849
+  time_zone: Australia/Darwin
+  nearest_town: Kings Canyon Resort
+  park_name: Watarrka National Park
+
+kings-canyon-resort:
+  name: Kings Canyon Resort
+  category: campsite
+  description: >-
+    Campground with a store and fuel, a short drive from the canyon.
+  importance: 70
+  lat: -24.24939
+  lng: 131.51246
+  time_zone: Australia/Darwin
+  nearest_town: Kings Canyon Resort
+  osm_reference: way/227651553
+  facilities: {has_toilets: true, is_free: false, has_fuel: true}
+
+mount-conner-lookout:
+  name: Mount Conner Lookout
+  category: lookout
+  description: >-
+    Roadside view of a flat-topped mountain that is often mistaken for Uluru.
+  importance: 70
+  lat: -25.30531
+  lng: 131.93922
+  time_zone: Australia/Darwin
+  nearest_town: Mutitjulu
+  osm_reference: node/300756718
+  facilities: {has_toilets: true}
+
+yulara:
+  name: Yulara
+  category: town
+  description: >-
+    Resort village for Uluru, with a campground and a supermarket. There is no camping in the
+    national park.
+  importance: 70
+  lat: -25.24101
+  lng: 130.98694
+  time_zone: Australia/Darwin
+  osm_reference: node/51186044
+  facilities: {has_fuel: true, has_diesel: true}
+
+kulgera-roadhouse:
+  name: Kulgera Roadhouse
+  category: fuel
+  description: >-
+    The first pub and fuel in the Territory when coming from the south.
+  importance: 60
+  lat: -25.8396
+  lng: 133.30025
+  time_zone: Australia/Darwin
+  nearest_town: Kulgera
+  osm_reference: way/450349656
+  facilities: {has_fuel: true}
+
+rainbow-valley-campground:
+  name: Rainbow Valley Campground
+  category: campsite
+  description: >-
+    Camp near a banded sandstone bluff and claypan, at their best in the late afternoon.
+  importance: 80
+  lat: -24.3301
+  lng: 133.63245
+  time_zone: Australia/Darwin
+  nearest_town: Titjikala
+  park_name: Rainbow Valley Conservation Reserve
+  osm_reference: node/1811193363
+  facilities: {has_toilets: true, is_free: false}
+
+chambers-pillar-campground:
+  name: Chambers Pillar Campground
+  category: campsite
+  description: >-
+    Desert camp by a 50 m sandstone column that early travellers used as a landmark.
+  importance: 80
+  lat: -24.87255
+  lng: 133.82806
+  time_zone: Australia/Darwin
+  nearest_town: Titjikala
+  park_name: Chamber's Pillar Historical Reserve
+  osm_reference: way/226848192
+  facilities: {has_toilets: true, is_free: false, requires_four_wheel_drive: true}
+
+trephina-gorge-campground:
+  name: Trephina Gorge Campground
+  category: campsite
+  description: >-
+    Camp near a sandy gorge lined with river red gums, in the quieter East MacDonnells.
+  importance: 80
+  lat: -23.52162
+  lng: 134.39632
+  time_zone: Australia/Darwin
+  nearest_town: Amoonguna
+  park_name: Trephina Gorge Nature Park
+  osm_reference: node/879948792
+  facilities: {has_toilets: true, is_free: false}
+
+ti-tree:
+  name: Ti Tree
+  category: town
+  description: >-
+    Small Stuart Highway town about 190 km north of Alice Springs.
+  importance: 60
+  lat: -22.12953
+  lng: 133.41751
+  time_zone: Australia/Darwin
+  osm_reference: node/2353455973
+  facilities: {has_fuel: true, has_diesel: true}
+
+devils-marbles-campground:
+  name: Devils Marbles Campground
+  category: campsite
+  description: >-
+    Camp among the huge, rounded granite boulders of Karlu Karlu, a sacred site.
+  importance: 80
+  lat: -20.56806
+  lng: 134.26417
+  time_zone: Australia/Darwin
+  nearest_town: Mungkarta
+  osm_reference: node/1811171878
+  facilities: {has_toilets: true, is_free: false}
+
+tennant-creek:
+  name: Tennant Creek
+  category: town
+  description: >-
+    Gold town, and the main service centre of the Barkly.
+  importance: 60
+  lat: -19.64816
+  lng: 134.18999
+  time_zone: Australia/Darwin
+  osm_reference: node/1852930060
+  facilities: {has_fuel: true, has_diesel: true}
+
+barkly-homestead:
+  name: Barkly Homestead
+  category: fuel
+  description: >-
+    The only roadhouse on the long run between the Stuart Highway and Camooweal.
+  importance: 60
+  lat: -19.71086
+  lng: 135.8277
+  time_zone: Australia/Darwin
+  nearest_town: Wutunugurra
+  osm_reference: node/2001869813
+  facilities: {has_fuel: true, has_diesel: true}
+
+elliott:
+  name: Elliott
+  category: town
+  description: >-
+    Small highway town about halfway between Darwin and Alice Springs.
+  importance: 60
+  lat: -17.55586
+  lng: 133.54341
+  time_zone: Australia/Darwin
+  osm_reference: node/2001912353
+  facilities: {has_fuel: true, has_diesel: true}
+
+daly-waters:
+  name: Daly Waters
+  category: town
+  description: >-
+    Tiny settlement with a wartime airfield and a pub hung with travellers' mementos.
+  importance: 70
+  lat: -16.254
+  lng: 133.37
+  time_zone: Australia/Darwin
+  facilities: {has_fuel: true}
+
+darwin:
+  name: Darwin
+  category: town
+  description: >-
+    The Territory's tropical capital, and the starting point for Litchfield and Kakadu.
+  importance: 60
+  lat: -12.46044
+  lng: 130.84105
+  time_zone: Australia/Darwin
+  is_coastal: true
+  osm_reference: node/1639099539
+  facilities: {has_fuel: true}
+
+batchelor:
+  name: Batchelor
+  category: town
+  description: >-
+    Leafy small town at the entrance to Litchfield.
+  importance: 60
+  lat: -13.04681
+  lng: 131.02836
+  time_zone: Australia/Darwin
+  osm_reference: node/31432758
+  facilities: {has_fuel: true}
+
+florence-falls:
+  name: Florence Falls
+  category: swimming
+  description: >-
+    Twin falls and a plunge pool in monsoon forest, down a long staircase. Swim only where signs
+    allow.
+  importance: 90
+  lat: -13.09888
+  lng: 130.7807
+  time_zone: Australia/Darwin
+  nearest_town: Batchelor
+  park_name: Litchfield National Park
+
+wangi-falls:
+  name: Wangi Falls
+  category: swimming
+  description: >-
+    Litchfield's biggest swimming hole. It closes when currents or crocodiles are a risk, so follow
+    the signs.
+  importance: 80
+  lat: -13.16351
+  lng: 130.6853
+  time_zone: Australia/Darwin
+  nearest_town: Batchelor
+  park_name: Litchfield National Park
+
+wangi-falls-campground:
+  name: Wangi Falls Campground
+  category: campsite
+  description: >-
+    Popular camp within walking distance of the falls.
+  importance: 70
+  lat: -13.16324
+  lng: 130.68022
+  time_zone: Australia/Darwin
+  nearest_town: Batchelor
+  park_name: Litchfield National Park
+  osm_reference: node/1811202304
+  facilities: {allows_dogs: false, has_toilets: true, is_free: false}
+
+reynolds-river-track:
+  name: Reynolds River Track
+  category: track
+  description: >-
+    Dry-season track past termite mounds and through deep river crossings in southern Litchfield.
+    Crocodile country: never wade a crossing.
+  importance: 80
+  lat: -13.405
+  lng: 130.7818
+  time_zone: Australia/Darwin
+  nearest_town: Daly River
+  park_name: Litchfield National Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 46.7
+    points:
+      - {lat: -13.2112, lng: 130.6955}
+      - {lat: -13.405, lng: 130.7818}
+      - {lat: -13.5261, lng: 130.8199}
+
+adelaide-river:
+  name: Adelaide River
+  category: town
+  description: >-
+    Stuart Highway town with a Second World War cemetery.
+  importance: 60
+  lat: -13.23877
+  lng: 131.10701
+  time_zone: Australia/Darwin
+  osm_reference: node/31432426
+  facilities: {has_fuel: true, has_diesel: true}
+
+pine-creek:
+  name: Pine Creek
+  category: town
+  description: >-
+    Old gold town at the southern turn-off to Kakadu.
+  importance: 60
+  lat: -13.82402
+  lng: 131.83548
+  time_zone: Australia/Darwin
+  osm_reference: node/31562954
+  facilities: {has_fuel: true}
+
+jabiru:
+  name: Jabiru
+  category: town
+  description: >-
+    The only town in Kakadu, with a supermarket and a crocodile-shaped hotel.
+  importance: 70
+  lat: -12.67383
+  lng: 132.83659
+  time_zone: Australia/Darwin
+  osm_reference: node/324836496
+  facilities: {has_fuel: true}
+
+nawurlandja-lookout:
+  name: Nawurlandja Lookout
+  category: lookout
+  description: >-
+    A short climb up a rock slope to a view of Burrungkuy (Nourlangie) and the Arnhem Land
+    escarpment.
+  importance: 80
+  lat: -12.8605
+  lng: 132.7928
+  time_zone: Australia/Darwin
+  nearest_town: Djirrbiyak
+  park_name: Kakadu National Park
+  osm_reference: node/282610989
+
+katherine:
+  name: Katherine
+  category: town
+  description: >-
+    Crossroads town with every service, where the road to the Kimberley leaves the Stuart Highway.
+  importance: 70
+  lat: -14.46462
+  lng: 132.2636
+  time_zone: Australia/Darwin
+  osm_reference: node/32621006
+  facilities: {has_fuel: true, has_diesel: true}
+
+baruwei-lookout:
+  name: Baruwei Lookout
+  category: lookout
+  description: >-
+    A steep walk to a view over the mouth of Nitmiluk (Katherine) Gorge.
+  importance: 80
+  lat: -14.31133
+  lng: 132.42629
+  time_zone: Australia/Darwin
+  nearest_town: Tindal
+  park_name: Nitmiluk National Park
+  osm_reference: node/1883311177
+
+mataranka:
+  name: Mataranka
+  category: town
+  description: >-
+    Small highway town known for its thermal pools.
+  importance: 60
+  lat: -14.92788
+  lng: 133.06906
+  time_zone: Australia/Darwin
+  osm_reference: node/32620998
+  facilities: {has_fuel: true, has_diesel: true}
+
+timber-creek:
+  name: Timber Creek
+  category: town
+  description: >-
+    Fishing town on the Victoria River, and the last fuel before Kununurra.
+  importance: 60
+  lat: -15.6562
+  lng: 130.48055
+  time_zone: Australia/Darwin
+  osm_reference: node/1842599418
+  facilities: {has_fuel: true}

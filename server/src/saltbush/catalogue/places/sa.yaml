@@ -1,0 +1,483 @@
+adelaide:
+  name: Adelaide
+  category: town
+  description: >-
+    The state capital, and the usual starting point for the Flinders Ranges and the desert tracks.
+  importance: 60
+  lat: -34.92818
+  lng: 138.59993
+  time_zone: Australia/Adelaide
+  osm_reference: node/941125358
+  facilities: {has_fuel: true, has_diesel: true}
+
+clare:
+  name: Clare
+  category: town
+  description: >-
+    Wine town known for riesling, on the inland road to the Flinders Ranges.
+  importance: 60
+  lat: -33.83339
+  lng: 138.612
+  time_zone: Australia/Adelaide
+  osm_reference: node/249338605
+  facilities: {has_fuel: true}
+
+melrose:
+  name: Melrose
+  category: town
+  description: >-
+    The oldest town in the Flinders Ranges, at the foot of Mount Remarkable.
+  importance: 70
+  lat: -32.82659
+  lng: 138.18757
+  time_zone: Australia/Adelaide
+  osm_reference: node/2272268803
+  facilities: {has_fuel: true, has_diesel: true}
+
+alligator-gorge:
+  name: Alligator Gorge
+  category: other
+  description: >-
+    Steps lead down into a narrow gorge of red quartzite. The road in is steep and unsuitable for
+    caravans.
+  importance: 80
+  lat: -32.73718
+  lng: 138.0755
+  time_zone: Australia/Adelaide
+  nearest_town: Wilmington
+  park_name: Mount Remarkable National Park
+
+mambray-creek-campground:
+  name: Mambray Creek Campground
+  category: campsite
+  description: >-
+    Camp among river red gums on the western side of Mount Remarkable, where emus wander through.
+  importance: 70
+  lat: -32.83958
+  lng: 138.03706
+  time_zone: Australia/Adelaide
+  nearest_town: Melrose
+  park_name: Mount Remarkable National Park
+  osm_reference: way/513628134
+  facilities: {has_toilets: true, has_showers: true}
+
+port-augusta:
+  name: Port Augusta
+  category: town
+  description: >-
+    Crossroads city at the head of Spencer Gulf. Stock up here before heading north or west.
+  importance: 60
+  lat: -32.49088
+  lng: 137.76399
+  time_zone: Australia/Adelaide
+  osm_reference: node/29386608
+  facilities: {has_fuel: true, has_diesel: true}
+
+quorn:
+  name: Quorn
+  category: town
+  description: >-
+    Old railway town of stone pubs, and home of the Pichi Richi steam railway.
+  importance: 70
+  lat: -32.34694
+  lng: 138.04212
+  time_zone: Australia/Adelaide
+  osm_reference: node/32691509
+  facilities: {has_fuel: true}
+
+warren-gorge:
+  name: Warren Gorge
+  category: campsite
+  description: >-
+    Bush camp under rocky ridges, with a good chance of seeing yellow-footed rock-wallabies.
+  importance: 70
+  lat: -32.18262
+  lng: 138.00747
+  time_zone: Australia/Adelaide
+  nearest_town: Quorn
+  osm_reference: node/1811203220
+  facilities: {has_toilets: true}
+
+hawker:
+  name: Hawker
+  category: town
+  description: >-
+    Small service town, and the southern gateway to Wilpena Pound.
+  importance: 70
+  lat: -31.88762
+  lng: 138.42271
+  time_zone: Australia/Adelaide
+  osm_reference: node/2300348834
+  facilities: {has_fuel: true}
+
+stokes-hill-lookout:
+  name: Stokes Hill Lookout
+  category: lookout
+  description: >-
+    Bare hilltop with a view of the walls of Wilpena Pound and the ranges all round.
+  importance: 80
+  lat: -31.45849
+  lng: 138.73614
+  time_zone: Australia/Adelaide
+  nearest_town: Blinman
+  osm_reference: node/772357603
+
+razorback-lookout:
+  name: Razorback Lookout
+  category: lookout
+  description: >-
+    The much-photographed view down Bunyeroo Valley to the Heysen Range.
+  importance: 90
+  lat: -31.41087
+  lng: 138.58344
+  time_zone: Australia/Adelaide
+  nearest_town: Blinman
+  osm_reference: node/1334499346
+
+bunyeroo-road:
+  name: Bunyeroo Road
+  category: track
+  description: >-
+    Gravel scenic drive over the Razorback and along the creek bed of Bunyeroo Gorge to Brachina.
+  importance: 90
+  lat: -31.4109
+  lng: 138.5834
+  time_zone: Australia/Adelaide
+  nearest_town: Blinman
+  track:
+    length_km: 23.9
+    points:
+      - {lat: -31.4869, lng: 138.65}
+      - {lat: -31.4109, lng: 138.5834}
+      - {lat: -31.3341, lng: 138.5864}
+
+moralana-scenic-drive:
+  name: Moralana Scenic Drive
+  category: track
+  description: >-
+    Easy gravel road between the Elder Range and the southern wall of Wilpena Pound.
+  importance: 70
+  lat: -31.606
+  lng: 138.5129
+  time_zone: Australia/Adelaide
+  nearest_town: Hawker
+  track:
+    length_km: 30.4
+    points:
+      - {lat: -31.7189, lng: 138.5299}
+      - {lat: -31.606, lng: 138.5129}
+      - {lat: -31.5319, lng: 138.4258}
+
+blinman:
+  name: Blinman
+  category: town
+  description: >-
+    Former copper town high in the Flinders Ranges, with a pub and an underground mine tour.
+  importance: 70
+  lat: -31.115
+  lng: 138.689
+  time_zone: Australia/Adelaide
+
+parachilna:
+  name: Parachilna
+  category: town
+  description: >-
+    A few buildings on the plain west of the ranges, best known for the Prairie Hotel.
+  importance: 70
+  lat: -31.132
+  lng: 138.396
+  time_zone: Australia/Adelaide
+
+leigh-creek:
+  name: Leigh Creek
+  category: town
+  description: >-
+    Former coal town, and a supply stop for the northern Flinders and the desert tracks.
+  importance: 60
+  lat: -30.59321
+  lng: 138.4031
+  time_zone: Australia/Adelaide
+  osm_reference: node/3442199307
+  facilities: {has_fuel: true, has_diesel: true}
+
+marree:
+  name: Marree
+  category: town
+  description: >-
+    Old Ghan railway and cameleer town, where the Oodnadatta and Birdsville tracks begin.
+  importance: 80
+  lat: -29.64747
+  lng: 138.06356
+  time_zone: Australia/Adelaide
+  osm_reference: node/1971392381
+  facilities: {has_fuel: true}
+
+oodnadatta-track-william-creek-to-oodnadatta:
+  name: 'Oodnadatta Track: William Creek to Oodnadatta'
+  category: track
+  description: >-
+    Gibber plains, red dunes and ruined railway sidings, with no fuel on the way. Closes after rain.
+  importance: 90
+  lat: -27.9022
+  lng: 135.8084
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  track:
+    length_km: 226.1
+    points:
+      - {lat: -28.908, lng: 136.34}
+      - {lat: -28.3307, lng: 135.8461}
+      - {lat: -27.9022, lng: 135.8084}
+      - {lat: -27.5465, lng: 135.4471}
+
+lake-eyre-south-lookout:
+  name: Lake Eyre South Lookout
+  category: lookout
+  description: >-
+    Roadside view over the southern part of Kati Thanda-Lake Eyre, usually a sheet of salt. Never
+    drive onto the lake.
+  importance: 80
+  lat: -29.48638
+  lng: 137.17991
+  time_zone: Australia/Adelaide
+  nearest_town: Marree
+  osm_reference: node/430096359
+
+coward-springs-campground:
+  name: Coward Springs Campground
+  category: campsite
+  description: >-
+    Privately run oasis camp at an old railway siding, with date palms and a small warm artesian
+    spa.
+  importance: 90
+  lat: -29.40018
+  lng: 136.81197
+  time_zone: Australia/Adelaide
+  nearest_town: William Creek
+  osm_reference: node/1811169282
+  facilities: {has_toilets: true}
+
+william-creek:
+  name: William Creek
+  category: town
+  description: >-
+    A pub, an airstrip and a campground, surrounded by Anna Creek cattle station.
+  importance: 80
+  lat: -28.908
+  lng: 136.34
+  time_zone: Australia/Adelaide
+  facilities: {has_fuel: true}
+
+algebuckina-bridge:
+  name: Algebuckina Bridge
+  category: campsite
+  description: >-
+    Bush camping near the long iron bridge that carried the Old Ghan over the Neales River.
+  importance: 80
+  lat: -27.90216
+  lng: 135.80838
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  osm_reference: node/9863841810
+
+oodnadatta:
+  name: Oodnadatta
+  category: town
+  description: >-
+    Small desert town that was the end of the railway until the line reached Alice Springs in 1929.
+  importance: 80
+  lat: -27.54652
+  lng: 135.44708
+  time_zone: Australia/Adelaide
+  osm_reference: node/1969399263
+  facilities: {has_fuel: true}
+
+pink-roadhouse:
+  name: Pink Roadhouse
+  category: fuel
+  description: >-
+    Oodnadatta's bright pink landmark, with fuel, meals, supplies and news of the tracks.
+  importance: 80
+  lat: -27.54884
+  lng: 135.44813
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  osm_reference: node/430120681
+  facilities: {has_fuel: true}
+
+painted-desert-lookout:
+  name: Painted Desert Lookout
+  category: lookout
+  description: >-
+    Eroded hills banded in ochre, white and red, on Arckaringa Station. Best early or late in the
+    day.
+  importance: 80
+  lat: -27.90908
+  lng: 134.82143
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  osm_reference: node/9823971517
+
+arckaringa-homestead:
+  name: Arckaringa Homestead
+  category: campsite
+  description: >-
+    Station camp a short drive from the Painted Desert.
+  importance: 70
+  lat: -27.93667
+  lng: 134.73833
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  osm_reference: node/1811159653
+
+coober-pedy:
+  name: Coober Pedy
+  category: town
+  description: >-
+    Opal town where homes, churches and motels are dug underground. Watch for open shafts off the
+    roads.
+  importance: 90
+  lat: -29.01337
+  lng: 134.75362
+  time_zone: Australia/Adelaide
+  osm_reference: node/29383350
+  facilities: {has_fuel: true}
+
+marla:
+  name: Marla
+  category: town
+  description: >-
+    Highway service stop at the northern end of the Oodnadatta Track.
+  importance: 60
+  lat: -27.30312
+  lng: 133.62179
+  time_zone: Australia/Adelaide
+  osm_reference: node/2014728601
+  facilities: {has_fuel: true, has_diesel: true}
+
+glendambo:
+  name: Glendambo
+  category: town
+  description: >-
+    Stuart Highway service stop. Heading north, the next fuel is about 250 km away in Coober Pedy.
+  importance: 60
+  lat: -30.96838
+  lng: 135.75021
+  time_zone: Australia/Adelaide
+  osm_reference: node/1858568779
+  facilities: {has_fuel: true}
+
+roxby-downs:
+  name: Roxby Downs
+  category: town
+  description: >-
+    Modern mining town with a supermarket, at the southern end of the Borefield Road.
+  importance: 60
+  lat: -30.56526
+  lng: 136.89418
+  time_zone: Australia/Adelaide
+  osm_reference: node/2286747935
+  facilities: {has_fuel: true}
+
+dalhousie-springs-campground:
+  name: Dalhousie Springs Campground
+  category: campsite
+  description: >-
+    Camp beside the warm springs, and the last with facilities before the Simpson Desert. A Desert
+    Parks Pass is needed.
+  importance: 80
+  lat: -26.42361
+  lng: 135.50289
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  park_name: Witjira National Park
+  osm_reference: node/1811170630
+  facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
+mungerannie-hotel:
+  name: Mungerannie Hotel
+  category: fuel
+  description: >-
+    The only pub and fuel stop on the Birdsville Track. Ring ahead to check that it is trading.
+  importance: 70
+  lat: -28.0192
+  lng: 138.66329
+  time_zone: Australia/Adelaide
+  osm_reference: node/1971327584
+  facilities: {has_fuel: true, has_diesel: true}
+
+birdsville-track-marree-to-mungerannie:
+  name: 'Birdsville Track: Marree to Mungerannie'
+  category: track
+  description: >-
+    The southern half of the old stock route, over stony plains and the Cooper Creek floodplain.
+    Closes after rain.
+  importance: 80
+  lat: -28.6004
+  lng: 138.7138
+  time_zone: Australia/Adelaide
+  nearest_town: Marree
+  track:
+    length_km: 246.9
+    points:
+      - {lat: -29.6475, lng: 138.0636}
+      - {lat: -29.2749, lng: 138.3742}
+      - {lat: -28.6004, lng: 138.7138}
+      - {lat: -28.0192, lng: 138.6633}
+
+birdsville-track-mungerannie-to-birdsville:
+  name: 'Birdsville Track: Mungerannie to Birdsville'
+  category: track
+  description: >-
+    A long, empty day between the dunes and Sturt Stony Desert, with no fuel on the way. Closes
+    after rain.
+  importance: 80
+  lat: -26.123
+  lng: 139.4026
+  time_zone: Australia/Adelaide
+  nearest_town: Birdsville
+  track:
+    length_km: 312.1
+    points:
+      - {lat: -28.0192, lng: 138.6633}
+      - {lat: -27.0344, lng: 138.9057}
+      - {lat: -26.123, lng: 139.4026}
+      - {lat: -25.8981, lng: 139.3523}
+
+ceduna:
+  name: Ceduna
+  category: town
+  description: >-
+    Oyster town on Murat Bay, and the last large town before the Nullarbor.
+  importance: 60
+  lat: -32.12636
+  lng: 133.67422
+  time_zone: Australia/Adelaide
+  is_coastal: true
+  osm_reference: node/32024642
+  facilities: {has_fuel: true, has_diesel: true}
+
+kimba:
+  name: Kimba
+  category: town
+  description: >-
+    Wheat town on the Eyre Highway, with painted silos and the Big Galah.
+  importance: 60
+  lat: -33.14034
+  lng: 136.41676
+  time_zone: Australia/Adelaide
+  osm_reference: node/2143386970
+  facilities: {has_fuel: true, has_diesel: true}
+
+nullarbor-roadhouse:
+  name: Nullarbor Roadhouse
+  category: fuel
+  description: >-
+    Eyre Highway roadhouse on the treeless plain, near the Head of Bight.
+  importance: 60
+  lat: -31.45021
+  lng: 130.89624
+  time_zone: Australia/Adelaide
+  nearest_town: Yalata
+  osm_reference: node/14364066803
+  facilities: {has_toilets: true, has_fuel: true, has_diesel: true}
