@@ -3,6 +3,8 @@
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from saltbush.auth.router import router as auth_router
 from saltbush.billing.router import router as billing_router
@@ -10,6 +12,7 @@ from saltbush.catalogue.router import router as catalogue_router
 from saltbush.community.router import router as community_router
 from saltbush.errors import add_error_handlers
 from saltbush.guide.router import router as guide_router
+from saltbush.health import router as health_router
 from saltbush.itineraries.router import router as itineraries_router
 from saltbush.lifespan import manage_lifespan
 from saltbush.live.router import router as live_router
@@ -21,7 +24,17 @@ from saltbush.planning.router import router as planning_router
 from saltbush.routing.router import router as routing_router
 from saltbush.schemas import ErrorBody
 
+# The largest upload, 10 MB, with its multipart framing.
+MAX_REQUEST_BYTES = 11 * 1024 * 1024
+# A download's progress needs the Content-Length of the map archive, which compression would remove.
+UNCOMPRESSED_CONTENT_TYPES = (
+    *DEFAULT_EXCLUDED_CONTENT_TYPES,
+    "application/octet-stream",
+    "application/vnd.pmtiles",
+)
+
 ROUTERS = [
+    health_router,
     auth_router,
     billing_router,
     places_router,
@@ -54,6 +67,13 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     add_error_handlers(api)
+    api.add_middleware(
+        GZipMiddleware,
+        minimum_size=2000,
+        compresslevel=3,
+        exclude_content_types=UNCOMPRESSED_CONTENT_TYPES,
+    )
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     for router in ROUTERS:
         api.include_router(router)
     return api

@@ -32,7 +32,8 @@ export function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   const status = response?.status ?? null;
   const body = errorBodySchema.safeParse(response?.data);
-  return body.success
-    ? new ApiError(body.data.code, body.data.message, status)
-    : new ApiError('unexpected', 'Something went wrong. Please try again.', status);
+  if (body.success) return new ApiError(body.data.code, body.data.message, status);
+  // The request size limit answers in plain text, before any endpoint runs.
+  if (status === 413) return new ApiError('too_large', 'That’s over the 10 MB limit.', status);
+  return new ApiError('unexpected', 'Something went wrong. Please try again.', status);
 }
