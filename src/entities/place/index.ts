@@ -8,3 +8,4 @@ export { PlacePickerSheet } from './ui/PlacePickerSheet';
 export { PlaceRow } from './ui/PlaceRow';
 export { RatingSummary } from './ui/RatingSummary';
 export { StateChips } from './ui/StateChips';
+export { chooseStateCover } from './config/state-covers';

@@ -7,5 +7,6 @@ export {
   KM_PER_MILE,
   type Units,
 } from './format';
+export { getUsableRangeKm } from './fuel-range';
 export { toggleItem } from './toggle-item';
 export { useDebouncedValue } from './use-debounced-value';

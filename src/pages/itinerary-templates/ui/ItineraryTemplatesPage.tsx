@@ -1,6 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+
+import { useListItineraryTemplates } from '@/shared/api';
+
+import { ItineraryTemplatesScreen } from './ItineraryTemplatesScreen';
 
 export function ItineraryTemplatesPage(): ReactNode {
-  return <Text>ItineraryTemplates</Text>;
+  const navigation = useNavigation();
+  const { data, error, refetch } = useListItineraryTemplates();
+  return (
+    <ItineraryTemplatesScreen
+      templates={data?.items}
+      error={error}
+      onRetry={refetch}
+      onOpen={(templateId) => navigation.navigate('ItineraryTemplate', { templateId })}
+      onBack={navigation.goBack}
+    />
+  );
 }

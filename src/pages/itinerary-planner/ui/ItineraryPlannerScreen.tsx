@@ -1,0 +1,203 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryChip, chooseStateCover, PlacePickerSheet, StateChips } from '@/entities/place';
+import { apiSchemas, type Category, type PlaceRead } from '@/shared/api';
+import { formatCount, formatDuration, toggleItem } from '@/shared/lib';
+import {
+  ActionBar,
+  Button,
+  FormScrollView,
+  Header,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  SegmentedControl,
+  Stepper,
+  SwitchRow,
+  Text,
+  Thumbnail,
+} from '@/shared/ui';
+
+import type { PlanForm } from '../model/plan-form';
+
+const INTERESTS: Category[] = ['track', 'lookout', 'swimming', 'campsite', 'town'];
+
+const ROAD_OPTIONS = [
+  { value: 'any', label: 'Dirt is fine' },
+  { value: 'preferSealed', label: 'Prefer bitumen' },
+] as const;
+
+const ENDPOINTS = {
+  start: { title: 'Start', icon: 'map-marker-outline', pickerTitle: 'Where do you start?' },
+  finish: { title: 'Finish', icon: 'flag-checkered', pickerTitle: 'Where do you finish?' },
+} as const;
+
+type Endpoint = keyof typeof ENDPOINTS;
+
+export type ItineraryPlannerScreenProps = {
+  form: PlanForm;
+  /** A place that the trip must include. It replaces the choice of states. */
+  viaPlace?: PlaceRead;
+  isPlanning: boolean;
+  errorMessage?: string;
+  onChange: (fields: Partial<PlanForm>) => void;
+  onSubmit: () => void;
+  onBack: () => void;
+};
+
+export function ItineraryPlannerScreen({
+  form,
+  viaPlace,
+  isPlanning,
+  errorMessage,
+  onChange,
+  onSubmit,
+  onBack,
+}: ItineraryPlannerScreenProps): ReactNode {
+  const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
+  const { landscape, category } = viaPlace ?? chooseStateCover(form.states);
+
+  function renderEndpointRow(endpoint: Endpoint): ReactNode {
+    const place = form[endpoint];
+    const { title, icon } = ENDPOINTS[endpoint];
+    return (
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <ListRow
+            icon={icon}
+            title={title}
+            value={place?.name ?? 'Anywhere'}
+            trailing={place ? null : undefined}
+            onPress={() => setOpenEndpoint(endpoint)}
+          />
+        </View>
+        {place && (
+          <IconButton
+            icon="close-circle"
+            label={`Clear ${endpoint}`}
+            size={36}
+            color="textSecondary"
+            className="-ml-3 mr-2"
+            onPress={() => onChange({ [endpoint]: null })}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title="Plan a trip" onBack={onBack} />
+      <FormScrollView className="gap-4 px-4 pb-4 pt-1">
+        <View className="flex-row items-center gap-3">
+          <Thumbnail landscape={landscape} category={category} size={56} />
+          <View className="flex-1">
+            <Text variant="section">{viaPlace ? `Around ${viaPlace.name}` : 'Where to?'}</Text>
+            <Text variant="label" color="textSecondary">
+              {viaPlace || form.states.length > 0
+                ? 'You can change every stop afterwards.'
+                : 'Pick some states, or leave it to us.'}
+            </Text>
+          </View>
+        </View>
+        {!viaPlace && (
+          <StateChips states={form.states} onChange={(states) => onChange({ states })} />
+        )}
+        <ListGroup>
+          <ListRow
+            icon="calendar-blank-outline"
+            title="Length"
+            trailing={
+              <Stepper
+                label="days"
+                value={form.dayCount}
+                min={1}
+                max={apiSchemas.createPlanBodyDayCountMax}
+                formatValue={(dayCount) => formatCount(dayCount, 'day')}
+                onChange={(dayCount) => onChange({ dayCount })}
+              />
+            }
+          />
+          <ListRow
+            icon="steering"
+            title="Daily driving"
+            subtitle="At most"
+            trailing={
+              <Stepper
+                label="daily driving"
+                value={form.maxDailyDriveMin}
+                min={120}
+                max={apiSchemas.createPlanBodyMaxDailyDriveMinMax}
+                step={60}
+                formatValue={formatDuration}
+                onChange={(maxDailyDriveMin) => onChange({ maxDailyDriveMin })}
+              />
+            }
+          />
+          {renderEndpointRow('start')}
+          {!form.isLoop && renderEndpointRow('finish')}
+          <SwitchRow
+            icon="sync"
+            title="Loop back to the start"
+            isOn={form.isLoop}
+            onChange={(isLoop) => onChange({ isLoop })}
+          />
+        </ListGroup>
+        <View className="gap-2">
+          <Text role="heading" variant="card">
+            What do you want more of?
+          </Text>
+          <View className="flex-row flex-wrap gap-2">
+            {INTERESTS.map((interest) => (
+              <CategoryChip
+                key={interest}
+                category={interest}
+                isSelected={form.categories.includes(interest)}
+                onPress={() => onChange({ categories: toggleItem(form.categories, interest) })}
+              />
+            ))}
+          </View>
+        </View>
+        <View className="gap-2">
+          <Text role="heading" variant="card">
+            Roads
+          </Text>
+          <SegmentedControl
+            label="Roads"
+            options={ROAD_OPTIONS}
+            value={form.roadPreference}
+            onChange={(roadPreference) => onChange({ roadPreference })}
+          />
+        </View>
+      </FormScrollView>
+      <ActionBar
+        caption={
+          errorMessage !== undefined && (
+            <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />
+          )
+        }
+      >
+        <Button
+          label="Lay out my trip"
+          icon="map-marker-path"
+          className="flex-1"
+          isLoading={isPlanning}
+          onPress={onSubmit}
+        />
+      </ActionBar>
+      <PlacePickerSheet
+        isOpen={openEndpoint !== null}
+        title={ENDPOINTS[openEndpoint ?? 'start'].pickerTitle}
+        suggestionParams={{ category: ['town'], state: viaPlace ? [viaPlace.state] : form.states }}
+        onSelect={(place) => {
+          if (openEndpoint) onChange({ [openEndpoint]: place });
+          setOpenEndpoint(null);
+        }}
+        onClose={() => setOpenEndpoint(null)}
+      />
+    </Screen>
+  );
+}

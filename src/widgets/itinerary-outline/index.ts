@@ -1,0 +1,1 @@
+export { ItineraryOutline } from './ui/ItineraryOutline';

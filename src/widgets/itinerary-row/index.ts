@@ -1,0 +1,1 @@
+export { ItineraryRow } from './ui/ItineraryRow';
