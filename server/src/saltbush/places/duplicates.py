@@ -22,14 +22,13 @@ SIGHT_CATEGORIES = {Category.LOOKOUT, Category.SWIMMING, Category.OTHER}
 CAMPSITE_SUFFIX = re.compile(r" (bush )?camp(ing)? ?(grounds?|sites?|area)?( and picnic area)?$")
 
 
-def get_match_key(place: PlaceRecord) -> MatchKey:
-    """Returns the category and name, less what sources commonly disagree on."""
-    if place.category is Category.TRACK:
-        return place.category, normalise_name(place.name.partition(":")[0])
-    if place.category is Category.CAMPSITE:
-        return place.category, CAMPSITE_SUFFIX.sub("", normalise_name(place.name))
-    category = Category.OTHER if place.category in SIGHT_CATEGORIES else place.category
-    return category, normalise_name(place.name)
+def get_match_key(category: Category, name: str) -> MatchKey:
+    """Returns `category` and `name`, less what sources commonly disagree on."""
+    if category is Category.TRACK:
+        return category, normalise_name(name.partition(":")[0])
+    if category is Category.CAMPSITE:
+        return category, CAMPSITE_SUFFIX.sub("", normalise_name(name))
+    return Category.OTHER if category in SIGHT_CATEGORIES else category, normalise_name(name)
 
 
 def is_within_match_radius(place: PlaceRecord, candidate: PlaceRecord) -> bool:
@@ -45,7 +44,7 @@ class DuplicateIndex[Candidate: PlaceRecord]:
         self.by_reference: dict[str | None, Candidate] = {}
         self.by_match_key: defaultdict[MatchKey, list[Candidate]] = defaultdict(list)
         for candidate in candidates:
-            self.by_match_key[get_match_key(candidate)].append(candidate)
+            self.by_match_key[get_match_key(candidate.category, candidate.name)].append(candidate)
             if candidate.osm_reference:
                 self.by_reference[candidate.osm_reference] = candidate
 
@@ -54,7 +53,7 @@ class DuplicateIndex[Candidate: PlaceRecord]:
         referenced = self.by_reference.get(place.osm_reference)
         namesakes = [
             candidate
-            for candidate in self.by_match_key[get_match_key(place)]
+            for candidate in self.by_match_key[get_match_key(place.category, place.name)]
             if candidate is not referenced and is_within_match_radius(place, candidate)
         ]
         namesakes.sort(key=lambda candidate: measure_distance_km(place, candidate))

@@ -12,8 +12,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.places.columns import build_place_columns
-from saltbush.places.duplicates import DuplicateIndex, get_match_key
+from saltbush.places.duplicates import DuplicateIndex
 from saltbush.places.models import Place
+from saltbush.places.names import normalise_name
 from saltbush.places.schemas import PlaceAttributes, PlaceSource
 
 
@@ -45,7 +46,7 @@ async def find_catalogue_candidates(
     session: AsyncSession, entries: Mapping[str, PlaceAttributes]
 ) -> Sequence[Place]:
     """Returns the catalogue's rows, and the imported rows that could be one of `entries`."""
-    first_words = {get_match_key(entry)[1].partition(" ")[0] for entry in entries.values()}
+    first_words = {normalise_name(entry.name).partition(" ")[0] for entry in entries.values()}
     references = {entry.osm_reference for entry in entries.values() if entry.osm_reference}
     places = await session.scalars(
         select(Place)

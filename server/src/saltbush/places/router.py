@@ -16,7 +16,7 @@ from saltbush.places.schemas import (
     Region,
 )
 from saltbush.places.search import search_pins, search_places
-from saltbush.places.visibility import get_visible_place
+from saltbush.places.visibility import IsPremium, get_visible_place
 from saltbush.schemas import Page
 
 router = APIRouter(tags=["places"])
@@ -24,26 +24,30 @@ router = APIRouter(tags=["places"])
 
 @router.get("/places")
 async def list_places(
-    query: Annotated[PagedPlaceQuery, Query()], session: DatabaseSession
+    query: Annotated[PagedPlaceQuery, Query()], session: DatabaseSession, is_premium: IsPremium
 ) -> PlacePage:
-    return await search_places(session, query, is_premium=False)
+    return await search_places(session, query, is_premium=is_premium)
 
 
 @router.get("/place-pins")
 async def list_place_pins(
-    query: Annotated[PlaceQuery, Query()], session: DatabaseSession
+    query: Annotated[PlaceQuery, Query()], session: DatabaseSession, is_premium: IsPremium
 ) -> PlacePins:
-    return await search_pins(session, query, is_premium=False)
+    return await search_pins(session, query, is_premium=is_premium)
 
 
 @router.get("/places/{place_id}")
-async def get_place(place_id: UUID, session: DatabaseSession) -> PlaceRead:
-    return PlaceRead.model_validate(await get_visible_place(session, place_id, is_premium=False))
+async def get_place(place_id: UUID, session: DatabaseSession, is_premium: IsPremium) -> PlaceRead:
+    return PlaceRead.model_validate(
+        await get_visible_place(session, place_id, is_premium=is_premium)
+    )
 
 
 @router.get("/places/{place_id}/nearest-fuel")
-async def get_nearest_fuel(place_id: UUID, session: DatabaseSession) -> NearbyPlace | None:
-    place = await get_visible_place(session, place_id, is_premium=False)
+async def get_nearest_fuel(
+    place_id: UUID, session: DatabaseSession, is_premium: IsPremium
+) -> NearbyPlace | None:
+    place = await get_visible_place(session, place_id, is_premium=is_premium)
     return await find_nearest_fuel(session, place)
 
 

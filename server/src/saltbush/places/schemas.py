@@ -7,6 +7,8 @@ from pydantic import AfterValidator, Field
 from saltbush.geo import Coordinates, State
 from saltbush.schemas import ApiModel, Page
 
+COASTAL_DISTANCE_KM = 5
+
 
 class Category(StrEnum):
     CAMPSITE = "campsite"

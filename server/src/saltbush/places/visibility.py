@@ -1,13 +1,24 @@
 """Which places a viewer may see."""
 
+from typing import Annotated
 from uuid import UUID
 
+from fastapi import Depends
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from saltbush.auth.dependencies import ViewerTier
+from saltbush.billing.tiers import Tier
 from saltbush.errors import ApiError
 from saltbush.places.models import Place
 from saltbush.places.schemas import PlaceSource, PlaceStatus
+
+
+async def is_premium_viewer(tier: ViewerTier) -> bool:
+    return tier.includes(Tier.PREMIUM)
+
+
+IsPremium = Annotated[bool, Depends(is_premium_viewer)]
 
 
 def build_visibility_filter(*, is_premium: bool) -> ColumnElement[bool]:

@@ -1,0 +1,2 @@
+class GeodataError(Exception):
+    """A build failure whose message tells the operator the cause."""
