@@ -1,4 +1,4 @@
-import type { Entitlement, Tier } from '../api';
+import type { AppleSignIn, Entitlement, GoogleSignIn, Tier } from '../api';
 
 export type PaidTier = Exclude<Tier, 'free'>;
 
@@ -11,8 +11,10 @@ export type Offer = {
   trialDayCount: number;
 };
 
+/** `pending` awaits approval in the store. `unconfirmed` is paid for, but has not reached the server. */
 export type PurchaseResult =
-  { status: 'purchased'; entitlement: Entitlement } | { status: 'pending' | 'cancelled' };
+  | { status: 'purchased'; entitlement: Entitlement }
+  | { status: 'pending' | 'unconfirmed' | 'cancelled' };
 
 export type Billing = {
   getOffers: () => Promise<Offer[]>;
@@ -27,4 +29,20 @@ export type TokenStorage = {
   deleteToken: () => Promise<void>;
 };
 
-export type AccountAdapters = { tokenStorage: TokenStorage };
+/** Each function resolves to null when the user cancels. */
+export type IdentityProviders = {
+  /** Null on Android, which has no Sign in with Apple. */
+  requestAppleIdentity: ((nonce: string) => Promise<AppleSignIn | null>) | null;
+  requestGoogleIdentity: (nonce: string) => Promise<GoogleSignIn | null>;
+};
+
+export type BillingAdapters = {
+  billing: Billing;
+  /** Reports a renewal, a refund or the approval of a pending purchase. Returns the unsubscriber. */
+  subscribeToPurchaseUpdates: (listener: () => void) => () => void;
+};
+
+export type AccountAdapters = BillingAdapters & {
+  tokenStorage: TokenStorage;
+  identityProviders: IdentityProviders;
+};
