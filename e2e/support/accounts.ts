@@ -42,12 +42,12 @@ export async function openApp(
       : options.account;
   const rows = {
     'dev-session-token': account?.token ?? '',
-    session: serialiseStore({
+    'saltbush:session': serialiseStore({
       user: account?.user ?? null,
       ownerId: account?.user.id ?? null,
       hasSeenOnboarding: true,
     }),
-    entitlement: serialiseStore({
+    'saltbush:entitlement': serialiseStore({
       cached: account ? await fetchCachedEntitlement(page, account) : null,
     }),
   };

@@ -5,10 +5,15 @@ import socket
 from functools import cache
 from typing import Any
 
+import email_validator
+
 from dev.accounts.keys import EC_KEY, ROOT_CERTIFICATE_PEM, RSA_KEY, encode_private_key
 from dev.options import DevOptions
 
 GOOGLE_CLIENT_ID = "saltbush-dev"
+
+# Accepts addresses under the reserved .test domain, which the test accounts use.
+email_validator.TEST_ENVIRONMENT = True
 
 
 @cache

@@ -1,8 +1,24 @@
-export { FREE_DAY_LIMIT, type Capability } from './model/capabilities';
+export { openStoreSubscriptions, STORE_NAME } from './lib/store-subscriptions';
+export type { CachedEntitlement } from './model/cached-entitlement';
 export {
+  FREE_DAY_LIMIT,
+  getMinimumTier,
+  includesTier,
+  TIER_LABELS,
+  type Capability,
+  type PaywallReason,
+} from './model/capabilities';
+export {
+  actionAfterPurchase,
   hasCapability,
   openPaywall,
   useCapabilityGuard,
   useHasCapability,
 } from './model/capability-guard';
-export { useTier } from './model/entitlement-store';
+export {
+  checkEntitlement,
+  saveEntitlement,
+  scheduleEntitlementCheck,
+  startEntitlementChecks,
+} from './model/entitlement-checks';
+export { getTier, useCachedEntitlement, useTier } from './model/entitlement-store';

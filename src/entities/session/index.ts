@@ -1,3 +1,11 @@
-export { subscribeToAccountDeletion } from './model/account-deletion';
+export { publishAccountDeletion, subscribeToAccountDeletion } from './model/account-deletion';
+export {
+  completeOnboarding,
+  expireSession,
+  restoreSession,
+  signOut,
+  startSession,
+  updateSessionUser,
+} from './model/session-lifecycle';
 export { getSession, subscribeToSession, useSession } from './model/session-store';
-export { useSignInGuard } from './model/sign-in-guard';
+export { actionAfterSignIn, resumeAfterSignIn, useSignInGuard } from './model/sign-in-guard';

@@ -4,7 +4,7 @@ import type { PaidTier } from '@/shared/device';
 export const FREE_DAY_LIMIT = 2;
 
 /** The lowest tier that has each capability. */
-export const MINIMUM_TIERS = {
+const MINIMUM_TIERS = {
   unlimitedDays: 'basic',
   saveItineraries: 'basic',
   export: 'basic',
@@ -17,6 +17,13 @@ export const MINIMUM_TIERS = {
 } as const satisfies Record<string, PaidTier>;
 
 export type Capability = keyof typeof MINIMUM_TIERS;
+
+/** Why the paywall opened: a locked capability, or the tier that the server asked for. */
+export type PaywallReason = Capability | PaidTier;
+
+export function getMinimumTier(reason: PaywallReason): PaidTier {
+  return reason === 'basic' || reason === 'premium' ? reason : MINIMUM_TIERS[reason];
+}
 
 export const TIER_LABELS: Record<Tier, string> = {
   free: 'Free',

@@ -3,15 +3,15 @@ import { useCallback } from 'react';
 import { createDeferredAction, type Action, type Guard } from '@/entities/session/@x/entitlement';
 import { navigationRef } from '@/shared/navigation';
 
-import { includesCapability, type Capability } from './capabilities';
+import { includesCapability, type Capability, type PaywallReason } from './capabilities';
 import { getTier, useTier } from './entitlement-store';
 
 export const actionAfterPurchase = createDeferredAction();
 
-/** Opens the paywall with `capability` as its reason. `action` runs once the user has gained it. */
-export function openPaywall(capability?: Capability, action?: Action): void {
+/** Opens the paywall. `action` runs once the user has the tier that `reason` needs. */
+export function openPaywall(reason?: PaywallReason, action?: Action): void {
   actionAfterPurchase.set(action);
-  navigationRef.navigate('Paywall', { capability });
+  navigationRef.navigate('Paywall', { reason });
 }
 
 export function hasCapability(capability: Capability): boolean {

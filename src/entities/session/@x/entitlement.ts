@@ -1,2 +1,2 @@
 export { createDeferredAction, type Action, type Guard } from '../model/deferred-action';
-export { getSession, useSession } from '../model/session-store';
+export { getSession, subscribeToSession } from '../model/session-store';

@@ -1,24 +1,30 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { z } from 'zod';
 
-import type { UserRead } from '@/shared/api';
+import { createPersistedStore } from '@/shared/storage';
 
-export type Session = {
+const sessionSchema = z.object({
   /** Null while anonymous. */
-  user: UserRead | null;
+  user: z
+    .object({
+      id: z.string(),
+      email: z.string().nullable(),
+      displayName: z.string(),
+      isModerator: z.boolean(),
+    })
+    .nullable(),
   /** The account whose local data is shown. It outlives a 401, and is null after a sign-out. */
-  ownerId: string | null;
-  hasSeenOnboarding: boolean;
-};
+  ownerId: z.string().nullable(),
+  hasSeenOnboarding: z.boolean(),
+});
 
-export const useSessionStore = create<Session>()(
-  persist((): Session => ({ user: null, ownerId: null, hasSeenOnboarding: false }), {
-    name: 'session',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+type Session = z.infer<typeof sessionSchema>;
+
+export const useSessionStore = createPersistedStore<Session>({
+  name: 'session',
+  version: 1,
+  schema: sessionSchema,
+  initialState: { user: null, ownerId: null, hasSeenOnboarding: false },
+});
 
 export function useSession(): Session {
   return useSessionStore();

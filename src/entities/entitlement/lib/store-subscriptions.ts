@@ -1,0 +1,16 @@
+import { Linking, Platform } from 'react-native';
+
+import { showToast } from '@/shared/ui';
+
+const STORE =
+  Platform.OS === 'android'
+    ? { name: 'Google Play', url: 'https://play.google.com/store/account/subscriptions' }
+    : { name: 'the App Store', url: 'https://apps.apple.com/account/subscriptions' };
+
+export const STORE_NAME = STORE.name;
+
+export function openStoreSubscriptions(): void {
+  Linking.openURL(STORE.url).catch(() =>
+    showToast({ message: `We couldn’t open ${STORE.name}.`, isError: true }),
+  );
+}

@@ -1,0 +1,46 @@
+import { deleteSession, setSessionToken, type SessionRead, type UserRead } from '@/shared/api';
+import type { TokenStorage } from '@/shared/device';
+
+import { getSession, useSessionStore } from './session-store';
+
+/** Loads the stored token. It needs no network, so a relaunch while offline stays signed in. */
+export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
+  const token = await tokenStorage.readToken().catch(() => null);
+  // A token outlives an uninstall on iOS, and is missing from a restored backup on Android.
+  if (token && getSession().user) setSessionToken(token);
+  else await expireSession(tokenStorage);
+}
+
+export async function startSession(
+  tokenStorage: TokenStorage,
+  { token, user }: SessionRead,
+): Promise<void> {
+  await tokenStorage.writeToken(token);
+  setSessionToken(token);
+  useSessionStore.setState({ user, ownerId: user.id, hasSeenOnboarding: true });
+}
+
+/** Clears the token but keeps `ownerId`, so that the account's local data stays visible. */
+export async function expireSession(tokenStorage: TokenStorage): Promise<void> {
+  setSessionToken(null);
+  useSessionStore.setState({ user: null });
+  // A token that cannot be deleted is harmless: `restoreSession` ignores one without a user.
+  await tokenStorage.deleteToken().catch(() => undefined);
+}
+
+/** Signs out on this device at once, and revokes the token if the server is reachable. */
+export async function signOut(tokenStorage: TokenStorage): Promise<void> {
+  if (getSession().user) deleteSession().catch(() => undefined);
+  setSessionToken(null);
+  useSessionStore.setState({ user: null, ownerId: null });
+  await expireSession(tokenStorage);
+}
+
+/** Ignores `user` unless it is the signed-in one, because a reply may arrive after a sign-out. */
+export function updateSessionUser(user: UserRead): void {
+  if (getSession().user?.id === user.id) useSessionStore.setState({ user });
+}
+
+export function completeOnboarding(): void {
+  useSessionStore.setState({ hasSeenOnboarding: true });
+}

@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, Notice, Screen, Text, Touchable } from '@/shared/ui';
+
+import { PROVIDER_LABELS, type SignInOptions } from '../model/sign-in-options';
+import { BrandHero } from './BrandHero';
+
+const TEXTS = {
+  onboarding: {
+    title: 'Take the long way round',
+    message: 'Real camps, tracks and fuel, Australia-wide. Sign in to save and share your trips.',
+    dismissLabel: 'Look around first',
+  },
+  required: {
+    title: 'Sign in to keep going',
+    message: 'New or returning, it takes a moment. You’ll come straight back to where you were.',
+    dismissLabel: 'Not now',
+  },
+  expired: {
+    title: 'Please sign in again',
+    message: 'You’ve been signed out. Your trips and edits are safe on this phone.',
+    dismissLabel: 'Not now',
+  },
+};
+
+type SignInScreenProps = SignInOptions & { reason: keyof typeof TEXTS; onDismiss: () => void };
+
+function DocumentLink({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable role="link" hitSlop={14} onPress={onPress}>
+      <Text variant="caption" weight="medium" color="textSecondary" className="underline">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SignInScreen({
+  reason,
+  providers,
+  pendingProvider,
+  errorMessage,
+  onProviderPress,
+  onEmailPress,
+  onDocumentPress,
+  onDismiss,
+}: SignInScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { title, message, dismissLabel } = TEXTS[reason];
+
+  return (
+    <Screen isFullBleed>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <BrandHero />
+        <View
+          className="-mt-6 gap-2.5 rounded-t-sheet bg-background px-6 pt-6"
+          style={{
+            paddingBottom: Math.max(insets.bottom, 16),
+            pointerEvents: pendingProvider ? 'none' : 'auto',
+          }}
+        >
+          <View className="gap-1.5 pb-2.5">
+            <Text role="heading" variant="display" className="text-center">
+              {title}
+            </Text>
+            <Text variant="card" weight="regular" color="textSecondary" className="text-center">
+              {message}
+            </Text>
+          </View>
+          {errorMessage !== null && (
+            <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />
+          )}
+          <Button label="Email me a sign-in link" icon="email-outline" onPress={onEmailPress} />
+          <View className="flex-row gap-2.5">
+            {providers.map((provider) => (
+              <Button
+                key={provider}
+                label={`${providers.length === 1 ? 'Continue with ' : ''}${PROVIDER_LABELS[provider]}`}
+                aria-label={`Continue with ${PROVIDER_LABELS[provider]}`}
+                icon={provider}
+                variant="outline"
+                className="flex-1"
+                isLoading={provider === pendingProvider}
+                onPress={() => onProviderPress(provider)}
+              />
+            ))}
+          </View>
+          <Touchable
+            className="min-h-11 justify-center self-center px-4"
+            onPress={() => onDismiss()}
+          >
+            <Text variant="card" className="underline">
+              {dismissLabel}
+            </Text>
+          </Touchable>
+          <View className="-mx-3 flex-row flex-wrap justify-center gap-x-1">
+            <Text variant="caption" color="textSecondary">
+              By continuing you accept the
+            </Text>
+            <DocumentLink label="Terms" onPress={() => onDocumentPress('Terms')} />
+            <Text variant="caption" color="textSecondary">
+              and
+            </Text>
+            <DocumentLink label="Privacy Policy" onPress={() => onDocumentPress('Privacy')} />
+          </View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

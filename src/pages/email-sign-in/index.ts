@@ -1,0 +1,1 @@
+export { EmailSignInPage } from './ui/EmailSignInPage';

@@ -1,0 +1,59 @@
+type Credit = { name: string; description: string; url: string };
+
+export const CREDITS: Record<string, Credit[]> = {
+  Data: [
+    {
+      name: 'OpenStreetMap',
+      description:
+        'Roads, tracks, places and the detailed map. © OpenStreetMap contributors, ODbL.',
+      url: 'https://www.openstreetmap.org/copyright',
+    },
+    {
+      name: 'Open-Meteo',
+      description: 'Weather and sea conditions. CC BY 4.0.',
+      url: 'https://open-meteo.com/',
+    },
+    {
+      name: 'GeoNames',
+      description: 'Town names on the overview map. CC BY 4.0.',
+      url: 'https://www.geonames.org/',
+    },
+    {
+      name: 'Natural Earth',
+      description: 'The overview map. Public domain.',
+      url: 'https://www.naturalearthdata.com/',
+    },
+    {
+      name: 'Timezone Boundary Builder',
+      description: 'Time zones. ODbL.',
+      url: 'https://github.com/evansiroky/timezone-boundary-builder',
+    },
+  ],
+  'Software and design': [
+    { name: 'OSRM', description: 'Routing. BSD 2-Clause.', url: 'https://project-osrm.org/' },
+    { name: 'Leaflet', description: 'The map view. BSD 2-Clause.', url: 'https://leafletjs.com/' },
+    { name: 'Protomaps', description: 'Map drawing. BSD 3-Clause.', url: 'https://protomaps.com/' },
+    {
+      name: 'Inter',
+      description: 'The typeface. SIL Open Font License.',
+      url: 'https://rsms.me/inter/',
+    },
+    {
+      name: 'Material Design Icons',
+      description: 'Icons by Pictogrammers. Apache 2.0.',
+      url: 'https://pictogrammers.com/library/mdi/',
+    },
+  ],
+  'Data licences': [
+    {
+      name: 'ODbL',
+      description: 'Open Database License 1.0',
+      url: 'https://opendatacommons.org/licenses/odbl/1-0/',
+    },
+    {
+      name: 'CC BY 4.0',
+      description: 'Creative Commons Attribution 4.0',
+      url: 'https://creativecommons.org/licenses/by/4.0/',
+    },
+  ],
+};

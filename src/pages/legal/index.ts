@@ -1,0 +1,2 @@
+export { DataCreditsPage } from './ui/DataCreditsPage';
+export { PrivacyPage, TermsPage } from './ui/DocumentPages';
