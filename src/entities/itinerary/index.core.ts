@@ -38,7 +38,7 @@ export { snapshotCustomLocation, snapshotFuelStop, snapshotPlace } from './model
 export * from './model/selectors';
 export { buildTimeline } from './model/timeline/build-timeline';
 export type * from './model/timeline/timeline';
-export { buildWaypoints } from './model/waypoints';
+export { buildWaypoints, measureStraightKm } from './model/waypoints';
 export { itinerarySchema } from './model/itinerary';
 export { RECORD_KEY_PREFIX, serialiseRecord, type ItineraryRecord } from './model/store/record';
 export { DEFAULT_DEPARTURE_MINUTE, DEFAULT_STAY_DURATION_MIN } from './config/defaults';

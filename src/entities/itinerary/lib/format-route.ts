@@ -54,7 +54,7 @@ export function describeFuelPlan(plan: FuelPlan, units: Units): { title: string;
         detail: `Some distances are approximate, and the road will be longer. ${range}`,
       };
     case 'fuelStopNeeded':
-      return { title: 'Add a fuel stop', detail: `${longest} ${range}` };
+      return { title: 'Fill up on the way', detail: `${longest} ${range}` };
     case 'noFuel':
       return { title: 'Carry extra fuel', detail: `${longest} ${range}` };
   }

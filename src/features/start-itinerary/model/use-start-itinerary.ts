@@ -43,7 +43,7 @@ async function startItinerary(itinerary: Itinerary, options: StartOptions = {}):
   });
   if (itineraryId === null) return;
   const buildAction = options.replacesScreen ? StackActions.replace : StackActions.push;
-  navigationRef.dispatch(buildAction('ItineraryEditor', { itineraryId }));
+  navigationRef.dispatch(buildAction('ItineraryEditor', { itineraryId, isNew: true }));
 }
 
 /**

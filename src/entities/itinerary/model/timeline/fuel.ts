@@ -1,10 +1,10 @@
 import type { LegFuelStop, RoadDistances } from '@/shared/api';
-import { formatDistance, type Units } from '@/shared/lib';
+import { formatDistance, getUsableRangeKm, type Units } from '@/shared/lib';
 import type { Vehicle } from '@/shared/preferences';
 
 import { snapshotFuelStop } from '../place-snapshot';
 import { createWarning } from './create-warning';
-import type { FuelGap, FuelPlan, RouteWarning, TimelineStop } from './timeline';
+import type { FuelGap, FuelPlan, RouteWarning, TimelineStop, WarningFix } from './timeline';
 import { sumLegs } from './totals';
 
 // The server's planner uses the same factors to add fuel stops.
@@ -94,11 +94,17 @@ function createNoFuelWarning(start: FuelPoint, end: FuelPoint, options: FuelOpti
   });
 }
 
+/** Returns null part-way along a track, where a stop before the track would double the route back. */
+function suggestFuelStop(fuelStop: LegFuelStop, { stop, leg }: TimelineStop): WarningFix | null {
+  const remainingKm = (leg?.distanceKm ?? 0) - fuelStop.fromStart.distanceKm;
+  if (stop.track && remainingKm < stop.track.lengthKm - SAME_FILL_KM) return null;
+  const place = snapshotFuelStop(fuelStop);
+  return { kind: 'addFuelStop', label: 'Add fuel stop', beforeStopId: stop.id, place };
+}
+
 function createFillWarning(lastFill: FuelPoint, point: FuelPoint, units: Units): RouteWarning[] {
   if (!point.fuelStop) return [];
   const distance = formatDistance(point.distanceKm - lastFill.distanceKm, units);
-  const place = snapshotFuelStop(point.fuelStop);
-  const beforeStopId = point.nextStop.stop.id;
   return [
     createWarning(point.nextStop, {
       kind: 'fuelStopNeeded',
@@ -106,7 +112,7 @@ function createFillWarning(lastFill: FuelPoint, point: FuelPoint, units: Units):
       target: 'leg',
       title: `Fill up at ${point.name}`,
       detail: `${distance} from ${lastFill.name}. The next fuel is beyond your range.`,
-      fix: { kind: 'addFuelStop', label: 'Add fuel stop', beforeStopId, place },
+      fix: suggestFuelStop(point.fuelStop, point.nextStop),
     }),
   ];
 }
@@ -175,7 +181,7 @@ export function planFuel(
   units: Units,
 ): { fuelPlan: FuelPlan; warnings: RouteWarning[] } {
   const rangeKm = vehicle.fuelRangeKm;
-  const usableRangeKm = (rangeKm * (100 - vehicle.fuelReservePercent)) / 100;
+  const usableRangeKm = getUsableRangeKm(vehicle);
   const results = splitAtFills(stops).map((section) =>
     assessSection(section, { usableRangeKm, units }),
   );
