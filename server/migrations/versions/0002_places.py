@@ -56,6 +56,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index("ix_places_importance", "places", ["importance", "id"])
+    op.create_index("ix_places_rating", "places", ["rating_avg", "importance", "id"])
     op.create_index(
         "ix_places_position", "places", [sa.text("point(lng, lat)")], postgresql_using="gist"
     )

@@ -45,6 +45,7 @@ class Place(Base):
     __tablename__ = "places"
     __table_args__ = (
         Index("ix_places_importance", "importance", "id"),
+        Index("ix_places_rating", "rating_avg", "importance", "id"),
         Index("ix_places_position", text("point(lng, lat)"), postgresql_using="gist"),
         Index("ix_places_name_keywords", "name_keywords", postgresql_using="gin"),
         Index("ix_places_keywords", "keywords", postgresql_using="gin"),

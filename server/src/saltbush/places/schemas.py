@@ -162,8 +162,11 @@ class PlaceQuery(ApiModel):
 
 
 class PagedPlaceQuery(PlaceQuery):
+    sort: Literal["relevance", "rating"] = "relevance"
     limit: int = Field(default=30, ge=1, le=200)
-    cursor: str | None = Field(default=None, pattern=r"^[0-9]\.[0-9]{1,3}\.[0-9a-f]{32}$")
+    cursor: str | None = Field(
+        default=None, pattern=r"^[0-9]{1,2}_[0-5](\.[0-9]{1,20})?_[0-9]{1,3}_[0-9a-f]{32}$"
+    )
 
 
 class PlacePage(Page[PlaceRead]):

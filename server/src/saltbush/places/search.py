@@ -5,7 +5,7 @@ from itertools import combinations
 from typing import NamedTuple, Self
 from uuid import UUID
 
-from sqlalchemy import or_, select, true, tuple_
+from sqlalchemy import desc, not_, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.places.filters import Filter, build_query_filters, build_rank_filters
@@ -24,23 +24,25 @@ from saltbush.places.typos import find_corrections
 from saltbush.places.visibility import build_visibility_filter
 
 MAX_PIN_COUNT = 1000
-RESULT_ORDER = (Place.importance.desc(), Place.id.desc())
+IMPORTANCE_COLUMNS = (Place.importance, Place.id)
+RATING_COLUMNS = (Place.rating_avg, *IMPORTANCE_COLUMNS)
 
 
 class Cursor(NamedTuple):
     """The sort key of a result."""
 
     rank: int
+    rating_avg: float
     importance: int
     place_id: UUID
 
     @classmethod
     def parse(cls, text: str) -> Self:
-        rank, importance, place_id = text.split(".")
-        return cls(int(rank), int(importance), UUID(place_id))
+        rank, rating_avg, importance, place_id = text.split("_")
+        return cls(int(rank), float(rating_avg), int(importance), UUID(place_id))
 
     def __str__(self) -> str:
-        return f"{self.rank}.{self.importance}.{self.place_id.hex}"
+        return f"{self.rank}_{self.rating_avg}_{self.importance}_{self.place_id.hex}"
 
 
 class PlaceSearch:
@@ -62,7 +64,10 @@ class PlaceSearch:
             *self.get_filters(omitted_names), or_(*self.rank_filters)
         )
         # Without an order, PostgreSQL would scan the table in the hope of an early match.
-        return await self.session.scalar(statement.order_by(*RESULT_ORDER).limit(1)) is not None
+        return (
+            await self.session.scalar(statement.order_by(*map(desc, IMPORTANCE_COLUMNS)).limit(1))
+            is not None
+        )
 
     async def correct_typo(self) -> bool:
         """Searches for corrections from now on if the text matches no place, whatever the filters."""
@@ -81,23 +86,25 @@ class PlaceSearch:
                     return list(names)
         return []
 
-    async def fetch_places(self, limit: int, after: Cursor | None) -> list[tuple[Cursor, Place]]:
-        """Queries one rank at a time, so that an index serves each and the last are often skipped."""
+    async def fetch_places(self, query: PagedPlaceQuery) -> list[tuple[Cursor, Place]]:
+        """Returns a page and one more result. Each rank is its own query, so an index serves it."""
+        after = Cursor.parse(query.cursor) if query.cursor else None
+        is_by_rating = query.sort == "rating"
+        rank_filters = [or_(*self.rank_filters)] if is_by_rating else self.rank_filters
+        sort_columns = RATING_COLUMNS if is_by_rating else IMPORTANCE_COLUMNS
         results: list[tuple[Cursor, Place]] = []
-        for rank in range(after.rank if after else 0, len(self.rank_filters)):
-            statement = select(Place).where(
-                *self.get_filters(),
-                self.rank_filters[rank],
-                *(~better_filter for better_filter in self.rank_filters[:rank]),
+        for rank in range(after.rank if after else 0, len(rank_filters)):
+            statement = (
+                select(Place)
+                .where(*self.get_filters(), rank_filters[rank], *map(not_, rank_filters[:rank]))
+                .order_by(*map(desc, sort_columns))
+                .limit(query.limit + 1 - len(results))
             )
             if after and rank == after.rank:
-                sort_key = tuple_(Place.importance, Place.id)
-                statement = statement.where(sort_key < (after.importance, after.place_id))
-            places = await self.session.scalars(
-                statement.order_by(*RESULT_ORDER).limit(limit - len(results))
-            )
-            results += [(Cursor(rank, place.importance, place.id), place) for place in places]
-            if len(results) == limit:
+                statement = statement.where(tuple_(*sort_columns) < after[-len(sort_columns) :])
+            for place in await self.session.scalars(statement):
+                results.append((Cursor(rank, place.rating_avg, place.importance, place.id), place))
+            if len(results) > query.limit:
                 break
         return results
 
@@ -105,7 +112,7 @@ class PlaceSearch:
         rows = await self.session.execute(
             select(Place.id, Place.name, Place.category, Place.lat, Place.lng)
             .where(*self.get_filters(), or_(*self.rank_filters))
-            .order_by(*RESULT_ORDER)
+            .order_by(*map(desc, IMPORTANCE_COLUMNS))
             .limit(limit)
         )
         return [PlacePin.model_validate(row) for row in rows]
@@ -115,14 +122,13 @@ async def search_places(
     session: AsyncSession, query: PagedPlaceQuery, *, is_premium: bool
 ) -> PlacePage:
     search = PlaceSearch(session, query, is_premium=is_premium)
-    after = Cursor.parse(query.cursor) if query.cursor else None
-    results = await search.fetch_places(query.limit + 1, after)
+    results = await search.fetch_places(query)
     if not results and await search.correct_typo():
-        results = await search.fetch_places(query.limit + 1, after)
+        results = await search.fetch_places(query)
     return PlacePage(
         items=[PlaceRead.model_validate(place) for _, place in results[: query.limit]],
         next_cursor=str(results[query.limit - 1][0]) if len(results) > query.limit else None,
-        blocking_filters=[] if results or after else await search.find_blocking_filters(),
+        blocking_filters=[] if results or query.cursor else await search.find_blocking_filters(),
     )
 
 
