@@ -3,6 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { ExportAdapters, ExportFile, ExportFileType } from '@/shared/device';
 
 import { devConfig } from '../../config';
+import { DocumentView } from './DocumentView';
 import { showSystemDialog } from './system-dialog';
 
 function createFile(content: Blob, baseName: string, type: ExportFileType): ExportFile {
@@ -16,6 +17,7 @@ function downloadFile({ uri, name }: ExportFile): void {
 let hasPhotoPermission = false;
 
 export const browserExportAdapters: ExportAdapters = {
+  DocumentView,
   fileExporter: {
     async printPdf(html, baseName) {
       const response = await fetch(`${devConfig.apiUrl}/dev/pdfs`, {

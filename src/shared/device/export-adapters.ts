@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 export type ExportFileType = 'pdf' | 'png' | 'gpx';
@@ -19,7 +20,11 @@ type PhotoLibrary = {
   saveImage: (file: ExportFile) => Promise<void>;
 };
 
+export type DocumentViewProps = { html: string; label: string };
+
 export type ExportAdapters = {
+  /** Displays static HTML that scrolls and zooms, with scripts disabled. */
+  DocumentView: ComponentType<DocumentViewProps>;
   fileExporter: FileExporter;
   photoLibrary: PhotoLibrary;
   /** Opens the share sheet, and resolves when it closes, whether or not the file was shared. */

@@ -6,6 +6,8 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { ExportAdapters, ExportFile, ExportFileType } from '@/shared/device';
 
+import { DocumentView } from './DocumentView';
+
 const A4_SIZE_PT = { width: 595, height: 842 };
 
 // Android selects share targets by MIME type; iOS uses the file extension.
@@ -28,6 +30,7 @@ async function createCacheFile(
 }
 
 export const exportAdapters: ExportAdapters = {
+  DocumentView,
   fileExporter: {
     async printPdf(html, baseName) {
       // Without textZoom, Android scales the text by the system font size and it overflows its page.

@@ -1,4 +1,4 @@
-import fonts from './generated/fonts.json';
+import fonts from '@assets/generated/print-fonts.json';
 
 export type TextStyle = {
   sizePt: number;
@@ -35,7 +35,7 @@ export function measureTextWidthPt(text: string, style: TextStyle): number {
   return widthEm * style.sizePt;
 }
 
-export function splitGraphemes(text: string): string[] {
+function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME) ?? [];
 }
 
