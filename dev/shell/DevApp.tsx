@@ -8,6 +8,7 @@ import { devConfig, liveWeatherConfig } from '../config';
 import { Gallery } from '../gallery/Gallery';
 import { useDevState } from '../menu/dev-state';
 import { DevMenu } from '../menu/DevMenu';
+import { MailNotification } from '../menu/Mailbox';
 import { PreviewFrame } from './PreviewFrame';
 import { SampleRoadsRibbon } from './SampleRoadsRibbon';
 
@@ -24,6 +25,7 @@ export function DevApp({ device }: { device: Device }): ReactNode {
           <Gallery key={galleryOpenCount} routeName={galleryRoute} />
         )}
         <SampleRoadsRibbon />
+        <MailNotification />
         <DevMenu />
       </App>
     </Frame>

@@ -5,7 +5,8 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import printing, weather
-from dev.accounts.stand_ins import AccountStandIns, get_account_settings
+from dev.accounts.settings import get_account_settings
+from dev.accounts.stand_ins import AccountStandIns
 from dev.options import DevOptions
 from dev.routing import RoutingServers
 from saltbush.app import create_app
