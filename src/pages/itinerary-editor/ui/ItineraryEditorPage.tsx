@@ -1,9 +1,51 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 
-export function ItineraryEditorPage(
-  _props: StaticScreenProps<{ itineraryId: string; isNew?: boolean }>,
-): ReactNode {
-  return <Text>ItineraryEditor</Text>;
+import {
+  useEditHistory,
+  useIsDraft,
+  useItinerary,
+  useTimeline,
+  type Timeline,
+} from '@/entities/itinerary';
+import { useIsOffline } from '@/shared/api';
+import { MissingItineraryScreen } from '@/widgets/route-overview';
+
+import { usePageActions } from '../model/use-page-actions';
+import { useReplan } from '../model/use-replan';
+import { ItineraryEditorScreen } from './ItineraryEditorScreen';
+
+type ItineraryEditorParams = {
+  itineraryId: string;
+  /** True when the itinerary was created just before this screen opened. */
+  isNew?: boolean;
+};
+
+function ConnectedEditor({ timeline, isNew }: { timeline: Timeline; isNew: boolean }): ReactNode {
+  const { itinerary } = timeline;
+  const { replanState, replanItinerary } = useReplan(itinerary, isNew);
+  const actions = usePageActions(itinerary, replanItinerary);
+  const history = useEditHistory(itinerary.id);
+  const isDraft = useIsDraft(itinerary.id);
+  const isOffline = useIsOffline();
+  return (
+    <ItineraryEditorScreen
+      timeline={timeline}
+      history={history}
+      replanState={replanState}
+      isDraft={isDraft}
+      isOffline={isOffline}
+      actions={actions}
+    />
+  );
+}
+
+export function ItineraryEditorPage({
+  route,
+}: StaticScreenProps<ItineraryEditorParams>): ReactNode {
+  const { itineraryId, isNew } = route.params;
+  const navigation = useNavigation();
+  const timeline = useTimeline(useItinerary(itineraryId));
+  if (!timeline) return <MissingItineraryScreen onBack={navigation.goBack} />;
+  return <ConnectedEditor key={itineraryId} timeline={timeline} isNew={isNew === true} />;
 }

@@ -1,0 +1,101 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type {
+  Day,
+  Stop,
+  Timeline,
+  TimelineDay,
+  TimelineStop,
+  ZonedTime,
+} from '@/entities/itinerary';
+
+export type Night = { number: number; stopName: string; sunrise: ZonedTime | null };
+
+type RowBase = { key: string; dayId: string; dayIndex: number };
+
+/** It includes the previous night, so that no stop can be dropped between that and the heading. */
+export type DayRow = RowBase &
+  Pick<TimelineDay, 'date' | 'totals' | 'warnings'> &
+  Pick<Day, 'note' | 'isRestDay'> & {
+    kind: 'day';
+    hasStops: boolean;
+    previousNight: Night | null;
+    /** Null unless the day's drive starts at an earlier day's stop. */
+    start: { stopName: string; departure: ZonedTime } | null;
+  };
+
+export type EmptyDayRow = RowBase & {
+  kind: 'emptyDay';
+  isRestDay: boolean;
+  originName: string | null;
+};
+
+/** A stop with the leg that ends at it. */
+export type StopRow = RowBase &
+  Omit<TimelineStop, 'stop' | 'distanceFromStartKm'> & {
+    kind: 'stop';
+    stop: Omit<Stop, 'order'>;
+    dayDeparture: ZonedTime | null;
+    isLastOfDay: boolean;
+  };
+
+/** Each row holds only what it displays, so that an edit elsewhere leaves it equal. */
+export type EditorRow = DayRow | EmptyDayRow | StopRow;
+
+export function getNight(timelineDay: TimelineDay | undefined): Night | null {
+  if (!timelineDay?.overnightStop) return null;
+  const { day, overnightStop, nextSunrise } = timelineDay;
+  return { number: day.index + 1, stopName: overnightStop.name, sunrise: nextSunrise };
+}
+
+function buildStopRow(entry: TimelineStop, { day, departure }: TimelineDay): StopRow {
+  const { distanceFromStartKm, ...displayedFields } = entry;
+  const { order, ...stop } = entry.stop;
+  return {
+    ...displayedFields,
+    kind: 'stop',
+    key: stop.id,
+    dayId: day.id,
+    stop,
+    dayDeparture: departure,
+    isLastOfDay: order === day.stops.length - 1,
+  };
+}
+
+function buildDayRows(timelineDay: TimelineDay, previousDay: TimelineDay | undefined): EditorRow[] {
+  const { day, date, totals, warnings, origin, departure, stops } = timelineDay;
+  const dayFields = { dayId: day.id, dayIndex: day.index, isRestDay: day.isRestDay };
+  const dayRow: DayRow = {
+    ...dayFields,
+    kind: 'day',
+    key: day.id,
+    date,
+    totals,
+    warnings,
+    note: day.note,
+    hasStops: stops.length > 0,
+    previousNight: getNight(previousDay),
+    start: origin && departure && { stopName: origin.name, departure },
+  };
+  if (stops.length > 0) return [dayRow, ...stops.map((entry) => buildStopRow(entry, timelineDay))];
+  const originName = origin?.name ?? null;
+  return [dayRow, { ...dayFields, kind: 'emptyDay', key: `${day.id}-empty`, originName }];
+}
+
+/** Returns the rows of the day at `dayIndex`, or of every day when it is null. */
+export function buildRows(timeline: Timeline, dayIndex: number | null): EditorRow[] {
+  const days = dayIndex === null ? timeline.days : timeline.days.slice(dayIndex, dayIndex + 1);
+  return days.flatMap((day, index) => buildDayRows(day, days[index - 1]));
+}
+
+/** Returns a `buildRows` whose rows keep their identity from one call to the next while equal. */
+export function createRowBuilder(): typeof buildRows {
+  let previousRows = new Map<string, EditorRow>();
+  return (timeline, dayIndex) => {
+    const rows = buildRows(timeline, dayIndex).map((row) =>
+      replaceEqualDeep(previousRows.get(row.key), row),
+    );
+    previousRows = new Map(rows.map((row) => [row.key, row]));
+    return rows;
+  };
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatSurface, formatTotals, type RouteTotals, type Timeline } from '@/entities/itinerary';
+import { joinDetails } from '@/shared/lib';
+import { useUnits } from '@/shared/preferences';
+import { Icon, IconButton, Text, Touchable } from '@/shared/ui';
+import { RouteSummaryBar } from '@/widgets/route-overview';
+
+import type { EditorActions } from '../model/editor-actions';
+import { RemoveTarget } from './RemoveTarget';
+
+export type EditHistory = { canUndo: boolean; canRedo: boolean };
+
+type EditorHeaderProps = {
+  timeline: Timeline;
+  history: EditHistory;
+  /** Replaces the summary bar with one line of text. */
+  isCompact: boolean;
+  actions: EditorActions;
+  onOpenRouteMap: () => void;
+};
+
+function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => void }): ReactNode {
+  const units = useUnits();
+  const hasSurface = !totals.isApproximate && totals.distanceKm > 0;
+  const summary = joinDetails(
+    formatTotals(totals, units),
+    hasSurface && formatSurface(totals, units),
+  );
+  return (
+    <Touchable
+      aria-label={`Route summary: ${summary}`}
+      accessibilityHint="Opens the route map"
+      hitSlop={{ top: 8, bottom: 16 }}
+      className="flex-row items-center"
+      onPress={() => onPress()}
+    >
+      <Text variant="label" color="textSecondary" numberOfLines={1} className="shrink">
+        {summary}
+      </Text>
+      <Icon name="chevron-right" size={17} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+export function EditorHeader({
+  timeline,
+  history,
+  isCompact,
+  actions,
+  onOpenRouteMap,
+}: EditorHeaderProps): ReactNode {
+  const { itinerary, totals, isRouting } = timeline;
+  return (
+    <View className="px-4">
+      <View
+        className={`flex-row items-center gap-1 ${isCompact ? 'border-b border-border pb-3' : 'pb-0.5'}`}
+      >
+        <View className="flex-1 gap-0.5">
+          <Touchable
+            accessibilityHint="Renames the trip"
+            hitSlop={{ top: 12, bottom: 8 }}
+            onPress={() => actions.openSheet({ kind: 'title' })}
+          >
+            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {itinerary.title}
+            </Text>
+          </Touchable>
+          {isCompact && <SummaryLine totals={totals} onPress={onOpenRouteMap} />}
+        </View>
+        {/* Redo appears on the left, so that Undo stays under the finger for repeated taps. */}
+        {history.canRedo && (
+          <IconButton
+            icon="redo-variant"
+            label="Redo"
+            variant="tonal"
+            size={36}
+            onPress={actions.redoEdit}
+          />
+        )}
+        {(history.canUndo || history.canRedo) && (
+          <IconButton
+            icon="undo-variant"
+            label="Undo last change"
+            variant="tonal"
+            size={36}
+            className="ml-1"
+            isDisabled={!history.canUndo}
+            onPress={actions.undoEdit}
+          />
+        )}
+        <IconButton
+          icon="dots-horizontal"
+          label="Trip options"
+          className="-mr-2"
+          onPress={() => actions.openSheet({ kind: 'menu' })}
+        />
+      </View>
+      {!isCompact && (
+        <RouteSummaryBar totals={totals} isRouting={isRouting} onPress={onOpenRouteMap} />
+      )}
+      <RemoveTarget />
+    </View>
+  );
+}

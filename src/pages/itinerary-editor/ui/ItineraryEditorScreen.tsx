@@ -1,0 +1,143 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { listStates, type Timeline } from '@/entities/itinerary';
+import type { Coordinates } from '@/shared/api';
+import { Screen, useBackHandler } from '@/shared/ui';
+import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
+import { DayPills, useRouteOverlay } from '@/widgets/route-overview';
+
+import type { PageActions } from '../model/editor-actions';
+import { getDefaultDestination } from '../model/stop-moves';
+import { useEditorState } from '../model/use-editor-state';
+import type { ReplanState } from '../model/use-replan';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader, type EditHistory } from './EditorHeader';
+import { ListFooter } from './list/ListFooter';
+import { ListNotices } from './list/ListNotices';
+import { StopList } from './list/StopList';
+import { MapActions, PinDropPrompt } from './MapActions';
+import { EditorSheets } from './sheets/EditorSheets';
+
+type ItineraryEditorScreenProps = {
+  timeline: Timeline;
+  history: EditHistory;
+  replanState: ReplanState;
+  isDraft: boolean;
+  isOffline: boolean;
+  actions: PageActions;
+};
+
+export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactNode {
+  const { timeline, history, replanState, isDraft, isOffline } = props;
+  const { itinerary } = timeline;
+  const dayCount = itinerary.days.length;
+  const { actions, sheet, dayIndex, pinDestination } = useEditorState(props.actions, dayCount);
+  const overlay = useRouteOverlay(timeline, dayIndex);
+  const mapSheetRef = useRef<MapSheetHandle>(null);
+  const [snapPoint, setSnapPoint] = useState<SheetSnapPoint>('half');
+  const [showsFuel, setShowsFuel] = useState(false);
+  const destination = pinDestination ?? getDefaultDestination(itinerary, dayIndex);
+  const isDroppingPin = pinDestination !== null;
+
+  useBackHandler(isDroppingPin, actions.endPinDrop);
+  useEffect(() => {
+    if (!isDroppingPin) return;
+    const mapSheet = mapSheetRef.current;
+    mapSheet?.snapTo('collapsed');
+    return () => mapSheet?.snapTo('half');
+  }, [isDroppingPin]);
+
+  function dropPin(position: Coordinates): void {
+    actions.endPinDrop();
+    actions.openSheet({ kind: 'customLocation', destination, position });
+  }
+
+  function openPinSheet(pinId: string): void {
+    const legEnd = timeline.stops.find(({ leg }) =>
+      leg?.fuelStops.some(({ placeId }) => placeId === pinId),
+    );
+    actions.openSheet(
+      legEnd ? { kind: 'leg', stopId: legEnd.stop.id } : { kind: 'stop', stopId: pinId },
+    );
+  }
+
+  function addDay(): void {
+    if (actions.addDay() && dayIndex !== null) actions.selectDay(dayCount);
+  }
+
+  return (
+    <Screen isFullBleed>
+      <MapSheet
+        ref={mapSheetRef}
+        map={{
+          overlay,
+          locationButton: { fallbackStates: listStates(itinerary) },
+          onPinPress: openPinSheet,
+          onPress: isDroppingPin ? dropPin : undefined,
+          onLongPress: dropPin,
+        }}
+        fuelToggle={{ isOn: showsFuel, onToggle: () => setShowsFuel(!showsFuel) }}
+        header={
+          <DayPills
+            dayCount={dayCount}
+            selectedDayIndex={dayIndex}
+            onSelectDay={actions.selectDay}
+            onBack={actions.goBack}
+            onAddDay={addDay}
+          />
+        }
+        mapAction={
+          isDroppingPin ? (
+            <PinDropPrompt onCancel={actions.endPinDrop} />
+          ) : (
+            <MapActions
+              warningCount={timeline.warnings.length}
+              replanState={replanState}
+              isDraft={isDraft}
+              actions={actions}
+            />
+          )
+        }
+        sheetHeader={
+          <EditorHeader
+            timeline={timeline}
+            history={history}
+            isCompact={snapPoint === 'expanded'}
+            actions={actions}
+            onOpenRouteMap={() => actions.openRouteMap(dayIndex)}
+          />
+        }
+        footer={
+          <EditorFooter
+            onExport={actions.exportItinerary}
+            onAddStop={() => actions.openSheet({ kind: 'addStop', destination })}
+          />
+        }
+        onSnapPointChange={setSnapPoint}
+      >
+        <StopList
+          key={dayIndex}
+          timeline={timeline}
+          dayIndex={dayIndex}
+          actions={actions}
+          header={
+            <ListNotices
+              timeline={timeline}
+              planNotes={replanState.isUnedited ? itinerary.notes : ''}
+              isOffline={isOffline}
+            />
+          }
+          footer={
+            <ListFooter
+              timeline={timeline}
+              dayIndex={dayIndex}
+              isDraft={isDraft}
+              actions={actions}
+            />
+          }
+        />
+      </MapSheet>
+      <EditorSheets sheet={sheet} timeline={timeline} isDraft={isDraft} actions={actions} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RouteWarning, WarningFix } from '@/entities/itinerary';
+import type { ColorName } from '@/shared/theme';
+import { Button, Icon, Text, type IconName } from '@/shared/ui';
+
+import { WarningSourceLink } from './WarningSourceLink';
+
+const WARNING_ICONS: Record<RouteWarning['kind'], IconName> = {
+  lateArrival: 'weather-sunset-down',
+  longDay: 'steering',
+  fuelStopNeeded: 'gas-station-outline',
+  noFuel: 'gas-station-off-outline',
+  fuelUnknown: 'gas-station-outline',
+  closure: 'boom-gate-outline',
+  permit: 'file-document-outline',
+  ferry: 'ferry',
+  offRoad: 'walk',
+  noRoute: 'map-marker-question-outline',
+};
+
+const SEVERITY_STYLES: Record<RouteWarning['severity'], { color: ColorName; background: string }> =
+  {
+    info: { color: 'textSecondary', background: 'bg-surfaceVariant' },
+    caution: { color: 'warning', background: 'bg-warningContainer' },
+    danger: { color: 'error', background: 'bg-errorContainer' },
+  };
+
+type WarningStripProps = {
+  warning: RouteWarning;
+  onFix: (fix: WarningFix) => void;
+  className?: string;
+};
+
+export function WarningStrip({ warning, onFix, className = '' }: WarningStripProps): ReactNode {
+  const { kind, severity, title, detail, fix, source } = warning;
+  const { color, background } = SEVERITY_STYLES[severity];
+  return (
+    <View
+      className={`min-h-[54px] flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1.5 py-[9px] pl-3 pr-2 ${background} ${className}`}
+    >
+      <View
+        className={`grow flex-row items-center gap-2.5 ${kind === 'lateArrival' ? 'basis-36' : 'basis-full'}`}
+      >
+        <Icon name={WARNING_ICONS[kind]} size={22} color={color} />
+        <View className="flex-1">
+          <Text variant="label" weight="semibold" color={color}>
+            {title}
+          </Text>
+          <Text variant="caption" color={color}>
+            {detail}
+          </Text>
+          {source && <WarningSourceLink source={source} color={color} />}
+        </View>
+      </View>
+      {fix && (
+        <Button label={fix.label} variant="outline" size="small" onPress={() => onFix(fix)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatClockTime, formatDayDate, formatTotals } from '@/entities/itinerary';
+import { joinDetails, type Units } from '@/shared/lib';
+import { useUnits } from '@/shared/preferences';
+import { Badge, Icon, Text, Touchable } from '@/shared/ui';
+
+import { shortenStopName } from '../../lib/describe-stop';
+import { getStopCountChange, useDragStore } from '../../model/drag-store';
+import type { EditorActions } from '../../model/editor-actions';
+import type { DayRow } from '../../model/rows';
+import { WarningStrip } from '../WarningStrip';
+import { DetailLine } from './DetailLine';
+import { NightDivider } from './NightDivider';
+
+type DayHeadingProps = { row: DayRow; actions: EditorActions };
+
+function summariseDay({ hasStops, isRestDay, totals }: DayRow, units: Units): string {
+  if (hasStops) return formatTotals(totals, units);
+  return isRestDay ? 'No driving' : 'No stops yet';
+}
+
+export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingProps): ReactNode {
+  const { dayId, dayIndex, previousNight, start, note, warnings } = row;
+  const stopCountChange = useDragStore(({ drop }) => getStopCountChange(dayIndex, drop));
+  const summary = summariseDay(row, useUnits());
+  const title = `Day ${dayIndex + 1}`;
+  const date = row.date && formatDayDate(row.date);
+  const departure =
+    start && `Leave ${shortenStopName(start.stopName)} at ${formatClockTime(start.departure)}`;
+
+  return (
+    <View className="px-4">
+      {previousNight && <NightDivider night={previousNight} />}
+      <Touchable
+        aria-label={`${title}: ${joinDetails(date, summary, departure, note)}`}
+        accessibilityHint="Opens the day’s options"
+        className={`gap-1 pt-3 ${departure && warnings.length === 0 ? '' : 'pb-[9px]'}`}
+        onPress={() => actions.openSheet({ kind: 'day', dayId })}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="section">
+              {title}
+              {date && <Text color="textSecondary">{`  ${date}`}</Text>}
+            </Text>
+            <Icon name="chevron-down" size={18} color="textSecondary" />
+          </View>
+          {/* The summary keeps its space under the badge: a row must not resize during a drag. */}
+          <Text
+            variant="label"
+            color="textSecondary"
+            style={{ opacity: stopCountChange === 0 ? 1 : 0 }}
+          >
+            {summary}
+          </Text>
+          {stopCountChange !== 0 && (
+            <View className="absolute right-0">
+              <Badge
+                label={stopCountChange > 0 ? '+1 stop' : '−1 stop'}
+                tone={stopCountChange > 0 ? 'accent' : 'neutral'}
+              />
+            </View>
+          )}
+        </View>
+        {note !== '' && <DetailLine icon="note-text-outline" text={note} />}
+        {departure && <DetailLine icon="clock-outline" text={departure} />}
+      </Touchable>
+      {warnings.map((warning) => (
+        <WarningStrip
+          key={warning.id}
+          warning={warning}
+          onFix={actions.applyFix}
+          className="mb-2 rounded-button"
+        />
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Icon, Text } from '@/shared/ui';
+
+import { shortenStopName } from '../../lib/describe-stop';
+import type { EditorActions } from '../../model/editor-actions';
+import type { EmptyDayRow } from '../../model/rows';
+
+type EmptyDayPromptProps = { row: EmptyDayRow; actions: EditorActions };
+
+export function EmptyDayPrompt({ row, actions }: EmptyDayPromptProps): ReactNode {
+  const { dayId, dayIndex, isRestDay } = row;
+  const originName = row.originName && shortenStopName(row.originName);
+
+  if (isRestDay) {
+    return (
+      <View className="mx-4 flex-row items-center gap-3 rounded-card bg-secondaryContainer p-4">
+        <Icon name="campfire" size={26} color="secondary" />
+        <Text variant="card" color="secondary" className="flex-1">
+          {originName ? `Rest day at ${originName}` : 'Rest day'}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View className="mx-4 min-h-[82px] flex-row items-center gap-2 rounded-card border-[1.5px] border-dashed border-outline py-3 pl-4 pr-3.5">
+      <View className="flex-1 gap-0.5">
+        <Text variant="card" numberOfLines={2}>
+          {originName ? `Where to from ${originName}?` : 'Where do you start?'}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {originName ? 'Add a stop, or drag one here.' : 'Add a town, a camp or a pin.'}
+        </Text>
+      </View>
+      <Button
+        label="Add stop"
+        aria-label={`Add stop to Day ${dayIndex + 1}`}
+        icon="plus"
+        size="small"
+        className="max-w-[50%]"
+        onPress={() => actions.openSheet({ kind: 'addStop', destination: { dayId, index: 0 } })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatSurface, formatTotals, type TimelineLeg } from '@/entities/itinerary';
+import { useUnits } from '@/shared/preferences';
+import { Icon, Touchable } from '@/shared/ui';
+import { LegSummary } from '@/widgets/route-overview';
+
+import type { EditorActions } from '../../model/editor-actions';
+import type { StopRow } from '../../model/rows';
+import { WarningStrip } from '../WarningStrip';
+
+type LegConnectorProps = { row: StopRow; leg: TimelineLeg; actions: EditorActions };
+
+export function LegConnector({ row, leg, actions }: LegConnectorProps): ReactNode {
+  const units = useUnits();
+  const { id: stopId, name } = row.stop;
+  return (
+    <View className="flex-row">
+      <View className="absolute inset-y-0 left-[27px] w-0.5 bg-border" />
+      <Touchable
+        aria-label={`Add a stop before ${name}`}
+        hitSlop={{ top: 5, bottom: 5 }}
+        className="h-[34px] w-[50px] justify-center pl-[19px]"
+        onPress={() => actions.openSheet({ kind: 'addStopBefore', stopId })}
+      >
+        <View className="h-[18px] w-[18px] items-center justify-center rounded-full border border-outline bg-background">
+          <Icon name="plus" size={12} color="textSecondary" />
+        </View>
+      </Touchable>
+      <View className="flex-1 pr-4">
+        <Touchable
+          aria-label={`Drive to ${name}: ${formatTotals(leg, units)}, ${formatSurface(leg, units)}`}
+          hitSlop={{ top: 5, bottom: 5 }}
+          onPress={() => actions.openSheet({ kind: 'leg', stopId })}
+        >
+          <LegSummary leg={leg} />
+        </Touchable>
+        {row.warnings
+          .filter(({ target }) => target === 'leg')
+          .map((warning) => (
+            <WarningStrip
+              key={warning.id}
+              warning={warning}
+              onFix={actions.applyFix}
+              className="mb-2 rounded-button"
+            />
+          ))}
+      </View>
+    </View>
+  );
+}

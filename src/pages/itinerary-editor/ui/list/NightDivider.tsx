@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatClockTime } from '@/entities/itinerary';
+import { Icon, Text } from '@/shared/ui';
+
+import { shortenStopName } from '../../lib/describe-stop';
+import type { Night } from '../../model/rows';
+
+export function NightDivider({ night }: { night: Night }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5 pt-2.5">
+      <View className="h-6 w-6 items-center justify-center rounded-full bg-overnightContainer">
+        <Icon name="weather-night" size={15} color="overnight" />
+      </View>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="overnight"
+        numberOfLines={1}
+        className="shrink"
+      >
+        {`Night ${night.number} at ${shortenStopName(night.stopName)}`}
+      </Text>
+      <View className="h-px flex-1 bg-border" />
+      {night.sunrise && (
+        <Text variant="caption" color="textSecondary">
+          {`Sunrise ${formatClockTime(night.sunrise)}`}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import dayjs from 'dayjs';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+
+import { setStartDate } from '@/entities/itinerary';
+import { Button, Sheet } from '@/shared/ui';
+
+import type { ItinerarySheetProps } from '../sheet-props';
+
+const LOCALE = 'en-AU';
+
+registerTranslation(LOCALE, enGB);
+
+export function StartDateSheet({ isOpen, timeline, actions }: ItinerarySheetProps): ReactNode {
+  const { startDate } = timeline.itinerary;
+  // The calendar reads and returns dates in the device's time zone, as dayjs does.
+  const selectedDate = useMemo(
+    () => (startDate ? dayjs(startDate).toDate() : undefined),
+    [startDate],
+  );
+
+  function saveStartDate(date: Date | undefined): void {
+    actions.closeSheet();
+    actions.applyEdit((itinerary) =>
+      setStartDate(itinerary, date ? dayjs(date).format('YYYY-MM-DD') : null),
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="When do you leave?"
+      subtitle="Dates give you sunset times and seasonal closures."
+      onClose={actions.closeSheet}
+    >
+      <View className="-mx-2 -mt-4 h-[420px]">
+        <Calendar
+          mode="single"
+          locale={LOCALE}
+          startWeekOnMonday
+          startYear={2000}
+          endYear={2099}
+          date={selectedDate}
+          onChange={({ date }) => saveStartDate(date)}
+        />
+      </View>
+      {startDate && (
+        <Button
+          label="Remove dates"
+          variant="outline"
+          size="medium"
+          onPress={() => saveStartDate(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}

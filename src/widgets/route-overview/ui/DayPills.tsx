@@ -1,0 +1,61 @@
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { Chip, IconButton } from '@/shared/ui';
+
+type DayPillsProps = {
+  dayCount: number;
+  /** Null selects all days. */
+  selectedDayIndex: number | null;
+  onSelectDay: (dayIndex: number | null) => void;
+  onBack: () => void;
+  onAddDay?: () => void;
+};
+
+/** The back button and day tabs that float above a route's map. */
+export const DayPills = memo(function DayPills({
+  dayCount,
+  selectedDayIndex,
+  onSelectDay,
+  onBack,
+  onAddDay,
+}: DayPillsProps): ReactNode {
+  const listRef = useRef<FlatList<number | null>>(null);
+  const dayIndexes = [null, ...Array.from({ length: dayCount }, (_, index) => index)];
+
+  useEffect(() => {
+    const index = selectedDayIndex === null ? 0 : selectedDayIndex + 1;
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [selectedDayIndex]);
+
+  return (
+    <View className={`-my-2.5 flex-row items-center pl-4 ${onAddDay ? 'pr-4' : ''}`}>
+      <IconButton icon="chevron-left" label="Back" variant="floating" onPress={onBack} />
+      <FlatList
+        ref={listRef}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        windowSize={5}
+        contentContainerClassName="gap-1.5 px-1.5 py-3"
+        data={dayIndexes}
+        keyExtractor={String}
+        renderItem={({ item: dayIndex }) => (
+          <Chip
+            role="tab"
+            isFloating
+            label={dayIndex === null ? 'All' : `Day ${dayIndex + 1}`}
+            isSelected={dayIndex === selectedDayIndex}
+            onPress={() => onSelectDay(dayIndex)}
+          />
+        )}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: (index - 1) * averageItemLength })
+        }
+      />
+      {onAddDay && (
+        <IconButton icon="plus" label="Add day" variant="floating" size={36} onPress={onAddDay} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,68 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RouteTotals } from '@/entities/itinerary';
+import { formatDistance, formatDuration, type Units } from '@/shared/lib';
+import { useUnits } from '@/shared/preferences';
+import { Icon, Skeleton, Text, Touchable } from '@/shared/ui';
+
+type RouteSummaryBarProps = { totals: RouteTotals; isRouting: boolean; onPress?: () => void };
+
+/** `value` is null while a leg is approximate. */
+type Statistic = { label: string; value: string | null };
+
+function listStatistics(totals: RouteTotals, units: Units): Statistic[] {
+  const { distanceKm, durationMin, unsealedKm, unrecordedKm, isApproximate } = totals;
+  // An unrecorded surface may be unsealed, so it counts towards an upper bound.
+  const unsealedDistance =
+    unrecordedKm >= 1
+      ? `≤ ${formatDistance(unsealedKm + unrecordedKm, units)}`
+      : formatDistance(unsealedKm, units);
+  return [
+    { label: isApproximate ? 'Total, approx.' : 'Total', value: formatDistance(distanceKm, units) },
+    { label: 'Drive time', value: durationMin === null ? null : formatDuration(durationMin) },
+    { label: 'Unsealed', value: isApproximate ? null : unsealedDistance },
+  ];
+}
+
+export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarProps): ReactNode {
+  const statistics = listStatistics(totals, useUnits());
+  const description = statistics.map(({ label, value }) => `${label} ${value ?? 'unknown'}`);
+  const barProps = {
+    'aria-label': `Route summary: ${description.join(', ')}`,
+    className: 'flex-row items-center gap-3 rounded-button bg-surfaceVariant py-[9px] pl-3.5 pr-2',
+  };
+  const content = statistics.map(({ label, value }, index) => (
+    <Fragment key={index}>
+      {index > 0 && <View className="w-px self-stretch bg-outline" />}
+      <View className="shrink grow">
+        {value === null && isRouting ? (
+          <Skeleton className="my-1 h-3 w-14 rounded-full" />
+        ) : (
+          <Text variant="card" weight="bold" maxFontSizeMultiplier={1.3}>
+            {value ?? '–'}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </View>
+    </Fragment>
+  ));
+
+  if (!onPress) {
+    return (
+      <View accessible role="summary" {...barProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable accessibilityHint="Opens the route map" onPress={() => onPress()} {...barProps}>
+      {content}
+      <View className="-ml-2">
+        <Icon name="chevron-right" color="textSecondary" />
+      </View>
+    </Touchable>
+  );
+}
