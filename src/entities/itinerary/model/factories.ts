@@ -5,7 +5,7 @@ import type { PlanStop, RoadPreference } from '@/shared/api';
 import { DEFAULT_DEPARTURE_MINUTE, DEFAULT_STAY_DURATION_MIN } from '../config/defaults';
 import { replaceDays } from './edits/replace-days';
 import type { Day, Itinerary, PlaceSnapshot, Position, Stop } from './itinerary';
-import { MAX_TITLE_LENGTH } from './limits';
+import { MAX_TITLE_LENGTH, removeLoneSurrogates } from './limits';
 import { snapshotPlace } from './place-snapshot';
 import { buildWaypoint, resolveTrackDirection } from './waypoints';
 
@@ -88,7 +88,5 @@ export function copyItinerary(itinerary: Itinerary, fields: Partial<Itinerary> =
 
 export function buildCopyTitle(title: string): string {
   const suffix = ' (copy)';
-  // A cut inside a surrogate pair would leave text that the server rejects.
-  const prefix = title.slice(0, MAX_TITLE_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '');
-  return prefix.trimEnd() + suffix;
+  return removeLoneSurrogates(title.slice(0, MAX_TITLE_LENGTH - suffix.length)).trimEnd() + suffix;
 }

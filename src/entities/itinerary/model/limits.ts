@@ -15,10 +15,16 @@ export class ItineraryLimitError extends Error {
   override name = 'ItineraryLimitError';
 }
 
-export function assertNoteLength(note: string): void {
+/** An input's length limit can cut an emoji in half, and the server rejects the remaining half. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDFFF]/gu, '');
+}
+
+export function normaliseNote(note: string): string {
   if (note.length > MAX_NOTE_LENGTH) {
     throw new ItineraryLimitError('A note can have up to 2,000 characters.');
   }
+  return removeLoneSurrogates(note);
 }
 
 export function assertCountLimits(itinerary: Itinerary): void {

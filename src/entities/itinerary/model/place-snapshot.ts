@@ -3,7 +3,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { Landscape, LegFuelStop, PlaceRead } from '@/shared/api';
 
 import type { PlaceSnapshot, Position } from './itinerary';
-import { ItineraryLimitError, MAX_STOP_NAME_LENGTH } from './limits';
+import { ItineraryLimitError, MAX_STOP_NAME_LENGTH, removeLoneSurrogates } from './limits';
 
 type CustomLocation = Position & { name?: string; landscape?: Landscape };
 
@@ -42,7 +42,7 @@ export function snapshotFuelStop(fuelStop: LegFuelStop): PlaceSnapshot {
 }
 
 export function normaliseCustomLocationName(name = ''): string {
-  const trimmedName = name.trim();
+  const trimmedName = removeLoneSurrogates(name).trim();
   if (trimmedName.length > MAX_STOP_NAME_LENGTH) {
     throw new ItineraryLimitError('A pin’s name can have up to 80 characters.');
   }

@@ -28,7 +28,7 @@ export function useRejectionMessage(itineraryId: string): string | null {
 export function useSyncStatus(itineraryId: string): SyncStatus {
   const { user } = useSession();
   const isOffline = useIsOffline();
-  const failure = useStore(syncState, (state) => state.failure);
+  const connection = useStore(syncState, (state) => state.connection);
   const isRejected = useRejectionMessage(itineraryId) !== null;
   const { hasFailedWrite, isDraft, isPending, canSave } = useRecordState((state) => ({
     hasFailedWrite: state.failedWriteIds.includes(itineraryId),
@@ -39,9 +39,9 @@ export function useSyncStatus(itineraryId: string): SyncStatus {
 
   if (hasFailedWrite) return 'writeFailed';
   if (isDraft) return 'draft';
-  if (!user || failure === 'unauthorised') return 'needsSignIn';
-  if (!canSave || failure === 'forbidden') return 'needsSubscription';
+  if (!user || connection === 'unauthorised') return 'needsSignIn';
+  if (!canSave || connection === 'forbidden') return 'needsSubscription';
   if (isRejected) return 'rejected';
-  if (isOffline || failure) return isPending ? 'queued' : 'uploaded';
+  if (isOffline || connection !== 'reachable') return isPending ? 'queued' : 'uploaded';
   return isPending ? 'syncing' : 'upToDate';
 }

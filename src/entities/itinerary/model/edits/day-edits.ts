@@ -1,6 +1,6 @@
 import { createDay } from '../factories';
 import type { Itinerary, Stop } from '../itinerary';
-import { assertNoteLength, ItineraryLimitError } from '../limits';
+import { ItineraryLimitError, normaliseNote } from '../limits';
 import { findStop } from '../selectors';
 import { insertItem, mergeChanges, replaceDay, replaceDays } from './replace-days';
 
@@ -56,8 +56,7 @@ export function setRestDay(itinerary: Itinerary, dayId: string, isRestDay: boole
 }
 
 export function setDayNote(itinerary: Itinerary, dayId: string, note: string): Itinerary {
-  assertNoteLength(note);
-  return replaceDay(itinerary, dayId, (day) => mergeChanges(day, { note }));
+  return replaceDay(itinerary, dayId, (day) => mergeChanges(day, { note: normaliseNote(note) }));
 }
 
 export function setDepartureMinute(

@@ -2,7 +2,12 @@ import type { PlanRequest, RoadPreference } from '@/shared/api';
 
 import { createItineraryFromPlan, createStop, type PlanContent } from '../factories';
 import { itinerarySchema, type Itinerary, type Stop } from '../itinerary';
-import { assertNoteLength, ItineraryLimitError, MAX_TITLE_LENGTH } from '../limits';
+import {
+  ItineraryLimitError,
+  MAX_TITLE_LENGTH,
+  normaliseNote,
+  removeLoneSurrogates,
+} from '../limits';
 import { findStop, listStops } from '../selectors';
 import type { WarningFix } from '../timeline/timeline';
 import { setDepartureMinute, splitDay } from './day-edits';
@@ -12,7 +17,7 @@ import { addStop } from './stop-edits';
 const OPPOSITE_DIRECTIONS = { auto: 'auto', forward: 'backward', backward: 'forward' } as const;
 
 export function setTitle(itinerary: Itinerary, title: string): Itinerary {
-  const normalisedTitle = title.trim().replace(/\s+/g, ' ');
+  const normalisedTitle = removeLoneSurrogates(title).trim().replace(/\s+/g, ' ');
   if (normalisedTitle.length === 0 || normalisedTitle.length > MAX_TITLE_LENGTH) {
     throw new ItineraryLimitError('Give your trip a name of up to 80 characters.');
   }
@@ -20,8 +25,7 @@ export function setTitle(itinerary: Itinerary, title: string): Itinerary {
 }
 
 export function setNotes(itinerary: Itinerary, notes: string): Itinerary {
-  assertNoteLength(notes);
-  return mergeChanges(itinerary, { notes });
+  return mergeChanges(itinerary, { notes: normaliseNote(notes) });
 }
 
 /** `startDate` is a calendar date, `YYYY-MM-DD`, or null to remove the dates. */

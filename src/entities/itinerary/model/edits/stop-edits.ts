@@ -1,6 +1,6 @@
 import { DEFAULT_STAY_DURATION_MIN } from '../../config/defaults';
 import type { Itinerary, PlaceSnapshot, Stop } from '../itinerary';
-import { assertNoteLength, ItineraryLimitError, MAX_STAY_DURATION_MIN } from '../limits';
+import { ItineraryLimitError, MAX_STAY_DURATION_MIN, normaliseNote } from '../limits';
 import { normaliseCustomLocationName } from '../place-snapshot';
 import { findPreviousStop, findStop, listStops } from '../selectors';
 import { buildWaypoints, resolveTrackDirection } from '../waypoints';
@@ -68,8 +68,7 @@ export function reorderStops(itinerary: Itinerary, dayId: string, stopIds: strin
 }
 
 export function setStopNote(itinerary: Itinerary, stopId: string, note: string): Itinerary {
-  assertNoteLength(note);
-  return replaceStop(itinerary, stopId, () => ({ note }));
+  return replaceStop(itinerary, stopId, () => ({ note: normaliseNote(note) }));
 }
 
 export function setStayDuration(

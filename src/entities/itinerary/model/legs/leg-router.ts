@@ -1,3 +1,5 @@
+import { RetryTimer } from '@/shared/retry';
+
 import { fetchLegs, groupIntoBatches, type LegBatch } from '../../api/fetch-legs';
 import type { TimelineLeg } from '../timeline/timeline';
 import type { LegCache } from './leg-cache';
@@ -5,8 +7,6 @@ import { buildStraightLeg, isUnrouted, needsRouting, type LegRequest } from './l
 
 const EDIT_DEBOUNCE_MS = 1000;
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
-const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 const getKey = (request: LegRequest): string => request.key;
 
@@ -18,8 +18,7 @@ export class LegRouter {
   private readonly answeredKeys = new Set<string>();
   private latestDataVersion: string | null = null;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  private readonly retryTimer = new RetryTimer(() => void this.routeNow());
   private isStarted = false;
   private isRunning = false;
   private isRunRequested = false;
@@ -33,7 +32,7 @@ export class LegRouter {
 
   stop(): void {
     this.isStarted = false;
-    clearTimeout(this.retryTimer);
+    this.retryTimer.reset();
     clearTimeout(this.debounceTimer);
     this.debounceTimer = undefined;
   }
@@ -72,16 +71,15 @@ export class LegRouter {
   }
 
   private async routeNextBatches(): Promise<void> {
-    clearTimeout(this.retryTimer);
     const batches = groupIntoBatches(this.listDueRequests()).slice(0, MAX_CONCURRENT_REQUEST_COUNT);
     const routedCounts = await Promise.all(batches.map((batch) => this.routeBatch(batch)));
     await this.cache.storeLegs(this.storedRequests.map(getKey));
     if (routedCounts.some((routedCount) => routedCount > 0)) {
-      this.failureCount = 0;
+      this.retryTimer.reset();
       this.isRunRequested = true;
     } else if (batches.length > 0) {
       this.markPendingLegsApproximate();
-      this.scheduleRetry();
+      if (this.isStarted) this.retryTimer.scheduleRetry();
     }
   }
 
@@ -123,12 +121,5 @@ export class LegRouter {
       straightLegs.set(request.key, buildStraightLeg(request, 'approximate'));
     }
     this.cache.putLegs(straightLegs);
-  }
-
-  private scheduleRetry(): void {
-    if (!this.isStarted) return;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
-    this.failureCount += 1;
-    this.retryTimer = setTimeout(() => void this.routeNow(), delayMs);
   }
 }

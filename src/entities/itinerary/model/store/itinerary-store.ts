@@ -110,6 +110,13 @@ export class ItineraryStore extends RecordStore {
     this.commitChange({ ...record, itinerary, conflictOfId: null });
   }
 
+  /** Queues a record that the server has lost, with its `updatedAt` unchanged. */
+  requeueRecord(id: string): void {
+    const record = this.getRecord(id);
+    if (!record) return;
+    this.putRecord({ ...record, revision: 0, pendingChange: { id: randomUUID(), sequence: 0 } });
+  }
+
   private getHistory(id: string): EditHistory {
     return this.state.getState().histories[id] ?? EMPTY_HISTORY;
   }

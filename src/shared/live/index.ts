@@ -1,0 +1,1 @@
+export { subscribeToTopic, useLiveTopic } from './live-topics';

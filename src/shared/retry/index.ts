@@ -1,0 +1,1 @@
+export { RetryTimer } from './retry-timer';
