@@ -5,7 +5,7 @@ from typing import Literal
 
 from pydantic import BaseModel, Field
 
-from saltbush.catalogue.entries import read_yaml
+from saltbush.catalogue.yaml_files import read_yaml
 from saltbush.geo import Coordinates
 
 REGIONS_DIRECTORY = Path(__file__).with_name("regions")

@@ -1,18 +1,23 @@
 points:
   adaminaby: {lat: -35.9956, lng: 148.7747}
-  albury: {lat: -36.0849, lng: 146.9157}
+  albury: {lat: -36.0805, lng: 146.9163}
   ampol-calwell: {lat: -35.3966, lng: 149.158}
   apollo-turn-off: {lat: -35.5963, lng: 149.0551}
+  batemans-bay: {lat: -35.7072, lng: 150.1783}
   benalla: {lat: -36.5735, lng: 145.9904}
   berridale: {lat: -36.3595, lng: 148.8326}
   blue-range-turn-off: {lat: -35.3124, lng: 148.8721}
   blue-waterholes-campground: {lat: -35.6231, lng: 148.683}
   blue-waterholes-turn-off: {lat: -35.6001, lng: 148.6148}
   bondo: {lat: -35.2641, lng: 148.491}
+  braidwood: {lat: -35.4372, lng: 149.7984}
   brindabella: {lat: -35.3852, lng: 148.748}
   bulls-head: {lat: -35.388, lng: 148.8047}
+  bungendore: {lat: -35.2673, lng: 149.4314}
   calwell-turn-off: {lat: -35.4256, lng: 149.1392}
   canberra: {lat: -35.2976, lng: 149.1013}
+  canberra-space-centre: {lat: -35.4025, lng: 148.9831}
+  casuarina-sands: {lat: -35.3194, lng: 148.9525}
   cooma: {lat: -36.2359, lng: 149.1263}
   coree-turn-off: {lat: -35.2971, lng: 148.8063}
   corin-turn-off: {lat: -35.4499, lng: 148.9758}
@@ -25,6 +30,7 @@ points:
   honeysuckle-campground: {lat: -35.5833, lng: 148.9752}
   hospital-hill-lookout: {lat: -35.7663, lng: 149.0013}
   ingebirah: {lat: -36.6147, lng: 148.492}
+  jacobs-river-campground: {lat: -36.7495, lng: 148.4461}
   jindabyne: {lat: -36.4171, lng: 148.62}
   kiandra: {lat: -35.873, lng: 148.4949}
   long-plain: {lat: -35.6584, lng: 148.5653}
@@ -37,6 +43,7 @@ points:
   mount-coree: {lat: -35.3074, lng: 148.8102}
   mount-franklin: {lat: -35.4822, lng: 148.7691}
   mount-ginini: {lat: -35.5255, lng: 148.7776}
+  orroral-campground: {lat: -35.66, lng: 148.9881}
   orroral-turn-off: {lat: -35.6425, lng: 149.0076}
   piccadilly-circus: {lat: -35.3591, lng: 148.7997}
   seymour: {lat: -37.022, lng: 145.1169}
@@ -51,6 +58,7 @@ points:
   wangaratta: {lat: -36.3564, lng: 146.3228}
   willis: {lat: -36.8882, lng: 148.4207}
   yarrangobilly-thermal-pool: {lat: -35.731, lng: 148.4859}
+  yarrangobilly-turn-off: {lat: -35.7046, lng: 148.5057}
   yass: {lat: -34.809, lng: 148.9015}
 
 highways:
@@ -61,6 +69,10 @@ highways:
     points: [canberra, calwell-turn-off, michelago, cooma]
 
 roads:
+  - name: Kings Highway
+    road_class: primary
+    surface: paved
+    odometer_km: {canberra: 0, bungendore: 33.2, braidwood: 75.3, batemans-bay: 125.5}
   - name: Mount Ainslie Drive
     road_class: tertiary
     surface: paved
@@ -72,11 +84,15 @@ roads:
   - name: Cotter Road
     road_class: secondary
     surface: paved
-    odometer_km: {canberra: 0, cotter-campground: 17.9}
+    odometer_km: {canberra: 0, casuarina-sands: 17.2, cotter-campground: 18.3}
   - name: Paddys River Road
     road_class: tertiary
     surface: paved
     odometer_km: {cotter-campground: 0, tidbinbilla: 12.6}
+  - name: Discovery Drive
+    road_class: unclassified
+    surface: paved
+    odometer_km: {tidbinbilla: 0, canberra-space-centre: 4.6}
   - name: Tidbinbilla Road
     road_class: tertiary
     surface: paved
@@ -97,6 +113,10 @@ roads:
     road_class: tertiary
     surface: paved
     odometer_km: {apollo-turn-off: 0, orroral-turn-off: 8.4, gudgenby: 21.6}
+  - name: Orroral Road
+    road_class: unclassified
+    surface: paved
+    odometer_km: {orroral-turn-off: 0, orroral-campground: 3.3}
   - name: Boboyan Road
     road_class: tertiary
     surface: unpaved
@@ -141,8 +161,12 @@ roads:
   - name: Snowy Mountains Highway
     road_class: primary
     surface: paved
-    odometer_km: {tumut: 0, talbingo-turn-off: 38.9, long-plain-turn-off: 70.3, kiandra: 91.8,
-      adaminaby: 127.7, cooma: 179.4}
+    odometer_km: {tumut: 0, talbingo-turn-off: 34.2, yarrangobilly-turn-off: 61.9,
+      long-plain-turn-off: 65.6, kiandra: 87.1, adaminaby: 123, cooma: 168.5}
+  - name: Yarrangobilly Caves Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {yarrangobilly-turn-off: 0, yarrangobilly-thermal-pool: 4.3}
   - name: Long Plain Road
     road_class: unclassified
     surface: unpaved
@@ -162,4 +186,5 @@ roads:
   - name: Barry Way
     road_class: secondary
     surface: unpaved
-    odometer_km: {ingebirah: 0, wallace-craigie-lookout: 11.7, willis: 39.1}
+    odometer_km: {ingebirah: 0, wallace-craigie-lookout: 11.7, jacobs-river-campground: 19.7,
+      willis: 39.1}

@@ -5,6 +5,7 @@ points:
   bicheno: {lat: -41.8749, lng: 148.3038}
   boat-harbour-beach: {lat: -40.9292, lng: 145.619}
   boat-harbour-turn-off: {lat: -40.9507, lng: 145.6238}
+  boltons-green-campground: {lat: -43.5812, lng: 146.8974}
   bothwell: {lat: -42.3798, lng: 147.0033}
   breona: {lat: -41.7839, lng: 146.7042}
   bronte: {lat: -42.1679, lng: 146.4873}
@@ -15,6 +16,7 @@ points:
   coles-bay: {lat: -42.1205, lng: 148.2848}
   coles-bay-turn-off: {lat: -41.9406, lng: 148.2199}
   corinna: {lat: -41.651, lng: 145.078}
+  cosy-corner-north: {lat: -41.2212, lng: 148.2817}
   couta-rocks: {lat: -41.1699, lng: 144.6932}
   cradle-turn-off: {lat: -41.5532, lng: 145.8788}
   deloraine: {lat: -41.5251, lng: 146.6599}
@@ -32,16 +34,17 @@ points:
   fortescue-bay-campground: {lat: -43.1422, lng: 147.9674}
   fortescue-turn-off: {lat: -43.0927, lng: 147.8707}
   franklin-river: {lat: -42.2153, lng: 146.0199}
-  friendly-beaches: {lat: -42.0015, lng: 148.2584}
+  friendly-beaches-campground: {lat: -41.9908, lng: 148.2875}
   friendly-beaches-turn-off: {lat: -42.0003, lng: 148.2488}
   frodshams-pass: {lat: -42.8106, lng: 146.3909}
   geeveston: {lat: -43.1638, lng: 146.9275}
   gordon-dam-lookout: {lat: -42.7316, lng: 145.9777}
   gowrie-park: {lat: -41.47, lng: 146.22}
   granite-creek: {lat: -41.879, lng: 145.1188}
-  granton: {lat: -37.531, lng: 145.697}
+  granton: {lat: -42.7483, lng: 147.2207}
   granville-turn-off: {lat: -41.8105, lng: 145.1079}
   hamilton: {lat: -42.5524, lng: 146.8417}
+  hastings-thermal-springs: {lat: -43.4134, lng: 146.8736}
   hastings-turn-off: {lat: -43.4126, lng: 146.9545}
   heemskirk-turn-off: {lat: -41.733, lng: 145.0901}
   hobart: {lat: -42.8825, lng: 147.3281}
@@ -49,16 +52,18 @@ points:
   ida-bay: {lat: -43.45, lng: 146.9}
   iron-blow-lookout: {lat: -42.0692, lng: 145.5896}
   jacobs-ladder: {lat: -41.5111, lng: 147.6593}
-  lake-st-clair: {lat: -42.1165, lng: 146.177}
+  lake-st-clair-campground: {lat: -42.1154, lng: 146.1772}
+  land-of-the-giants-campground: {lat: -42.6848, lng: 146.7159}
   launceston: {lat: -41.4341, lng: 147.1373}
-  macquarie-heads: {lat: -42.2207, lng: 145.2274}
+  macquarie-heads-campground: {lat: -42.217, lng: 145.2541}
   manuka-campground: {lat: -41.0439, lng: 144.666}
   marrawah: {lat: -40.933, lng: 144.6934}
   maydena: {lat: -42.756, lng: 146.624}
   melton-mowbray: {lat: -42.4707, lng: 147.1819}
   miena: {lat: -41.9916, lng: 146.7076}
   moina: {lat: -41.4945, lng: 146.0846}
-  nelson-falls: {lat: -42.09, lng: 145.7301}
+  mount-wellington: {lat: -42.8955, lng: 147.2384}
+  nelson-falls: {lat: -42.1038, lng: 145.735}
   new-norfolk: {lat: -42.7802, lng: 147.0615}
   oatlands: {lat: -42.2944, lng: 147.3716}
   orford: {lat: -42.559, lng: 147.8716}
@@ -84,8 +89,9 @@ points:
   strahan: {lat: -42.1525, lng: 145.3282}
   swansea: {lat: -42.1249, lng: 148.0757}
   tarraleah: {lat: -42.2961, lng: 146.4513}
+  teds-beach-campground: {lat: -42.7866, lng: 146.0609}
   triabunna: {lat: -42.5018, lng: 147.9137}
-  trial-harbour: {lat: -41.9272, lng: 145.1847}
+  trial-harbour: {lat: -41.93, lng: 145.176}
   tullah: {lat: -41.7379, lng: 145.6188}
   ulverstone: {lat: -41.1665, lng: 146.1694}
   weldborough: {lat: -41.1919, lng: 147.904}
@@ -102,14 +108,14 @@ roads:
     odometer_km: {melbourne: 0, port-melbourne: 4.9}
   - name: Spirit of Tasmania
     road_class: ferry
-    odometer_km: {port-melbourne: 0, port-phillip: 59.3, port-phillip-heads: 90,
-      east-devonport: 530.6}
+    odometer_km: {port-melbourne: 0, port-phillip: 52.2, port-phillip-heads: 82.9,
+      east-devonport: 470.6}
   - name: Bass Highway
     road_class: trunk
     surface: paved
-    odometer_km: {launceston: 0, deloraine: 51.4, east-devonport: 108.3, devonport: 109,
-      ulverstone: 129.2, burnie: 161.1, wynyard: 180.7, boat-harbour-turn-off: 194,
-      stanley-turn-off: 237.2, smithton: 251.4}
+    odometer_km: {launceston: 0, deloraine: 45.2, east-devonport: 95.3, devonport: 96,
+      ulverstone: 116.2, burnie: 148.1, wynyard: 167.7, boat-harbour-turn-off: 181,
+      stanley-turn-off: 219, smithton: 233.2}
   - name: Port Road
     road_class: unclassified
     surface: paved
@@ -121,7 +127,7 @@ roads:
   - name: Bass Highway
     road_class: primary
     surface: paved
-    odometer_km: {smithton: 0, marrawah: 47.5}
+    odometer_km: {smithton: 0, marrawah: 41.8}
   - name: Arthur River Road
     road_class: secondary
     surface: paved
@@ -133,7 +139,7 @@ roads:
   - name: Western Explorer
     road_class: secondary
     surface: unpaved
-    odometer_km: {western-explorer-north: 0, donaldson-river: 45.4, corinna: 70.7}
+    odometer_km: {western-explorer-north: 0, donaldson-river: 39.9, corinna: 65.2}
   - name: Pieman River Barge
     road_class: ferry
     odometer_km: {corinna: 0, pieman-south-bank: 0.5}
@@ -156,7 +162,7 @@ roads:
   - name: Trial Harbour Road
     road_class: secondary
     surface: unpaved
-    odometer_km: {zeehan: 0, climies-south: 16.5, trial-harbour: 18.2}
+    odometer_km: {zeehan: 0, climies-south: 16.5, trial-harbour: 18.7}
   - name: Henty Road
     road_class: secondary
     surface: paved
@@ -164,7 +170,7 @@ roads:
   - name: Macquarie Heads Road
     road_class: tertiary
     surface: unpaved
-    odometer_km: {strahan: 0, macquarie-heads: 14.1}
+    odometer_km: {strahan: 0, macquarie-heads-campground: 11.8}
   - name: Zeehan Highway
     road_class: primary
     surface: paved
@@ -176,7 +182,7 @@ roads:
   - name: Ridgley Highway
     road_class: primary
     surface: paved
-    odometer_km: {belvoir-turn-off: 0, ridgley: 60, burnie: 74.9}
+    odometer_km: {belvoir-turn-off: 0, ridgley: 52.8, burnie: 67.7}
   - name: Belvoir Road
     road_class: secondary
     surface: paved
@@ -197,17 +203,17 @@ roads:
   - name: Railton Road
     road_class: secondary
     surface: paved
-    odometer_km: {sheffield: 0, deloraine: 40}
+    odometer_km: {sheffield: 0, deloraine: 35.2}
   - name: Lyell Highway
     road_class: primary
     surface: paved
-    odometer_km: {strahan: 0, queenstown: 25.5, iron-blow-lookout: 29.3, nelson-falls: 44.1,
-      franklin-river: 78.7, derwent-bridge: 103.2, bronte: 130.1, tarraleah: 148.3, ouse: 185.7,
-      hamilton: 202.1, new-norfolk: 240.9, hobart: 271.6}
+    odometer_km: {strahan: 0, queenstown: 25.5, iron-blow-lookout: 29.3, nelson-falls: 45.1,
+      franklin-river: 78.4, derwent-bridge: 102.9, bronte: 129.8, tarraleah: 148, ouse: 185.4,
+      hamilton: 201.8, new-norfolk: 236, granton: 252.9, hobart: 274.5}
   - name: Lake St Clair Road
     road_class: tertiary
     surface: paved
-    odometer_km: {derwent-bridge: 0, lake-st-clair: 6.1}
+    odometer_km: {derwent-bridge: 0, lake-st-clair-campground: 6.1}
   - name: Marlborough Road
     road_class: secondary
     surface: unpaved
@@ -215,7 +221,7 @@ roads:
   - name: Highland Lakes Road
     road_class: primary
     surface: paved
-    odometer_km: {deloraine: 0, breona: 36.2, miena: 65, bothwell: 126.9, melton-mowbray: 149.2}
+    odometer_km: {deloraine: 0, breona: 36.2, miena: 65, bothwell: 119.5, melton-mowbray: 141.8}
   - name: Ellendale Road
     road_class: tertiary
     surface: paved
@@ -223,31 +229,34 @@ roads:
   - name: Gordon River Road
     road_class: secondary
     surface: paved
-    odometer_km: {new-norfolk: 0, westerway: 31.4, maydena: 51.9, frodshams-pass: 76.9,
-      gordon-dam-lookout: 120.6}
+    odometer_km: {new-norfolk: 0, westerway: 31.4, land-of-the-giants-campground: 39.2,
+      maydena: 52.8, frodshams-pass: 77.8, teds-beach-campground: 111.7, gordon-dam-lookout: 123.1}
   - name: Midland Highway
     road_class: trunk
     surface: paved
-    odometer_km: {granton: 0, melton-mowbray: 703.6, oatlands: 734.9, campbell-town: 788,
-      launceston: 865.1}
+    odometer_km: {granton: 0, melton-mowbray: 34.1, oatlands: 65.4, campbell-town: 112.1,
+      launceston: 180}
   - name: Pinnacle Road
     road_class: tertiary
     surface: paved
-    odometer_km: {hobart: 0, fern-tree: 8.3}
+    odometer_km: {hobart: 0, fern-tree: 8.3, mount-wellington: 12.1}
   - name: Huon Highway
     road_class: primary
     surface: paved
     odometer_km: {hobart: 0, huonville: 35.1, geeveston: 57.4, dover: 80.1, hastings-turn-off: 95.1}
+  - name: Hastings Caves Road
+    road_class: tertiary
+    odometer_km: {hastings-turn-off: 0, hastings-thermal-springs: 8.2}
   - name: Cockle Creek Road
     road_class: tertiary
     surface: unpaved
-    odometer_km: {hastings-turn-off: 0, ida-bay: 7.6}
+    odometer_km: {hastings-turn-off: 0, ida-bay: 7.6, boltons-green-campground: 25.8}
   - name: Tasman Highway
     road_class: primary
     surface: paved
-    odometer_km: {hobart: 0, sorell: 27.8, orford: 72.1, triabunna: 81.1, swansea: 136,
-      coles-bay-turn-off: 165.6, bicheno: 178.2, scamander: 235.1, st-helens: 255, pyengana: 280.6,
-      weldborough: 297.3, scottsdale: 338.4, launceston: 393.2}
+    odometer_km: {hobart: 0, sorell: 27.8, orford: 66.8, triabunna: 75.8, swansea: 124.1,
+      coles-bay-turn-off: 153.7, bicheno: 166.3, scamander: 216.3, st-helens: 236.2,
+      pyengana: 261.8, weldborough: 278.5, scottsdale: 314.6, launceston: 362.8}
   - name: Arthur Highway
     road_class: primary
     surface: paved
@@ -265,11 +274,15 @@ roads:
   - name: Friendly Beaches Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {friendly-beaches-turn-off: 0, friendly-beaches: 1}
+    odometer_km: {friendly-beaches-turn-off: 0, friendly-beaches-campground: 4.2}
   - name: Lake Leake Road
     road_class: secondary
     surface: paved
-    odometer_km: {campbell-town: 0, swansea: 66.8}
+    odometer_km: {campbell-town: 0, swansea: 58.8}
+  - name: Gardens Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {st-helens: 0, cosy-corner-north: 14.6}
   - name: St Columba Falls Road
     road_class: tertiary
     surface: paved
@@ -277,7 +290,7 @@ roads:
   - name: Blessington Road
     road_class: secondary
     surface: paved
-    odometer_km: {launceston: 0, ben-lomond-turn-off: 42}
+    odometer_km: {launceston: 0, ben-lomond-turn-off: 36.9}
   - name: Ben Lomond Road
     road_class: unclassified
     surface: unpaved

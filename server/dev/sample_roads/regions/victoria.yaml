@@ -1,13 +1,13 @@
 points:
   aireys-inlet: {lat: -38.4614, lng: 144.1059}
-  anglers-rest: {lat: -36.9926, lng: 147.4881}
+  anglers-rest: {lat: -36.9906, lng: 147.4896}
   anglesea: {lat: -38.4053, lng: 144.1889}
   apollo-bay: {lat: -38.7547, lng: 143.6692}
   ararat: {lat: -37.2826, lng: 142.932}
   arbuckle-junction: {lat: -37.42, lng: 146.7839}
   bairnsdale: {lat: -37.8254, lng: 147.6305}
-  ballarat: {lat: -37.5371, lng: 143.8787}
-  bendigo: {lat: -36.7562, lng: 144.2628}
+  ballarat: {lat: -37.5623, lng: 143.8606}
+  bendigo: {lat: -36.759, lng: 144.2827}
   billy-goat-bottom: {lat: -37.4044, lng: 147.0841}
   billy-goat-helipad: {lat: -37.417, lng: 147.0664}
   billy-goat-top: {lat: -37.4627, lng: 147.0406}
@@ -24,7 +24,9 @@ points:
   bright: {lat: -36.7285, lng: 146.9608}
   bruthen: {lat: -37.7081, lng: 147.8326}
   buchan: {lat: -37.4992, lng: 148.1721}
+  cann-river: {lat: -37.5664, lng: 149.15}
   cape-otway-turn-off: {lat: -38.7826, lng: 143.5367}
+  castlemaine: {lat: -37.0477, lng: 144.2209}
   charlton: {lat: -36.2683, lng: 143.3492}
   circuit-road-north: {lat: -37.0968, lng: 146.4975}
   colac: {lat: -38.3395, lng: 143.5924}
@@ -34,9 +36,13 @@ points:
   dargo: {lat: -37.4607, lng: 147.2511}
   dargo-high-plains: {lat: -37.2139, lng: 147.1905}
   dargo-turn-off: {lat: -37.7434, lng: 147.3135}
+  daylesford: {lat: -37.3404, lng: 144.1355}
   dinner-plain: {lat: -37.0211, lng: 147.2388}
   dunkeld: {lat: -37.6495, lng: 142.3442}
+  eden: {lat: -37.0641, lng: 149.9035}
+  frys-flat-campground: {lat: -37.1959, lng: 146.3305}
   geelong: {lat: -38.1493, lng: 144.3598}
+  gelantipy: {lat: -37.2228, lng: 148.2636}
   grant-turn-off: {lat: -37.3736, lng: 147.1866}
   halls-gap: {lat: -37.1418, lng: 142.5202}
   harrietville: {lat: -36.8923, lng: 147.0639}
@@ -49,8 +55,11 @@ points:
   johanna-beach-campground: {lat: -38.7614, lng: 143.3795}
   johanna-turn-off: {lat: -38.7382, lng: 143.4177}
   ladies-bath-falls: {lat: -36.7173, lng: 146.8377}
+  lake-catani-campground: {lat: -36.7353, lng: 146.8127}
+  lake-crosbie-campground: {lat: -35.0558, lng: 141.7301}
   lavers-hill: {lat: -38.6804, lng: 143.3913}
   licola: {lat: -37.6278, lng: 146.6237}
+  lilydale: {lat: -37.757, lng: 145.355}
   linga: {lat: -35.1688, lng: 141.7039}
   little-river-gorge-lookout: {lat: -37.0792, lng: 148.3204}
   lorne: {lat: -38.554, lng: 143.9764}
@@ -61,12 +70,15 @@ points:
   merrijig: {lat: -37.1034, lng: 146.2631}
   mirimbah: {lat: -37.1104, lng: 146.3987}
   mitta-mitta: {lat: -36.5372, lng: 147.3771}
+  mount-gambier: {lat: -37.8301, lng: 140.7843}
   mount-skene: {lat: -37.4207, lng: 146.3774}
   mount-st-bernard: {lat: -37.0089, lng: 147.0809}
   myrtleford: {lat: -36.5681, lng: 146.7305}
   nhill: {lat: -36.3366, lng: 141.6465}
+  nowra: {lat: -34.8712, lng: 150.6053}
   nullawarre: {lat: -38.469, lng: 142.7499}
   omeo: {lat: -37.1004, lng: 147.5923}
+  orbost: {lat: -37.7106, lng: 148.4593}
   ouyen: {lat: -35.0692, lng: 142.3164}
   oxley: {lat: -36.4501, lng: 146.3669}
   penshurst: {lat: -37.8754, lng: 142.2915}
@@ -76,6 +88,8 @@ points:
   porepunkah: {lat: -36.7017, lng: 146.9115}
   port-campbell: {lat: -38.6191, lng: 142.996}
   powers-lookout: {lat: -36.8449, lng: 146.3719}
+  powers-turn-off: {lat: -36.85, lng: 146.34}
+  reeds-lookout: {lat: -37.1475, lng: 142.4466}
   sale: {lat: -38.1121, lng: 147.0573}
   sea-lake: {lat: -35.5133, lng: 142.8558}
   sheepyard-flat: {lat: -37.1949, lng: 146.3468}
@@ -84,9 +98,13 @@ points:
   stratford: {lat: -37.9702, lng: 147.0791}
   suggan-buggan: {lat: -36.953, lng: 148.325}
   swifts-creek: {lat: -37.2644, lng: 147.7223}
+  tailem-bend: {lat: -35.2529, lng: 139.4534}
+  talbotville: {lat: -37.3345, lng: 147.0668}
   tallangatta: {lat: -36.2166, lng: 147.1779}
   telephone-box-junction: {lat: -37.1133, lng: 146.464}
   the-horn: {lat: -36.7764, lng: 146.7674}
+  the-pinnacles-lookout: {lat: -37.4603, lng: 147.0553}
+  the-twelve-apostles: {lat: -38.6643, lng: 143.1038}
   tolmie: {lat: -36.9361, lng: 146.2389}
   traralgon: {lat: -38.1936, lng: 146.5445}
   warragul: {lat: -38.1611, lng: 145.9247}
@@ -103,17 +121,23 @@ points:
 highways:
   - name: Western Highway
     points: [melbourne, ballarat, ararat, stawell, horsham, nhill, bordertown]
+  - name: Dukes Highway
+    points: [bordertown, tailem-bend]
+  - name: Princes Highway
+    points: [bairnsdale, orbost, cann-river, eden, batemans-bay, nowra, sydney]
   - name: Calder Highway
     points: [mildura, ouyen, sea-lake, charlton, bendigo, melbourne]
   - name: Mallee Highway
     points: [ouyen, linga, pinnaroo]
   - name: Princes Highway
-    points: [warrnambool, colac, geelong, melbourne, warragul, traralgon, sale, stratford,
-      bairnsdale]
-  - name: Great Alpine Road
-    points: [wangaratta, myrtleford, porepunkah, bright]
+    points: [mount-gambier, warrnambool, colac, geelong, melbourne, warragul, traralgon, sale,
+      stratford, bairnsdale]
 
 roads:
+  - name: Great Alpine Road
+    road_class: primary
+    surface: paved
+    odometer_km: {wangaratta: 0, myrtleford: 47.8, porepunkah: 75.2, bright: 81.8}
   - name: Great Alpine Road
     road_class: primary
     surface: paved
@@ -125,12 +149,15 @@ roads:
   - name: Great Alpine Road
     road_class: primary
     surface: paved
-    odometer_km: {dinner-plain: 0, omeo: 40.8, swifts-creek: 67.7, bruthen: 130.5,
-      bairnsdale: 158.1}
+    odometer_km: {dinner-plain: 0, omeo: 35.9, swifts-creek: 62.8, bruthen: 118, bairnsdale: 145.6}
+  - name: Midland Highway
+    road_class: primary
+    surface: paved
+    odometer_km: {geelong: 0, ballarat: 86.4, daylesford: 124.5, castlemaine: 161.2, bendigo: 197}
   - name: Melba Highway
     road_class: primary
     surface: paved
-    odometer_km: {melbourne: 0, yarra-glen: 50.1, yea: 112.5}
+    odometer_km: {melbourne: 0, lilydale: 38.6, yarra-glen: 52.2, yea: 107.1}
   - name: Maroondah Highway
     road_class: primary
     surface: paved
@@ -138,19 +165,23 @@ roads:
   - name: Midland Highway
     road_class: primary
     surface: paved
-    odometer_km: {benalla: 0, mansfield: 67.3}
+    odometer_km: {benalla: 0, mansfield: 59.2}
   - name: Mansfield-Whitfield Road
     road_class: secondary
     surface: paved
-    odometer_km: {mansfield: 0, tolmie: 23.2, whitfield: 53.9}
+    odometer_km: {mansfield: 0, tolmie: 23.2, powers-turn-off: 39.6, whitfield: 53.9}
+  - name: Powers Lookout Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {powers-turn-off: 0, powers-lookout: 3.6}
   - name: Wangaratta-Whitfield Road
     road_class: secondary
     surface: paved
-    odometer_km: {whitfield: 0, oxley: 44.1, wangaratta: 58}
+    odometer_km: {whitfield: 0, oxley: 38.8, wangaratta: 52.7}
   - name: Snow Road
     road_class: secondary
     surface: paved
-    odometer_km: {oxley: 0, myrtleford: 43.9}
+    odometer_km: {oxley: 0, myrtleford: 38.6}
   - name: Mount Buller Road
     road_class: secondary
     surface: paved
@@ -159,6 +190,10 @@ roads:
     road_class: unclassified
     surface: unpaved
     odometer_km: {howqua-turn-off: 0, sheepyard-flat: 13.8}
+  - name: Howqua Hills Track
+    road_class: track
+    surface: unpaved
+    odometer_km: {sheepyard-flat: 0, frys-flat-campground: 1.8}
   - name: Stirling Road
     road_class: unclassified
     surface: unpaved
@@ -167,7 +202,11 @@ roads:
     road_class: unclassified
     surface: unpaved
     odometer_km: {telephone-box-junction: 0, circuit-road-north: 4.4, craigs-hut-turn-off: 9.7,
-      bindaree-turn-off: 14, howqua-gap: 20.4, telephone-box-junction: 25.6}
+      bindaree-turn-off: 14}
+  - name: Circuit Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {bindaree-turn-off: 0, howqua-gap: 6.4, telephone-box-junction: 11.6}
   - name: Clear Hills Track
     road_class: track
     surface: unpaved
@@ -183,15 +222,15 @@ roads:
   - name: Jamieson-Licola Road
     road_class: tertiary
     surface: unpaved
-    odometer_km: {jamieson: 0, mount-skene: 31.2, licola: 70.8}
+    odometer_km: {jamieson: 0, mount-skene: 31.2, licola: 66}
   - name: Licola Road
     road_class: secondary
     surface: paved
-    odometer_km: {licola: 0, heyfield: 52.2}
+    odometer_km: {licola: 0, heyfield: 45.9}
   - name: Traralgon-Maffra Road
     road_class: secondary
     surface: paved
-    odometer_km: {traralgon: 0, heyfield: 39.5, maffra: 60.7, stratford: 72}
+    odometer_km: {traralgon: 0, heyfield: 34.7, maffra: 55.9, stratford: 67.2}
   - name: Tamboritha Road
     road_class: tertiary
     surface: paved
@@ -207,7 +246,7 @@ roads:
   - name: Pinnacles Road
     road_class: unclassified
     surface: unpaved
-    odometer_km: {pinnacles-turn-off: 0, billy-goat-top: 3.8}
+    odometer_km: {pinnacles-turn-off: 0, billy-goat-top: 3.8, the-pinnacles-lookout: 5.5}
   - name: Billy Goat Bluff Track
     road_class: track
     surface: unpaved
@@ -216,6 +255,14 @@ roads:
     road_class: tertiary
     surface: unpaved
     odometer_km: {billy-goat-bottom: 0, waterford: 19}
+  - name: Crooked River Track
+    road_class: track
+    surface: unpaved
+    odometer_km: {billy-goat-bottom: 0, talbotville: 9.9}
+  - name: McMillans Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {talbotville: 0, grant-turn-off: 14.3}
   - name: Dargo High Plains Road
     road_class: tertiary
     surface: unpaved
@@ -236,27 +283,30 @@ roads:
   - name: Beverleys Road
     road_class: tertiary
     surface: paved
-    odometer_km: {dargo-turn-off: 0, stratford: 40.7}
+    odometer_km: {dargo-turn-off: 0, stratford: 35.8}
   - name: Mount Buffalo Road
     road_class: tertiary
     surface: paved
-    odometer_km: {porepunkah: 0, ladies-bath-falls: 8.5}
+    odometer_km: {porepunkah: 0, ladies-bath-falls: 8.5, lake-catani-campground: 12.2}
+  - name: Mount Buffalo Road
+    road_class: unclassified
+    odometer_km: {lake-catani-campground: 0, the-horn: 7.6}
   - name: Omeo Highway
     road_class: tertiary
     surface: paved
-    odometer_km: {omeo: 0, anglers-rest: 18.9, mitta-mitta: 83.3, tallangatta: 133.1}
+    odometer_km: {omeo: 0, anglers-rest: 19, mitta-mitta: 75.4, tallangatta: 119.2}
   - name: Murray Valley Highway
     road_class: primary
     surface: paved
-    odometer_km: {tallangatta: 0, albury: 34.7}
+    odometer_km: {tallangatta: 0, albury: 35}
   - name: Bruthen-Buchan Road
     road_class: secondary
     surface: paved
-    odometer_km: {bruthen: 0, buchan: 47.4}
+    odometer_km: {bruthen: 0, buchan: 41.7}
   - name: Gelantipy Road
     road_class: secondary
     surface: paved
-    odometer_km: {buchan: 0, wulgulmerang: 55.9}
+    odometer_km: {buchan: 0, gelantipy: 34.9, wulgulmerang: 51.8}
   - name: Snowy River Road
     road_class: secondary
     surface: unpaved
@@ -265,18 +315,22 @@ roads:
     road_class: unclassified
     surface: unpaved
     odometer_km: {wulgulmerang: 0, little-river-gorge-lookout: 8.2, mckillops-bridge: 18.4}
+  - name: Pink Lakes Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {linga: 0, lake-crosbie-campground: 16}
   - name: Grampians Road
     road_class: secondary
     surface: paved
-    odometer_km: {stawell: 0, halls-gap: 29.9, dunkeld: 103}
+    odometer_km: {stawell: 0, halls-gap: 29.9, dunkeld: 94.2}
   - name: Ararat-Halls Gap Road
     road_class: secondary
     surface: paved
-    odometer_km: {ararat: 0, halls-gap: 49.7}
+    odometer_km: {ararat: 0, halls-gap: 43.7}
   - name: Mount Victory Road
     road_class: secondary
     surface: paved
-    odometer_km: {halls-gap: 0, boroka-turn-off: 5.9, mackenzie-falls: 14}
+    odometer_km: {halls-gap: 0, boroka-turn-off: 5.9, reeds-lookout: 8.2, mackenzie-falls: 14.8}
   - name: Mount Difficult Road
     road_class: unclassified
     surface: paved
@@ -288,17 +342,18 @@ roads:
   - name: Northern Grampians Road
     road_class: secondary
     surface: paved
-    odometer_km: {mackenzie-falls: 0, horsham: 59.5}
+    odometer_km: {mackenzie-falls: 0, horsham: 52.4}
   - name: Penshurst-Warrnambool Road
     road_class: secondary
     surface: paved
-    odometer_km: {dunkeld: 0, penshurst: 31.9, warrnambool: 105.3}
+    odometer_km: {dunkeld: 0, penshurst: 31.9, warrnambool: 96.5}
   - name: Great Ocean Road
     road_class: secondary
     surface: paved
     odometer_km: {warrnambool: 0, nullawarre: 31.7, peterborough: 55.1, port-campbell: 68.2,
-      lavers-hill: 112, johanna-turn-off: 120.5, cape-otway-turn-off: 134.8, apollo-bay: 149.7,
-      wye-river: 179.1, lorne: 193.6, aireys-inlet: 212.7, anglesea: 224.6, geelong: 264.7}
+      the-twelve-apostles: 81.5, lavers-hill: 112.9, johanna-turn-off: 121.4,
+      cape-otway-turn-off: 135.7, apollo-bay: 150.6, wye-river: 180, lorne: 194.5,
+      aireys-inlet: 213.6, anglesea: 225.5, geelong: 260.8}
   - name: Red Johanna Road
     road_class: unclassified
     surface: paved

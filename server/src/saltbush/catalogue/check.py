@@ -1,7 +1,7 @@
 """Checks the catalogue's names and positions against an OpenStreetMap extract."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterator, Mapping
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import cache
 from pathlib import Path
@@ -17,6 +17,8 @@ from saltbush.places.names import normalise_name
 from saltbush.places.schemas import Category
 
 TOLERANCE_KM = 1
+# A section may start or finish in a town, where the streets have other names.
+TRACK_END_TOLERANCE_KM = 4
 # Sources disagree on these words: "Polblue Campground" is also "Polblue Camping Area".
 GENERIC_WORDS = {"the", "camp", "campground", "camping", "area", "lookout", "roadhouse"}
 
@@ -69,17 +71,22 @@ def index_extract(source: Path, entries: Collection[CatalogueEntry]) -> ExtractI
     return index
 
 
-def is_near_any(position: Position, geometries: list[BaseGeometry]) -> bool:
+def is_near_any(
+    position: Position, geometries: list[BaseGeometry], tolerance_km: float = TOLERANCE_KM
+) -> bool:
     point = shapely.Point(position.lng, position.lat)
     line = shapely.shortest_line(point, shapely.GeometryCollection(geometries))
-    return line is not None and WGS84.geometry_length(line) <= TOLERANCE_KM * 1000
+    return line is not None and WGS84.geometry_length(line) <= tolerance_km * 1000
 
 
 def find_mismatches(entry: CatalogueEntry, index: ExtractIndex) -> Iterator[str]:
     name, reference = get_expected_name(entry), entry.osm_reference
-    for point in entry.track.points if entry.track else [entry]:
-        if not is_near_any(point, index.by_name[name]):
-            yield f"no name={name!r} within {TOLERANCE_KM} km of lat={point.lat}, lng={point.lng}"
+    points: Sequence[Position] = entry.track.points if entry.track else [entry]
+    for point in points:
+        is_track_end = entry.track and point in (points[0], points[-1])
+        tolerance_km = TRACK_END_TOLERANCE_KM if is_track_end else TOLERANCE_KM
+        if not is_near_any(point, index.by_name[name], tolerance_km):
+            yield f"no name={name!r} within {tolerance_km} km of lat={point.lat}, lng={point.lng}"
     if reference and not is_near_any(entry, index.by_reference.get(reference, [])):
         yield f"no osm_reference={reference} within {TOLERANCE_KM} km"
     if entry.category is Category.FUEL and not is_near_any(entry, index.fuel_stations):

@@ -2,11 +2,11 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Any, Self
+from typing import Self
 
-import yaml
 from pydantic import Field, ValidationError, model_validator
 
+from saltbush.catalogue.yaml_files import read_yaml
 from saltbush.geo import WGS84, State, is_within_australian_bounds
 from saltbush.places.schemas import Category, PlaceAttributes
 
@@ -22,7 +22,7 @@ class CatalogueEntry(PlaceAttributes):
     importance: int = Field(ge=60, le=100)
     time_zone: str = Field(pattern=r"^Australia/")
     osm_name: str | None = None
-    """The name in OpenStreetMap, where travellers know the place by another."""
+    """The name of the place or its site in OpenStreetMap, where that differs from `name`."""
 
     @model_validator(mode="after")
     def validate_position(self) -> Self:
@@ -43,10 +43,6 @@ class CatalogueEntry(PlaceAttributes):
                     f"expected above 0 and at most length_km={self.track.length_km}"
                 )
         return self
-
-
-def read_yaml(path: Path) -> dict[str, Any]:
-    return dict(yaml.load(path.read_bytes(), yaml.CSafeLoader))
 
 
 @cache

@@ -1,18 +1,27 @@
-"""Builds itinerary templates from their definitions and the stored places."""
+"""Builds itinerary templates from their definitions, the stored places and the routed legs."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from itertools import islice
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from saltbush.catalogue.schemas import ItineraryTemplate
-from saltbush.catalogue.templates import TemplateDefinition
+from saltbush.catalogue.templates import DayDefinition, TemplateDefinition
+from saltbush.context import AppContext
 from saltbush.places.models import Place
 from saltbush.places.schemas import PlaceRead
+from saltbush.places.visibility import select_visible_places
 from saltbush.planning.schemas import PlanDay, PlanStop
 from saltbush.planning.waypoints import build_waypoint
-from saltbush.routing.schemas import RoadPreference
+from saltbush.routing.schemas import Leg, RoadPreference
+from saltbush.routing.service import list_leg_points, route_legs
+
+ROAD_PREFERENCE = RoadPreference.ANY
+
+
+async def fetch_places_by_slug(context: AppContext, slugs: Collection[str]) -> dict[str, PlaceRead]:
+    statement = select_visible_places(is_premium=False).where(Place.slug.in_(slugs))
+    async with context.session_factory() as session:
+        places = await session.scalars(statement)
+        return {place.slug: PlaceRead.model_validate(place) for place in places if place.slug}
 
 
 def build_stops(places: Sequence[PlaceRead]) -> list[PlanStop]:
@@ -23,18 +32,28 @@ def build_stops(places: Sequence[PlaceRead]) -> list[PlanStop]:
     return stops
 
 
-def build_template(
-    template_id: str, definition: TemplateDefinition, stops: Sequence[PlanStop]
-) -> ItineraryTemplate:
-    remaining_stops = iter(stops)
-    days = [
-        PlanDay(
-            stops=list(islice(remaining_stops, len(day.stops))),
-            distance_km=day.distance_km,
-            duration_min=day.duration_min,
+def build_day(definition: DayDefinition, arrivals: list[tuple[PlanStop, Leg | None]]) -> PlanDay:
+    """Totals the legs that the editor will show, unless one of them is only a straight line."""
+    stops = [stop for stop, _ in arrivals]
+    legs = [leg for _, leg in arrivals if leg]
+    if any(leg.is_approximate for leg in legs):
+        return PlanDay(
+            stops=stops, distance_km=definition.distance_km, duration_min=definition.duration_min
         )
-        for day in definition.days
-    ]
+    return PlanDay(
+        stops=stops,
+        distance_km=sum(leg.distance_km for leg in legs),
+        duration_min=sum(leg.duration_min or 0 for leg in legs),
+    )
+
+
+async def build_template(
+    context: AppContext, template_id: str, definition: TemplateDefinition, stops: list[PlanStop]
+) -> ItineraryTemplate:
+    leg_points = list_leg_points([stop.waypoint for stop in stops])
+    route = await route_legs(context, leg_points, ROAD_PREFERENCE)
+    arrivals = zip(stops, [None, *route.legs], strict=True)
+    days = [build_day(day, list(islice(arrivals, len(day.stops)))) for day in definition.days]
     return ItineraryTemplate(
         **definition.model_dump(exclude={"days"}),
         id=template_id,
@@ -42,19 +61,19 @@ def build_template(
         day_count=len(days),
         distance_km=sum(day.distance_km for day in days),
         duration_min=sum(day.duration_min for day in days),
-        road_preference=RoadPreference.ANY,
+        road_preference=ROAD_PREFERENCE,
     )
 
 
 async def build_templates(
-    session: AsyncSession, definitions: Mapping[str, TemplateDefinition]
+    context: AppContext, definitions: Mapping[str, TemplateDefinition]
 ) -> list[ItineraryTemplate]:
-    """Returns a template for each of `definitions` whose places are all stored."""
+    """Returns a template for each of `definitions` whose places are all stored and visible."""
     slugs = {slug for definition in definitions.values() for slug in definition.slugs}
-    rows = await session.scalars(select(Place).where(Place.slug.in_(slugs)))
-    places = {row.slug: PlaceRead.model_validate(row) for row in rows}
-    return [
-        build_template(template_id, definition, build_stops([places[s] for s in definition.slugs]))
-        for template_id, definition in definitions.items()
-        if all(slug in places for slug in definition.slugs)
-    ]
+    places = await fetch_places_by_slug(context, slugs)
+    templates = []
+    for template_id, definition in definitions.items():
+        if all(slug in places for slug in definition.slugs):
+            stops = build_stops([places[slug] for slug in definition.slugs])
+            templates.append(await build_template(context, template_id, definition, stops))
+    return templates

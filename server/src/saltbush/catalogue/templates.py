@@ -5,8 +5,9 @@ from pathlib import Path
 
 from pydantic import Field, TypeAdapter, field_validator
 
-from saltbush.catalogue.entries import load_entries, read_yaml
+from saltbush.catalogue.entries import load_entries
 from saltbush.catalogue.schemas import ItineraryTemplateCover
+from saltbush.catalogue.yaml_files import read_yaml
 from saltbush.schemas import ApiModel
 
 TEMPLATES_PATH = Path(__file__).with_name("templates.yaml")

@@ -20,6 +20,7 @@ ampol-calwell:
   lng: 149.15797
   time_zone: Australia/Sydney
   nearest_town: Tuggeranong
+  osm_name: Ampol
   osm_reference: way/1010496532
   facilities: {has_fuel: true}
 
@@ -48,6 +49,20 @@ cotter-campground:
   osm_reference: node/6084060977
   facilities: {has_toilets: true, has_drinking_water: true, has_showers: true}
 
+casuarina-sands:
+  name: Casuarina Sands
+  category: swimming
+  description: >-
+    Sandy swimming spot on the Murrumbidgee River. Check the water quality after rain.
+  importance: 70
+  lat: -35.31942
+  lng: 148.95247
+  time_zone: Australia/Sydney
+  nearest_town: Uriarra Village
+  park_name: Cotter Reserve
+  osm_reference: way/708347469
+  facilities: {has_toilets: true}
+
 gibraltar-falls:
   name: Gibraltar Falls
   category: other
@@ -59,6 +74,19 @@ gibraltar-falls:
   time_zone: Australia/Sydney
   nearest_town: Tharwa
   osm_reference: node/4422918683
+
+canberra-space-centre:
+  name: Canberra Space Centre
+  category: other
+  description: >-
+    Giant dishes in a quiet valley at Tidbinbilla, which keep in touch with distant spacecraft.
+  importance: 70
+  lat: -35.40254
+  lng: 148.98309
+  time_zone: Australia/Sydney
+  nearest_town: Weston Creek
+  osm_reference: way/393165009
+  facilities: {has_toilets: true, is_free: true}
 
 honeysuckle-campground:
   name: Honeysuckle Campground
@@ -74,6 +102,20 @@ honeysuckle-campground:
   park_name: Namadgi National Park
   osm_reference: way/583604424
   facilities: {has_toilets: true, has_drinking_water: true, is_free: false}
+
+orroral-campground:
+  name: Orroral Campground
+  category: campsite
+  description: >-
+    Small camp near the Orroral River, below granite ridges and a valley full of kangaroos.
+  importance: 70
+  lat: -35.66002
+  lng: 148.9881
+  time_zone: Australia/Sydney
+  nearest_town: Michelago
+  park_name: Namadgi National Park
+  osm_reference: way/857353600
+  facilities: {has_toilets: true, is_free: false}
 
 hospital-hill-lookout:
   name: Hospital Hill Lookout
@@ -101,6 +143,26 @@ mount-clear-campground:
   park_name: Namadgi National Park
   osm_reference: node/574151624
   facilities: {has_toilets: true}
+
+mount-franklin-road:
+  name: Mount Franklin Road
+  category: track
+  description: >-
+    High gravel road along the crest of the Brindabella Range, through snow gums. Gates close it
+    when there is snow.
+  importance: 80
+  lat: -35.4822
+  lng: 148.7691
+  time_zone: Australia/Sydney
+  nearest_town: Uriarra Village
+  park_name: Bimberi Nature Reserve
+  track:
+    length_km: 23.8
+    points:
+      - {lat: -35.3591, lng: 148.7997}
+      - {lat: -35.388, lng: 148.8047}
+      - {lat: -35.4822, lng: 148.7691}
+      - {lat: -35.5255, lng: 148.7776}
 
 mount-ainslie-lookout:
   name: Mount Ainslie Lookout

@@ -22,6 +22,7 @@ eg-ampol-gloucester:
   lng: 151.95819
   time_zone: Australia/Sydney
   nearest_town: Gloucester
+  osm_name: EG Ampol
   osm_reference: node/4723686976
   facilities: {has_fuel: true, has_diesel: true}
 
@@ -273,6 +274,7 @@ liberty-scone:
   lng: 150.86907
   time_zone: Australia/Sydney
   nearest_town: Scone
+  osm_name: Liberty
   osm_reference: node/1831952293
   facilities: {has_fuel: true, has_diesel: true}
 
@@ -492,7 +494,7 @@ watagan-forest-road:
   time_zone: Australia/Sydney
   nearest_town: Morisset
   track:
-    length_km: 33.4
+    length_km: 39.2
     points:
       - {lat: -32.9695, lng: 151.401}
       - {lat: -33.0588, lng: 151.333}
@@ -641,6 +643,21 @@ rylstone:
   osm_reference: node/3337380133
   facilities: {has_fuel: true}
 
+dunns-swamp-campground:
+  name: Dunns Swamp Campground
+  category: campsite
+  description: >-
+    Also called Ganguddy. Camp among sandstone pagodas beside a long, calm reach of the Cudgegong
+    River that is made for canoes.
+  importance: 90
+  lat: -32.83536
+  lng: 150.20613
+  time_zone: Australia/Sydney
+  nearest_town: Kandos
+  park_name: Wollemi National Park
+  osm_reference: way/696046873
+  facilities: {has_toilets: true, has_showers: false, is_free: false}
+
 hill-end:
   name: Hill End
   category: town
@@ -688,6 +705,20 @@ coolah:
   osm_reference: node/113727311
   facilities: {has_fuel: true, has_diesel: true}
 
+the-barracks-campground:
+  name: The Barracks Campground
+  category: campsite
+  description: >-
+    Cool forest camp on Coolah Tops, a basalt plateau of giant grass trees and snow gums.
+  importance: 70
+  lat: -31.731
+  lng: 150.0154
+  time_zone: Australia/Sydney
+  nearest_town: Coolah
+  park_name: Coolah Tops National Park
+  osm_reference: way/496291383
+  facilities: {has_toilets: true, has_showers: false, is_free: false}
+
 coonabarabran:
   name: Coonabarabran
   category: town
@@ -699,6 +730,19 @@ coonabarabran:
   time_zone: Australia/Sydney
   osm_reference: node/113727413
   facilities: {has_fuel: true, has_diesel: true}
+
+camp-blackman:
+  name: Camp Blackman
+  category: campsite
+  description: >-
+    The main camp in the Warrumbungles, with views of volcanic spires and very dark night skies.
+  importance: 80
+  lat: -31.27759
+  lng: 148.99907
+  time_zone: Australia/Sydney
+  nearest_town: Tooraweenah
+  osm_reference: way/1060011278
+  facilities: {has_toilets: true, is_free: false}
 
 whitegum-lookout:
   name: Whitegum Lookout
@@ -761,26 +805,6 @@ coffs-harbour:
   is_coastal: true
   osm_reference: node/25976250
   facilities: {has_fuel: true, has_diesel: true}
-
-mount-franklin-road:
-  name: Mount Franklin Road
-  category: track
-  description: >-
-    High gravel road along the crest of the Brindabella Range, through snow gums. Gates close it
-    when there is snow.
-  importance: 80
-  lat: -35.4822
-  lng: 148.7691
-  time_zone: Australia/Sydney
-  nearest_town: Uriarra Village
-  park_name: Bimberi Nature Reserve
-  track:
-    length_km: 23.8
-    points:
-      - {lat: -35.3591, lng: 148.7997}
-      - {lat: -35.388, lng: 148.8047}
-      - {lat: -35.4822, lng: 148.7691}
-      - {lat: -35.5255, lng: 148.7776}
 
 two-sticks-road:
   name: Two Sticks Road
@@ -911,6 +935,25 @@ yarrangobilly-thermal-pool:
   osm_reference: way/92551352
   facilities: {has_drinking_water: false, has_toilets: true, is_free: true}
 
+barry-way:
+  name: Barry Way
+  category: track
+  description: >-
+    Narrow gravel road that drops from the Monaro to the Snowy River and follows it to the Victorian
+    border. Long unfenced drops.
+  importance: 80
+  lat: -36.7495
+  lng: 148.4461
+  time_zone: Australia/Sydney
+  nearest_town: Thredbo
+  park_name: Kosciuszko National Park
+  track:
+    length_km: 27.4
+    points:
+      - {lat: -36.6923, lng: 148.451}
+      - {lat: -36.7495, lng: 148.4461}
+      - {lat: -36.8882, lng: 148.4207}
+
 wallace-craigie-lookout:
   name: Wallace Craigie Lookout
   category: lookout
@@ -924,6 +967,20 @@ wallace-craigie-lookout:
   park_name: Kosciuszko National Park
   osm_reference: node/453026034
   facilities: {has_toilets: true}
+
+jacobs-river-campground:
+  name: Jacobs River Campground
+  category: campsite
+  description: >-
+    Simple camp among cypress pines, near where the Jacobs River joins the Snowy.
+  importance: 70
+  lat: -36.74955
+  lng: 148.44609
+  time_zone: Australia/Sydney
+  nearest_town: Thredbo
+  park_name: Kosciuszko National Park
+  osm_reference: way/198715804
+  facilities: {has_showers: false, has_toilets: true}
 
 gundagai:
   name: Gundagai
@@ -970,8 +1027,8 @@ louth:
   description: >-
     A pub and a handful of houses on the Darling, known for its annual race meeting.
   importance: 60
-  lat: -30.588
-  lng: 144.857
+  lat: -30.534
+  lng: 145.117
   time_zone: Australia/Sydney
 
 tilpa:
@@ -980,8 +1037,8 @@ tilpa:
   description: >-
     Darling River settlement whose corrugated-iron pub is covered in travellers' signatures.
   importance: 70
-  lat: -30.993
-  lng: 144.408
+  lat: -30.932
+  lng: 144.418
   time_zone: Australia/Sydney
 
 darling-river-run-tilpa-to-wilcannia:
@@ -994,11 +1051,12 @@ darling-river-run-tilpa-to-wilcannia:
   lat: -31.2892
   lng: 143.9212
   time_zone: Australia/Sydney
-  nearest_town: Tilpa
+  nearest_town: Wilcannia
+  osm_name: West Tilpa Road
   track:
-    length_km: 146.1
+    length_km: 133.9
     points:
-      - {lat: -30.993, lng: 144.408}
+      - {lat: -30.932, lng: 144.418}
       - {lat: -31.2892, lng: 143.9212}
       - {lat: -31.5592, lng: 143.3746}
 
@@ -1110,6 +1168,21 @@ pooncarie:
   osm_reference: node/117211266
   facilities: {has_fuel: true}
 
+mungo-main-campground:
+  name: Mungo Main Campground
+  category: campsite
+  description: >-
+    Camp near the Mungo visitor centre. The roads in are unsealed and close after rain.
+  importance: 80
+  lat: -33.73688
+  lng: 143.01472
+  time_zone: Australia/Sydney
+  nearest_town: Pooncarie
+  park_name: Mungo National Park
+  osm_name: Main Campground
+  osm_reference: way/1421115535
+  facilities: {has_toilets: true, is_free: false}
+
 walls-of-china:
   name: Walls of China
   category: lookout
@@ -1147,3 +1220,162 @@ hay:
   time_zone: Australia/Sydney
   osm_reference: node/1887069258
   facilities: {has_fuel: true, has_diesel: true}
+
+narrandera:
+  name: Narrandera
+  category: town
+  description: >-
+    Murrumbidgee town where the Newell and Sturt highways cross.
+  importance: 60
+  lat: -34.74833
+  lng: 146.55111
+  time_zone: Australia/Sydney
+  osm_reference: node/113697951
+  facilities: {has_fuel: true, has_diesel: true}
+
+west-wyalong:
+  name: West Wyalong
+  category: town
+  description: >-
+    Former gold town where the Newell and Mid-Western highways meet.
+  importance: 60
+  lat: -33.92352
+  lng: 147.20525
+  time_zone: Australia/Sydney
+  osm_reference: node/230586779
+  facilities: {has_fuel: true, has_diesel: true}
+
+nyngan:
+  name: Nyngan
+  category: town
+  description: >-
+    Bogan River town where the Barrier Highway heads west for Broken Hill.
+  importance: 60
+  lat: -31.56287
+  lng: 147.19659
+  time_zone: Australia/Sydney
+  osm_reference: node/113764901
+  facilities: {has_fuel: true, has_diesel: true}
+
+moree:
+  name: Moree
+  category: town
+  description: >-
+    Cotton and grain town with hot artesian baths.
+  importance: 60
+  lat: -29.46172
+  lng: 149.84071
+  time_zone: Australia/Sydney
+  osm_reference: node/1954121698
+  facilities: {has_fuel: true}
+
+glen-innes:
+  name: Glen Innes
+  category: town
+  description: >-
+    High, cool New England town in sapphire country.
+  importance: 60
+  lat: -29.73792
+  lng: 151.73563
+  time_zone: Australia/Sydney
+  osm_reference: node/59848698
+  facilities: {has_fuel: true, has_diesel: true}
+
+kempsey:
+  name: Kempsey
+  category: town
+  description: >-
+    Macleay River town on the Pacific Highway.
+  importance: 60
+  lat: -31.07981
+  lng: 152.84229
+  time_zone: Australia/Sydney
+  osm_reference: node/97625513
+  facilities: {has_fuel: true, has_diesel: true}
+
+ballina:
+  name: Ballina
+  category: town
+  description: >-
+    Coastal town at the mouth of the Richmond River.
+  importance: 60
+  lat: -28.86574
+  lng: 153.56595
+  time_zone: Australia/Sydney
+  is_coastal: true
+  osm_reference: node/25989580
+  facilities: {has_fuel: true, has_diesel: true}
+
+eden:
+  name: Eden
+  category: town
+  description: >-
+    Fishing port and former whaling town on Twofold Bay.
+  importance: 60
+  lat: -37.06405
+  lng: 149.90351
+  time_zone: Australia/Sydney
+  is_coastal: true
+  osm_reference: node/113254689
+  facilities: {has_fuel: true, has_diesel: true}
+
+batemans-bay:
+  name: Batemans Bay
+  category: town
+  description: >-
+    Holiday town at the mouth of the Clyde River.
+  importance: 60
+  lat: -35.70722
+  lng: 150.17829
+  time_zone: Australia/Sydney
+  is_coastal: true
+  osm_reference: node/25843569
+  facilities: {has_fuel: true, has_diesel: true}
+
+albury:
+  name: Albury
+  category: town
+  description: >-
+    Murray River city on the Hume Highway.
+  importance: 60
+  lat: -36.08048
+  lng: 146.91628
+  time_zone: Australia/Sydney
+  osm_reference: node/2293318943
+  facilities: {has_fuel: true, has_diesel: true}
+
+deniliquin:
+  name: Deniliquin
+  category: town
+  description: >-
+    Edward River town on the Cobb Highway.
+  importance: 60
+  lat: -35.52878
+  lng: 144.96281
+  time_zone: Australia/Sydney
+  osm_reference: node/113581328
+  facilities: {has_fuel: true, has_diesel: true}
+
+balranald:
+  name: Balranald
+  category: town
+  description: >-
+    Murrumbidgee town, and a southern way in to Mungo.
+  importance: 60
+  lat: -34.63945
+  lng: 143.56297
+  time_zone: Australia/Sydney
+  osm_reference: node/113393311
+  facilities: {has_fuel: true, has_diesel: true}
+
+ivanhoe:
+  name: Ivanhoe
+  category: town
+  description: >-
+    Small railway town on the Cobb Highway.
+  importance: 60
+  lat: -32.89668
+  lng: 144.30069
+  time_zone: Australia/Sydney
+  osm_reference: node/113465238
+  facilities: {has_fuel: true}

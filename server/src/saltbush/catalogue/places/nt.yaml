@@ -75,6 +75,20 @@ ormiston-gorge:
   park_name: Tjoritja / West MacDonnell National Park
   osm_reference: node/77923044
 
+ormiston-gorge-campground:
+  name: Ormiston Gorge Campground
+  category: campsite
+  description: >-
+    Small camp a short stroll from the waterhole. Book ahead in winter.
+  importance: 80
+  lat: -23.63315
+  lng: 132.72702
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/316581603
+  facilities: {has_toilets: true, is_free: false}
+
 mount-sonder-lookout:
   name: Mount Sonder Lookout
   category: lookout
@@ -87,6 +101,33 @@ mount-sonder-lookout:
   nearest_town: Hermannsburg
   park_name: Tjoritja / West MacDonnell National Park
   osm_reference: node/77962027
+
+ridgetop-campground:
+  name: Ridgetop Campground
+  category: campsite
+  description: >-
+    Open camp near Redbank Gorge, with views of Mount Sonder.
+  importance: 80
+  lat: -23.58305
+  lng: 132.51485
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/311976969
+  facilities: {has_showers: false, has_toilets: true, is_free: false}
+
+tylers-pass-lookout:
+  name: Tylers Pass Lookout
+  category: lookout
+  description: >-
+    View of Tnorala (Gosse Bluff), the ring of hills left by an ancient impact.
+  importance: 70
+  lat: -23.67141
+  lng: 132.36531
+  time_zone: Australia/Darwin
+  nearest_town: Hermannsburg
+  park_name: Tjoritja / West MacDonnell National Park
+  osm_reference: node/311971246
 
 hermannsburg:
   name: Hermannsburg
@@ -145,8 +186,9 @@ mereenie-loop:
   lng: 131.4012
   time_zone: Australia/Darwin
   nearest_town: Kings Canyon Resort
+  osm_name: Larapinta Drive
   track:
-    length_km: 156.7
+    length_km: 141.4
     points:
       - {lat: -23.891, lng: 132.3554}
       - {lat: -23.8875, lng: 131.7946}
@@ -179,6 +221,19 @@ kings-canyon-resort:
   osm_reference: way/227651553
   facilities: {has_toilets: true, is_free: false, has_fuel: true}
 
+curtin-springs:
+  name: Curtin Springs
+  category: fuel
+  description: >-
+    Cattle station and roadhouse on the Lasseter Highway.
+  importance: 60
+  lat: -25.31491
+  lng: 131.75655
+  time_zone: Australia/Darwin
+  nearest_town: Mutitjulu
+  osm_reference: node/306575133
+  facilities: {has_fuel: true, has_diesel: true}
+
 mount-conner-lookout:
   name: Mount Conner Lookout
   category: lookout
@@ -204,6 +259,46 @@ yulara:
   time_zone: Australia/Darwin
   osm_reference: node/51186044
   facilities: {has_fuel: true, has_diesel: true}
+
+uluru-sunset-viewing-area:
+  name: Uluru Sunset Viewing Area
+  category: lookout
+  description: >-
+    The place to watch Uluru change colour at the end of the day. This is Anangu land, and a park
+    pass is needed.
+  importance: 100
+  lat: -25.33536
+  lng: 131.00452
+  time_zone: Australia/Darwin
+  nearest_town: Mutitjulu
+  park_name: Uluru-Kata Tjuta National Park
+  osm_reference: node/4688612310
+
+kata-tjuta-dune-viewing-area:
+  name: Kata Tjuta Dune Viewing Area
+  category: lookout
+  description: >-
+    Dune-top platform with a view of the domes of Kata Tjuta, and Uluru on the horizon.
+  importance: 90
+  lat: -25.35101
+  lng: 130.78693
+  time_zone: Australia/Darwin
+  nearest_town: Yulara
+  park_name: Uluru-Kata Tjuta National Park
+  osm_reference: node/182308871
+
+erldunda-roadhouse:
+  name: Erldunda Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse where the Lasseter Highway leaves the Stuart Highway for Uluru.
+  importance: 60
+  lat: -25.19753
+  lng: 133.20102
+  time_zone: Australia/Darwin
+  nearest_town: Kulgera
+  osm_reference: way/502506935
+  facilities: {has_fuel: true}
 
 kulgera-roadhouse:
   name: Kulgera Roadhouse
@@ -245,6 +340,39 @@ chambers-pillar-campground:
   park_name: Chamber's Pillar Historical Reserve
   osm_reference: way/226848192
   facilities: {has_toilets: true, is_free: false, requires_four_wheel_drive: true}
+
+old-ghan-track:
+  name: Old Ghan Track
+  category: track
+  description: >-
+    Sandy, corrugated run on the old railway bed north of Finke, beside the desert race course.
+    Watch for old rail spikes.
+  importance: 80
+  lat: -24.8916
+  lng: 134.2581
+  time_zone: Australia/Darwin
+  nearest_town: Titjikala
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 141.7
+    points:
+      - {lat: -25.5822, lng: 134.5778}
+      - {lat: -25.3275, lng: 134.4931}
+      - {lat: -24.8916, lng: 134.2581}
+      - {lat: -24.554, lng: 134.08}
+
+aputula:
+  name: Aputula
+  category: town
+  description: >-
+    Also called Finke. A small Aboriginal community on the Old Ghan line. The store keeps short
+    hours.
+  importance: 60
+  lat: -25.5822
+  lng: 134.57778
+  time_zone: Australia/Darwin
+  osm_reference: node/1969379585
+  facilities: {has_fuel: true}
 
 trephina-gorge-campground:
   name: Trephina Gorge Campground
@@ -454,6 +582,35 @@ jabiru:
   osm_reference: node/324836496
   facilities: {has_fuel: true}
 
+nadab-lookout:
+  name: Nadab Lookout
+  category: lookout
+  description: >-
+    A walk past Ubirr's galleries of Aboriginal rock art climbs to this rock platform above the
+    floodplain. Best at sunset.
+  importance: 100
+  lat: -12.40861
+  lng: 132.95388
+  time_zone: Australia/Darwin
+  nearest_town: Gunbalanya
+  park_name: Kakadu National Park
+  osm_reference: node/282624923
+
+merl-campground:
+  name: Merl Campground
+  category: campsite
+  description: >-
+    Bush camp near Ubirr and the East Alligator River. Bring mosquito protection and keep away from
+    the water.
+  importance: 70
+  lat: -12.4259
+  lng: 132.9563
+  time_zone: Australia/Darwin
+  nearest_town: Gunbalanya
+  park_name: Kakadu National Park
+  osm_reference: node/1811186657
+  facilities: {has_toilets: true}
+
 nawurlandja-lookout:
   name: Nawurlandja Lookout
   category: lookout
@@ -467,6 +624,48 @@ nawurlandja-lookout:
   nearest_town: Djirrbiyak
   park_name: Kakadu National Park
   osm_reference: node/282610989
+
+mardugal-campground:
+  name: Mardugal Campground
+  category: campsite
+  description: >-
+    Shady camp beside a billabong, close to the Yellow Water cruises. Crocodiles live here.
+  importance: 70
+  lat: -12.92972
+  lng: 132.53778
+  time_zone: Australia/Darwin
+  nearest_town: Djirrbiyak
+  park_name: Kakadu National Park
+  osm_reference: node/1811185441
+
+maguk-campground:
+  name: Maguk Campground
+  category: campsite
+  description: >-
+    Bush camp at the end of a rough road, near the walk to a waterfall and plunge pool. Dry season
+    only. Crocodiles can move in, so read the signs.
+  importance: 80
+  lat: -13.3042
+  lng: 132.42919
+  time_zone: Australia/Darwin
+  nearest_town: Djirrbiyak
+  park_name: Kakadu National Park
+  osm_reference: node/5724574009
+  facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
+edith-falls:
+  name: Edith Falls
+  category: swimming
+  description: >-
+    Leliyn has a large pool fringed with pandanus, and upper pools a walk away. Swim only where
+    signs allow.
+  importance: 80
+  lat: -14.18118
+  lng: 132.18978
+  time_zone: Australia/Darwin
+  nearest_town: Katherine
+  park_name: Nitmiluk National Park
+  facilities: {has_toilets: true}
 
 katherine:
   name: Katherine
@@ -493,6 +692,20 @@ baruwei-lookout:
   park_name: Nitmiluk National Park
   osm_reference: node/1883311177
 
+bitter-springs:
+  name: Bitter Springs
+  category: swimming
+  description: >-
+    Drift down a warm, clear, spring-fed stream under palms near Mataranka.
+  importance: 90
+  lat: -14.91154
+  lng: 133.0895
+  time_zone: Australia/Darwin
+  nearest_town: Mataranka
+  park_name: Elsey National Park
+  osm_reference: node/292430233
+  facilities: {has_drinking_water: true, has_toilets: true}
+
 mataranka:
   name: Mataranka
   category: town
@@ -504,6 +717,19 @@ mataranka:
   time_zone: Australia/Darwin
   osm_reference: node/32620998
   facilities: {has_fuel: true, has_diesel: true}
+
+victoria-river-roadhouse:
+  name: Victoria River Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse under red escarpments, where the highway crosses the Victoria River.
+  importance: 60
+  lat: -15.61625
+  lng: 131.1278
+  time_zone: Australia/Darwin
+  nearest_town: Timber Creek
+  osm_reference: node/702116601
+  facilities: {has_fuel: true}
 
 timber-creek:
   name: Timber Creek

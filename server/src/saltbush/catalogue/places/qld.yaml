@@ -1,3 +1,23 @@
+qaa-line:
+  name: QAA Line
+  category: track
+  description: >-
+    The Queensland end of a Simpson Desert crossing, over the tallest dunes and Eyre Creek to Big
+    Red. Closed from 1 December to 15 March.
+  importance: 90
+  lat: -25.8982
+  lng: 138.8528
+  time_zone: Australia/Brisbane
+  nearest_town: Birdsville
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 126.3
+    points:
+      - {lat: -25.8505, lng: 137.9392}
+      - {lat: -25.8891, lng: 138.3986}
+      - {lat: -25.8982, lng: 138.8528}
+      - {lat: -25.8799, lng: 139.0537}
+
 cairns:
   name: Cairns
   category: town
@@ -23,6 +43,19 @@ mossman:
   is_coastal: true
   osm_reference: node/169580856
   facilities: {has_fuel: true}
+
+mossman-gorge:
+  name: Mossman Gorge
+  category: other
+  description: >-
+    Clear water tumbles over granite boulders in Kuku Yalanji rainforest. A shuttle runs from the
+    visitor centre.
+  importance: 80
+  lat: -16.47425
+  lng: 145.34831
+  time_zone: Australia/Brisbane
+  nearest_town: Mossman
+  osm_reference: way/200690064
 
 mount-alexandra-lookout:
   name: Mount Alexandra Lookout
@@ -66,6 +99,7 @@ bloomfield-track:
   time_zone: Australia/Brisbane
   is_coastal: true
   nearest_town: Ayton
+  osm_name: Bloomfield Road
   facilities: {requires_four_wheel_drive: true}
   track:
     length_km: 29.3
@@ -73,6 +107,19 @@ bloomfield-track:
       - {lat: -16.079, lng: 145.469}
       - {lat: -15.9819, lng: 145.419}
       - {lat: -15.9476, lng: 145.3183}
+
+lions-den-hotel:
+  name: Lions Den Hotel
+  category: campsite
+  description: >-
+    Riverside camping behind a timber and iron pub that dates from the tin-mining days.
+  importance: 80
+  lat: -15.70583
+  lng: 145.22306
+  time_zone: Australia/Brisbane
+  nearest_town: Rossville
+  osm_reference: node/1811183150
+  facilities: {has_toilets: true}
 
 cooktown:
   name: Cooktown
@@ -172,6 +219,39 @@ chillagoe:
   osm_reference: node/4074574918
   facilities: {has_fuel: true}
 
+kalpowar-crossing-campground:
+  name: Kalpowar Crossing Campground
+  category: campsite
+  description: >-
+    Camp on the Normanby River in Rinyirru, known for barramundi. Crocodiles live here, and the park
+    closes for the wet season.
+  importance: 80
+  lat: -14.91146
+  lng: 144.21089
+  time_zone: Australia/Brisbane
+  nearest_town: Laura
+  park_name: Rinyirru (Lakefield) National Park (Cape York Peninsula Aboriginal Land)
+  osm_reference: node/1811180111
+  facilities: {has_toilets: true}
+
+lakefield-road:
+  name: Lakefield Road
+  category: track
+  description: >-
+    Dry-season road through Rinyirru, past lily lagoons and the termite mounds of Nifold Plain.
+  importance: 70
+  lat: -14.654
+  lng: 143.987
+  time_zone: Australia/Brisbane
+  nearest_town: Laura
+  track:
+    length_km: 160.1
+    points:
+      - {lat: -15.3482, lng: 144.4485}
+      - {lat: -14.9257, lng: 144.1982}
+      - {lat: -14.654, lng: 143.987}
+      - {lat: -14.7811, lng: 143.5038}
+
 hann-river-roadhouse:
   name: Hann River Roadhouse
   category: fuel
@@ -210,6 +290,19 @@ coen:
   osm_reference: node/244322662
   facilities: {has_fuel: true}
 
+archer-river-roadhouse:
+  name: Archer River Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse and campground just above the Archer River.
+  importance: 70
+  lat: -13.43807
+  lng: 142.94148
+  time_zone: Australia/Brisbane
+  nearest_town: Coen
+  osm_reference: node/4901596564
+  facilities: {has_fuel: true}
+
 weipa:
   name: Weipa
   category: town
@@ -221,6 +314,19 @@ weipa:
   time_zone: Australia/Brisbane
   is_coastal: true
   osm_reference: node/2157032995
+  facilities: {has_fuel: true}
+
+moreton-telegraph-station:
+  name: Moreton Telegraph Station
+  category: campsite
+  description: >-
+    Grassy, shaded camp by the Wenlock River.
+  importance: 70
+  lat: -12.45347
+  lng: 142.63933
+  time_zone: Australia/Brisbane
+  nearest_town: Lockhart River
+  osm_reference: way/347410394
 
 bramwell-junction-roadhouse:
   name: Bramwell Junction Roadhouse
@@ -234,6 +340,40 @@ bramwell-junction-roadhouse:
   nearest_town: Weipa
   osm_reference: node/1624832796
   facilities: {has_fuel: true}
+
+old-telegraph-track-southern-section:
+  name: 'Old Telegraph Track: Southern Section'
+  category: track
+  description: >-
+    Cape York's famous track, with steep, deep creek crossings such as Palm Creek and Gunshot. Dry
+    season only. Travel in company, with recovery gear.
+  importance: 100
+  lat: -11.7255
+  lng: 142.479
+  time_zone: Australia/Brisbane
+  nearest_town: Injinoo
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 80
+    points:
+      - {lat: -12.0928, lng: 142.5589}
+      - {lat: -11.8344, lng: 142.5026}
+      - {lat: -11.7255, lng: 142.479}
+      - {lat: -11.651, lng: 142.4575}
+      - {lat: -11.526, lng: 142.442}
+
+fruit-bat-falls:
+  name: Fruit Bat Falls
+  category: swimming
+  description: >-
+    A wide, low waterfall with a clear pool, and a welcome wash after the dust. Day use only.
+  importance: 90
+  lat: -11.43939
+  lng: 142.43467
+  time_zone: Australia/Brisbane
+  nearest_town: Injinoo
+  osm_reference: node/244314247
+  facilities: {has_toilets: true}
 
 eliot-falls-campground:
   name: Eliot Falls Campground
@@ -260,6 +400,38 @@ bamaga:
   is_coastal: true
   osm_reference: node/244301764
   facilities: {has_fuel: true}
+
+punsand-bay:
+  name: Punsand Bay
+  category: campsite
+  description: >-
+    Beachfront camp looking over Torres Strait, close to the Tip. Crocodiles live in these waters.
+  importance: 80
+  lat: -10.72158
+  lng: 142.46233
+  time_zone: Australia/Brisbane
+  is_coastal: true
+  nearest_town: Seisia
+  osm_reference: way/868633825
+  facilities: {has_toilets: true, has_showers: true}
+
+pajinka-road:
+  name: Pajinka Road
+  category: track
+  description: >-
+    The last dirt road north, through the rainforest of the Lockerbie Scrub. From its end, a rocky
+    walk leads to the Tip of Cape York.
+  importance: 100
+  lat: -10.7877
+  lng: 142.4626
+  time_zone: Australia/Brisbane
+  nearest_town: Seisia
+  track:
+    length_km: 33.6
+    points:
+      - {lat: -10.8895, lng: 142.3891}
+      - {lat: -10.7877, lng: 142.4626}
+      - {lat: -10.693, lng: 142.533}
 
 brisbane:
   name: Brisbane
@@ -335,6 +507,54 @@ rainbow-beach:
   is_coastal: true
   osm_reference: node/68561227
   facilities: {has_fuel: true}
+
+carlo-sandblow:
+  name: Carlo Sandblow
+  category: lookout
+  description: >-
+    A short walk leads onto a huge bowl of wind-blown sand above the sea.
+  importance: 80
+  lat: -25.91049
+  lng: 153.09608
+  time_zone: Australia/Brisbane
+  is_coastal: true
+  nearest_town: Rainbow Beach
+  osm_reference: node/5748997944
+
+freshwater-campground:
+  name: Freshwater Campground
+  category: campsite
+  description: >-
+    Camp among scribbly gums behind Teewah Beach. A vehicle permit is needed.
+  importance: 80
+  lat: -26.00321
+  lng: 153.14927
+  time_zone: Australia/Brisbane
+  is_coastal: true
+  nearest_town: Rainbow Beach
+  park_name: Great Sandy National Park
+  osm_reference: way/199289636
+  facilities: {has_toilets: true, has_showers: true, requires_four_wheel_drive: true}
+
+freshwater-road:
+  name: Freshwater Road
+  category: track
+  description: >-
+    Sand track through Cooloola's rainforest to Teewah Beach. A vehicle permit is needed.
+  importance: 70
+  lat: -25.9506
+  lng: 153.1143
+  time_zone: Australia/Brisbane
+  is_coastal: true
+  nearest_town: Rainbow Beach
+  park_name: Great Sandy National Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 12.9
+    points:
+      - {lat: -25.9418, lng: 153.0805}
+      - {lat: -25.9506, lng: 153.1143}
+      - {lat: -26.0032, lng: 153.1493}
 
 townsville:
   name: Townsville
@@ -583,6 +803,18 @@ windorah:
   osm_reference: node/1918518240
   facilities: {has_fuel: true, has_diesel: true}
 
+betoota:
+  name: Betoota
+  category: campsite
+  description: >-
+    Bush camping by a lone sandstone pub on the gibber plains east of Birdsville.
+  importance: 70
+  lat: -25.69333
+  lng: 140.74778
+  time_zone: Australia/Brisbane
+  nearest_town: Birdsville
+  osm_reference: node/1811162304
+
 quilpie:
   name: Quilpie
   category: town
@@ -642,3 +874,183 @@ goondiwindi:
   time_zone: Australia/Brisbane
   osm_reference: node/197443787
   facilities: {has_fuel: true, has_diesel: true}
+
+toowoomba:
+  name: Toowoomba
+  category: town
+  description: >-
+    Large city on the edge of the Great Dividing Range.
+  importance: 60
+  lat: -27.56102
+  lng: 151.95335
+  time_zone: Australia/Brisbane
+  osm_reference: node/19949789
+  facilities: {has_fuel: true, has_diesel: true}
+
+miles:
+  name: Miles
+  category: town
+  description: >-
+    Western Downs town at a highway crossroads.
+  importance: 60
+  lat: -26.65972
+  lng: 150.18556
+  time_zone: Australia/Brisbane
+  osm_reference: node/1771100598
+  facilities: {has_fuel: true}
+
+st-george:
+  name: St George
+  category: town
+  description: >-
+    Cotton town on the Balonne River.
+  importance: 60
+  lat: -28.03672
+  lng: 148.5808
+  time_zone: Australia/Brisbane
+  osm_reference: node/1964419687
+  facilities: {has_fuel: true, has_diesel: true}
+
+taroom:
+  name: Taroom
+  category: town
+  description: >-
+    Cattle town on the Dawson River.
+  importance: 60
+  lat: -25.6407
+  lng: 149.7982
+  time_zone: Australia/Brisbane
+  osm_reference: node/1558893171
+  facilities: {has_fuel: true, has_diesel: true}
+
+rolleston:
+  name: Rolleston
+  category: town
+  description: >-
+    Small town at the northern end of the Carnarvon Highway.
+  importance: 60
+  lat: -24.46346
+  lng: 148.62294
+  time_zone: Australia/Brisbane
+  osm_reference: node/1829482148
+  facilities: {has_fuel: true}
+
+barcaldine:
+  name: Barcaldine
+  category: town
+  description: >-
+    Outback town remembered for the shearers' strike of 1891.
+  importance: 60
+  lat: -23.55515
+  lng: 145.28732
+  time_zone: Australia/Brisbane
+  osm_reference: node/1837486209
+  facilities: {has_fuel: true, has_diesel: true}
+
+blackall:
+  name: Blackall
+  category: town
+  description: >-
+    Barcoo River town with a historic steam-driven woolscour.
+  importance: 60
+  lat: -24.42317
+  lng: 145.46485
+  time_zone: Australia/Brisbane
+  osm_reference: node/891103821
+  facilities: {has_fuel: true}
+
+clermont:
+  name: Clermont
+  category: town
+  description: >-
+    Old gold and coal town on the inland road north.
+  importance: 60
+  lat: -22.82467
+  lng: 147.64031
+  time_zone: Australia/Brisbane
+  osm_reference: node/289648322
+  facilities: {has_fuel: true, has_diesel: true}
+
+julia-creek:
+  name: Julia Creek
+  category: town
+  description: >-
+    Cattle town on the Flinders Highway.
+  importance: 60
+  lat: -20.65685
+  lng: 141.74505
+  time_zone: Australia/Brisbane
+  osm_reference: node/278222419
+  facilities: {has_fuel: true, has_diesel: true}
+
+burke-and-wills-roadhouse:
+  name: Burke and Wills Roadhouse
+  category: fuel
+  description: >-
+    Crossroads roadhouse between Cloncurry and Normanton.
+  importance: 60
+  lat: -19.22693
+  lng: 140.34721
+  time_zone: Australia/Brisbane
+  nearest_town: Gregory
+  osm_reference: node/2387285226
+  facilities: {has_fuel: true}
+
+warwick:
+  name: Warwick
+  category: town
+  description: >-
+    Darling Downs town of sandstone buildings.
+  importance: 60
+  lat: -28.21632
+  lng: 152.0327
+  time_zone: Australia/Brisbane
+  osm_reference: node/1817489924
+  facilities: {has_fuel: true, has_diesel: true}
+
+gayndah:
+  name: Gayndah
+  category: town
+  description: >-
+    Citrus town on the Burnett River.
+  importance: 60
+  lat: -25.6246
+  lng: 151.60835
+  time_zone: Australia/Brisbane
+  osm_reference: node/246283163
+  facilities: {has_fuel: true, has_diesel: true}
+
+biloela:
+  name: Biloela
+  category: town
+  description: >-
+    Service town of the Callide Valley.
+  importance: 60
+  lat: -24.39977
+  lng: 150.51419
+  time_zone: Australia/Brisbane
+  osm_reference: node/247805969
+  facilities: {has_fuel: true, has_diesel: true}
+
+augathella:
+  name: Augathella
+  category: town
+  description: >-
+    Small Warrego River town on the Landsborough Highway.
+  importance: 60
+  lat: -25.79685
+  lng: 146.58915
+  time_zone: Australia/Brisbane
+  osm_reference: node/2284179400
+  facilities: {has_fuel: true}
+
+greenvale:
+  name: Greenvale
+  category: town
+  description: >-
+    Former nickel town on the inland road to the Gulf.
+  importance: 60
+  lat: -18.999
+  lng: 144.979
+  time_zone: Australia/Brisbane
+  facilities: {has_fuel: true}

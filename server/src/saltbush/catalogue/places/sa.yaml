@@ -34,18 +34,20 @@ melrose:
   osm_reference: node/2272268803
   facilities: {has_fuel: true, has_diesel: true}
 
-alligator-gorge:
-  name: Alligator Gorge
-  category: other
+ali-lookout:
+  name: Ali Lookout
+  category: lookout
   description: >-
-    Steps lead down into a narrow gorge of red quartzite. The road in is steep and unsuitable for
-    caravans.
+    View into Alligator Gorge, near the steps down to its narrow red walls. The road in is steep and
+    unsuitable for caravans.
   importance: 80
-  lat: -32.73718
-  lng: 138.0755
+  lat: -32.74698
+  lng: 138.074
   time_zone: Australia/Adelaide
   nearest_town: Wilmington
   park_name: Mount Remarkable National Park
+  osm_reference: node/4418280618
+  facilities: {has_toilets: true}
 
 mambray-creek-campground:
   name: Mambray Creek Campground
@@ -110,6 +112,33 @@ hawker:
   osm_reference: node/2300348834
   facilities: {has_fuel: true}
 
+kanyaka-ruins:
+  name: Kanyaka Ruins
+  category: other
+  description: >-
+    Extensive stone ruins of a sheep station that drought defeated.
+  importance: 70
+  lat: -32.08583
+  lng: 138.29889
+  time_zone: Australia/Adelaide
+  nearest_town: Cradock
+  osm_reference: node/1811180118
+
+wilpena-pound-campground:
+  name: Wilpena Pound Campground
+  category: campsite
+  description: >-
+    Large camp among native pines at the entrance to Wilpena Pound (Ikara), where the main walks
+    begin.
+  importance: 90
+  lat: -31.52564
+  lng: 138.60399
+  time_zone: Australia/Adelaide
+  nearest_town: Hawker
+  park_name: Ikara-Flinders Ranges National Park
+  osm_reference: way/315306379
+  facilities: {has_toilets: true, has_drinking_water: true, has_showers: true}
+
 stokes-hill-lookout:
   name: Stokes Hill Lookout
   category: lookout
@@ -150,6 +179,19 @@ bunyeroo-road:
       - {lat: -31.4869, lng: 138.65}
       - {lat: -31.4109, lng: 138.5834}
       - {lat: -31.3341, lng: 138.5864}
+
+brachina-east-campground:
+  name: Brachina East Campground
+  category: campsite
+  description: >-
+    Creekside camp in Brachina Gorge, whose rock layers are more than 500 million years old.
+  importance: 80
+  lat: -31.33374
+  lng: 138.57939
+  time_zone: Australia/Adelaide
+  nearest_town: Blinman
+  park_name: Ikara-Flinders Ranges National Park
+  osm_reference: node/775893672
 
 moralana-scenic-drive:
   name: Moralana Scenic Drive
@@ -200,6 +242,44 @@ leigh-creek:
   osm_reference: node/3442199307
   facilities: {has_fuel: true, has_diesel: true}
 
+arkaroola-village:
+  name: Arkaroola Village
+  category: town
+  description: >-
+    Village at the heart of a rugged wilderness sanctuary, known for its 4WD tracks and
+    observatories.
+  importance: 90
+  lat: -30.31184
+  lng: 139.33535
+  time_zone: Australia/Adelaide
+  osm_reference: node/432871170
+  facilities: {has_fuel: true}
+
+weetootla-gorge-campground:
+  name: Weetootla Gorge Campground
+  category: campsite
+  description: >-
+    Remote camp in the Gammon Ranges, at the start of a gorge walk.
+  importance: 70
+  lat: -30.49694
+  lng: 139.25917
+  time_zone: Australia/Adelaide
+  nearest_town: Arkaroola Village
+  park_name: Vulkathunha-Gammon Ranges National Park
+  osm_reference: node/1811204035
+
+farina-station-campground:
+  name: Farina Station Campground
+  category: campsite
+  description: >-
+    Station camp beside the stone ruins of a railway town that volunteers are preserving.
+  importance: 80
+  lat: -30.06242
+  lng: 138.27367
+  time_zone: Australia/Adelaide
+  nearest_town: Lyndhurst
+  osm_reference: node/1811174389
+
 marree:
   name: Marree
   category: town
@@ -212,6 +292,27 @@ marree:
   osm_reference: node/1971392381
   facilities: {has_fuel: true}
 
+oodnadatta-track-marree-to-william-creek:
+  name: 'Oodnadatta Track: Marree to William Creek'
+  category: track
+  description: >-
+    Wide, stony road beside the Old Ghan railway, past Lake Eyre South and a line of mound springs.
+    Closes after rain.
+  importance: 100
+  lat: -29.4002
+  lng: 136.812
+  time_zone: Australia/Adelaide
+  nearest_town: William Creek
+  track:
+    length_km: 226.4
+    points:
+      - {lat: -29.6475, lng: 138.0636}
+      - {lat: -29.5934, lng: 137.3807}
+      - {lat: -29.4864, lng: 137.1799}
+      - {lat: -29.4002, lng: 136.812}
+      - {lat: -29.1499, lng: 136.5706}
+      - {lat: -28.908, lng: 136.34}
+
 oodnadatta-track-william-creek-to-oodnadatta:
   name: 'Oodnadatta Track: William Creek to Oodnadatta'
   category: track
@@ -223,7 +324,7 @@ oodnadatta-track-william-creek-to-oodnadatta:
   time_zone: Australia/Adelaide
   nearest_town: Oodnadatta
   track:
-    length_km: 226.1
+    length_km: 199
     points:
       - {lat: -28.908, lng: 136.34}
       - {lat: -28.3307, lng: 135.8461}
@@ -242,6 +343,20 @@ lake-eyre-south-lookout:
   time_zone: Australia/Adelaide
   nearest_town: Marree
   osm_reference: node/430096359
+
+the-bubbler:
+  name: The Bubbler
+  category: other
+  description: >-
+    Mound spring where artesian water wells up through the sand. It is important to the Arabana
+    people, and not for swimming.
+  importance: 80
+  lat: -29.44656
+  lng: 136.85796
+  time_zone: Australia/Adelaide
+  nearest_town: William Creek
+  park_name: Wabma Kadarbu Mound Springs Conservation Park
+  osm_reference: node/430096371
 
 coward-springs-campground:
   name: Coward Springs Campground
@@ -343,6 +458,20 @@ coober-pedy:
   osm_reference: node/29383350
   facilities: {has_fuel: true}
 
+angkata-lookout:
+  name: Angkata Lookout
+  category: lookout
+  description: >-
+    View over the Kanku-Breakaways, flat-topped hills of many colours north of Coober Pedy. An entry
+    permit is needed.
+  importance: 80
+  lat: -28.83911
+  lng: 134.70466
+  time_zone: Australia/Adelaide
+  nearest_town: Coober Pedy
+  park_name: Kanku-Breakaways Conservation Park
+  osm_reference: node/13985445552
+
 marla:
   name: Marla
   category: town
@@ -354,6 +483,19 @@ marla:
   time_zone: Australia/Adelaide
   osm_reference: node/2014728601
   facilities: {has_fuel: true, has_diesel: true}
+
+cadney-homestead:
+  name: Cadney Homestead
+  category: fuel
+  description: >-
+    Stuart Highway roadhouse at the turn-off to the Painted Desert.
+  importance: 60
+  lat: -27.90529
+  lng: 134.05682
+  time_zone: Australia/Adelaide
+  nearest_town: Marla
+  osm_reference: node/4283670492
+  facilities: {has_fuel: true}
 
 glendambo:
   name: Glendambo
@@ -383,8 +525,8 @@ dalhousie-springs-campground:
   name: Dalhousie Springs Campground
   category: campsite
   description: >-
-    Camp beside the warm springs, and the last with facilities before the Simpson Desert. A Desert
-    Parks Pass is needed.
+    Camp beside the warm springs, on the western edge of the Simpson Desert. A Desert Parks Pass is
+    needed.
   importance: 80
   lat: -26.42361
   lng: 135.50289
@@ -393,6 +535,75 @@ dalhousie-springs-campground:
   park_name: Witjira National Park
   osm_reference: node/1811170630
   facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
+dalhousie-springs:
+  name: Dalhousie Springs
+  category: swimming
+  description: >-
+    A large, bath-warm artesian pool a short walk from the campground. A Desert Parks Pass is
+    needed.
+  importance: 90
+  lat: -26.42361
+  lng: 135.50289
+  time_zone: Australia/Adelaide
+  nearest_town: Oodnadatta
+  park_name: Witjira National Park
+  facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
+mount-dare-hotel:
+  name: Mount Dare Hotel
+  category: fuel
+  description: >-
+    Remote pub with fuel and camping. Heading east over the Simpson Desert, the next fuel is in
+    Birdsville.
+  importance: 80
+  lat: -26.06981
+  lng: 135.24788
+  time_zone: Australia/Adelaide
+  nearest_town: Aputula
+  osm_name: mount dare
+  osm_reference: node/1969378170
+  facilities: {has_fuel: true}
+
+french-line-western-section:
+  name: 'French Line: Western Section'
+  category: track
+  description: >-
+    The most direct line across the Simpson Desert, over hundreds of soft dunes. Needs a Desert
+    Parks Pass, a sand flag, and fuel and water for the whole crossing. Closed from 1 December to 15
+    March.
+  importance: 90
+  lat: -26.1583
+  lng: 136.7459
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri--Simpson Desert Regional Reserve
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 104.7
+    points:
+      - {lat: -26.229, lng: 136.383}
+      - {lat: -26.1959, lng: 136.5492}
+      - {lat: -26.1583, lng: 136.7459}
+      - {lat: -26.0658, lng: 137.2655}
+
+french-line-eastern-section:
+  name: 'French Line: Eastern Section'
+  category: track
+  description: >-
+    Bigger dunes and salt lakes on the way to Poeppel Corner, days from any help. Needs a Desert
+    Parks Pass and a sand flag. Closed from 1 December to 15 March.
+  importance: 90
+  lat: -26.036
+  lng: 137.5981
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri--Simpson Desert Conservation Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 81.4
+    points:
+      - {lat: -26.0658, lng: 137.2655}
+      - {lat: -26.036, lng: 137.5981}
+      - {lat: -26.0041, lng: 138.002}
 
 mungerannie-hotel:
   name: Mungerannie Hotel
@@ -418,7 +629,7 @@ birdsville-track-marree-to-mungerannie:
   time_zone: Australia/Adelaide
   nearest_town: Marree
   track:
-    length_km: 246.9
+    length_km: 217.2
     points:
       - {lat: -29.6475, lng: 138.0636}
       - {lat: -29.2749, lng: 138.3742}
@@ -437,7 +648,7 @@ birdsville-track-mungerannie-to-birdsville:
   time_zone: Australia/Adelaide
   nearest_town: Birdsville
   track:
-    length_km: 312.1
+    length_km: 278.4
     points:
       - {lat: -28.0192, lng: 138.6633}
       - {lat: -27.0344, lng: 138.9057}
@@ -481,3 +692,63 @@ nullarbor-roadhouse:
   nearest_town: Yalata
   osm_reference: node/14364066803
   facilities: {has_toilets: true, has_fuel: true, has_diesel: true}
+
+bordertown:
+  name: Bordertown
+  category: town
+  description: >-
+    Farming town on the highway between Adelaide and Melbourne.
+  importance: 60
+  lat: -36.31083
+  lng: 140.77318
+  time_zone: Australia/Adelaide
+  osm_reference: node/264036963
+  facilities: {has_fuel: true, has_diesel: true}
+
+tailem-bend:
+  name: Tailem Bend
+  category: town
+  description: >-
+    Murray River town where the highways to Victoria divide.
+  importance: 60
+  lat: -35.25293
+  lng: 139.45338
+  time_zone: Australia/Adelaide
+  osm_reference: node/1890289527
+  facilities: {has_fuel: true, has_diesel: true}
+
+renmark:
+  name: Renmark
+  category: town
+  description: >-
+    Riverland town on the Murray.
+  importance: 60
+  lat: -34.17435
+  lng: 140.74689
+  time_zone: Australia/Adelaide
+  osm_reference: node/2074381068
+  facilities: {has_fuel: true, has_diesel: true}
+
+burra:
+  name: Burra
+  category: town
+  description: >-
+    Well-preserved copper-mining town of stone cottages and engine houses.
+  importance: 70
+  lat: -33.67136
+  lng: 138.93007
+  time_zone: Australia/Adelaide
+  osm_reference: node/249338858
+  facilities: {has_fuel: true, has_diesel: true}
+
+mount-gambier:
+  name: Mount Gambier
+  category: town
+  description: >-
+    City built on the slopes of a volcano, known for its Blue Lake.
+  importance: 60
+  lat: -37.83014
+  lng: 140.78426
+  time_zone: Australia/Adelaide
+  osm_reference: node/59609477
+  facilities: {has_fuel: true}

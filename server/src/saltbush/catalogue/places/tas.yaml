@@ -130,8 +130,9 @@ western-explorer:
   time_zone: Australia/Hobart
   nearest_town: Savage River
   park_name: Donaldson River Nature Recreation Area
+  osm_name: Norfolk Road
   track:
-    length_km: 70.7
+    length_km: 65.2
     points:
       - {lat: -41.1924, lng: 144.8621}
       - {lat: -41.4689, lng: 145.0935}
@@ -171,7 +172,7 @@ climies-track:
   lng: 145.1188
   time_zone: Australia/Hobart
   is_coastal: true
-  nearest_town: Zeehan
+  nearest_town: Trial Harbour
   park_name: Mount Heemskirk Regional Reserve
   facilities: {requires_four_wheel_drive: true}
   track:
@@ -180,6 +181,18 @@ climies-track:
       - {lat: -41.8221, lng: 145.0654}
       - {lat: -41.879, lng: 145.1188}
       - {lat: -41.9151, lng: 145.182}
+
+trial-harbour:
+  name: Trial Harbour
+  category: town
+  description: >-
+    A cluster of shacks facing the Southern Ocean, once the port for Zeehan's mines. There are no
+    shops.
+  importance: 70
+  lat: -41.93
+  lng: 145.176
+  time_zone: Australia/Hobart
+  is_coastal: true
 
 strahan:
   name: Strahan
@@ -193,6 +206,20 @@ strahan:
   is_coastal: true
   osm_reference: node/252829255
   facilities: {has_fuel: true, has_diesel: true}
+
+macquarie-heads-campground:
+  name: Macquarie Heads Campground
+  category: campsite
+  description: >-
+    Camp near the mouth of Macquarie Harbour and the southern end of Ocean Beach.
+  importance: 70
+  lat: -42.21699
+  lng: 145.25406
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: Strahan
+  osm_reference: node/8511997634
+  facilities: {is_free: true}
 
 queenstown:
   name: Queenstown
@@ -218,29 +245,60 @@ iron-blow-lookout:
   nearest_town: Queenstown
   osm_reference: node/2244474307
 
-nelson-falls:
-  name: Nelson Falls
-  category: other
+lake-st-clair-campground:
+  name: Lake St Clair Campground
+  category: campsite
   description: >-
-    An easy rainforest boardwalk leads from the highway to a wide cascade.
-  importance: 70
-  lat: -42.09003
-  lng: 145.7301
+    Camp on the shore of Australia's deepest lake, at the end of the Overland Track.
+  importance: 80
+  lat: -42.11538
+  lng: 146.17722
   time_zone: Australia/Hobart
-  nearest_town: Queenstown
-  park_name: Princess River Conservation Area
+  nearest_town: Miena
+  park_name: Cradle Mountain-Lake St Clair National Park
+  osm_reference: way/931963744
+  facilities: {has_showers: true, has_toilets: true, is_free: false}
 
-russell-falls:
-  name: Russell Falls
+mount-field-visitor-centre:
+  name: Mount Field Visitor Centre
   category: other
   description: >-
-    Tiered waterfall among tree ferns and swamp gums, at the end of an easy walk.
+    The start of the easy walk to Russell Falls, a tiered waterfall among tree ferns and swamp gums.
   importance: 90
-  lat: -42.66998
-  lng: 146.71008
+  lat: -42.68184
+  lng: 146.71635
   time_zone: Australia/Hobart
-  nearest_town: Ellendale
+  nearest_town: Westerway
   park_name: Mount Field National Park
+  osm_reference: node/1260805610
+  facilities: {has_toilets: true}
+
+land-of-the-giants-campground:
+  name: Land of the Giants Campground
+  category: campsite
+  description: >-
+    Mount Field's campground, beside the Tyenna River and a short walk from Russell Falls.
+  importance: 70
+  lat: -42.68475
+  lng: 146.71593
+  time_zone: Australia/Hobart
+  nearest_town: Westerway
+  osm_reference: way/478035374
+  facilities: {has_toilets: true, has_showers: true}
+
+teds-beach-campground:
+  name: Teds Beach Campground
+  category: campsite
+  description: >-
+    Simple camp on the quartzite shore of Lake Pedder.
+  importance: 70
+  lat: -42.78661
+  lng: 146.0609
+  time_zone: Australia/Hobart
+  nearest_town: Strathgordon
+  park_name: Southwest National Park
+  osm_reference: way/636455484
+  facilities: {has_toilets: true}
 
 gordon-dam-lookout:
   name: Gordon Dam Lookout
@@ -280,6 +338,20 @@ hobart:
   osm_reference: node/59149739
   facilities: {has_fuel: true}
 
+mount-wellington:
+  name: Mount Wellington
+  category: lookout
+  description: >-
+    The summit of kunanyi, 1,271 m above Hobart. Snow and ice can close the road.
+  importance: 90
+  lat: -42.89546
+  lng: 147.23836
+  time_zone: Australia/Hobart
+  nearest_town: Collinsvale
+  park_name: Wellington Park
+  osm_reference: way/312062589
+  facilities: {has_toilets: true}
+
 geeveston:
   name: Geeveston
   category: town
@@ -292,6 +364,35 @@ geeveston:
   is_coastal: true
   osm_reference: node/251550834
   facilities: {has_fuel: true}
+
+hastings-thermal-springs:
+  name: Hastings Thermal Springs
+  category: swimming
+  description: >-
+    Spring-fed pool at about 28 °C, in forest near Hastings Caves.
+  importance: 70
+  lat: -43.41345
+  lng: 146.87359
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: Southport
+  park_name: Hastings Caves State Reserve
+  osm_reference: node/4203441797
+
+boltons-green-campground:
+  name: Boltons Green Campground
+  category: campsite
+  description: >-
+    Bayside camping at Cockle Creek, the southern end of Australia's road network.
+  importance: 80
+  lat: -43.58116
+  lng: 146.89741
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: Southport
+  park_name: Southwest National Park
+  osm_reference: way/1492948027
+  facilities: {has_toilets: true, is_free: true}
 
 port-arthur-historic-site:
   name: Port Arthur Historic Site
@@ -362,6 +463,21 @@ wineglass-bay-lookout:
   park_name: Freycinet National Park
   osm_reference: node/321396911
 
+friendly-beaches-campground:
+  name: Friendly Beaches Campground
+  category: campsite
+  description: >-
+    Simple camp in coastal heath behind a long, white, empty beach.
+  importance: 80
+  lat: -41.99083
+  lng: 148.2875
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: Bicheno
+  park_name: Freycinet National Park
+  osm_reference: node/1811175599
+  facilities: {allows_dogs: false, has_toilets: true}
+
 bicheno:
   name: Bicheno
   category: town
@@ -387,6 +503,35 @@ st-helens:
   is_coastal: true
   osm_reference: node/251572670
   facilities: {has_fuel: true, has_diesel: true}
+
+united-st-helens:
+  name: United St Helens
+  category: fuel
+  description: >-
+    Service station in St Helens, the place to fill up for the Bay of Fires.
+  importance: 60
+  lat: -41.323
+  lng: 148.24995
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: St Helens
+  osm_reference: way/451267655
+  facilities: {has_toilets: true, has_fuel: true, has_diesel: true}
+
+cosy-corner-north:
+  name: Cosy Corner North
+  category: campsite
+  description: >-
+    Beach camp among the orange-lichened boulders of the Bay of Fires.
+  importance: 90
+  lat: -41.22115
+  lng: 148.28169
+  time_zone: Australia/Hobart
+  is_coastal: true
+  nearest_town: Binalong Bay
+  park_name: Bay of Fires Conservation Area
+  osm_reference: way/834631050
+  facilities: {has_toilets: true}
 
 st-columba-falls:
   name: St Columba Falls

@@ -34,6 +34,7 @@ ampol-mansfield:
   lng: 146.09293
   time_zone: Australia/Melbourne
   nearest_town: Mansfield
+  osm_name: Ampol
   osm_reference: way/1535156244
   facilities: {has_fuel: true}
 
@@ -48,6 +49,19 @@ sheepyard-flat:
   time_zone: Australia/Melbourne
   nearest_town: Sawmill Settlement
   osm_reference: node/11195796979
+  facilities: {has_toilets: true}
+
+frys-flat-campground:
+  name: Frys Flat Campground
+  category: campsite
+  description: >-
+    River flat beside the Howqua, with the drop-slab hut that the bushman Fred Fry built.
+  importance: 70
+  lat: -37.1959
+  lng: 146.33053
+  time_zone: Australia/Melbourne
+  nearest_town: Sawmill Settlement
+  osm_reference: node/11195796977
   facilities: {has_toilets: true}
 
 bindaree-falls:
@@ -85,6 +99,7 @@ mount-stirling-circuit-road:
   lng: 146.5454
   time_zone: Australia/Melbourne
   nearest_town: Sawmill Settlement
+  osm_name: Circuit Road
   track:
     length_km: 14
     points:
@@ -142,6 +157,20 @@ bright:
   time_zone: Australia/Melbourne
   osm_reference: node/34114869
   facilities: {has_fuel: true, has_diesel: true}
+
+lake-catani-campground:
+  name: Lake Catani Campground
+  category: campsite
+  description: >-
+    Camp among snow gums and granite beside a small lake on the Mount Buffalo plateau.
+  importance: 80
+  lat: -36.73529
+  lng: 146.81269
+  time_zone: Australia/Melbourne
+  nearest_town: Porepunkah
+  park_name: Mount Buffalo National Park
+  osm_reference: node/316597266
+  facilities: {has_toilets: true, is_free: false}
 
 the-horn:
   name: The Horn
@@ -234,6 +263,20 @@ dargo:
   osm_reference: node/456874812
   facilities: {has_fuel: true, has_diesel: true}
 
+talbotville:
+  name: Talbotville
+  category: campsite
+  description: >-
+    Grassy river flat on the site of a vanished gold town, at the bottom of a steep road to the
+    Crooked River.
+  importance: 80
+  lat: -37.33447
+  lng: 147.06675
+  time_zone: Australia/Melbourne
+  nearest_town: Dargo
+  osm_reference: way/169923407
+  facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
 billy-goat-bluff-track:
   name: Billy Goat Bluff Track
   category: track
@@ -252,6 +295,20 @@ billy-goat-bluff-track:
       - {lat: -37.4044, lng: 147.0841}
       - {lat: -37.417, lng: 147.0664}
       - {lat: -37.4627, lng: 147.0406}
+
+the-pinnacles-lookout:
+  name: The Pinnacles Lookout
+  category: lookout
+  description: >-
+    A fire lookout perched on a crag, with views from the Alps to the Gippsland Lakes.
+  importance: 80
+  lat: -37.46032
+  lng: 147.05533
+  time_zone: Australia/Melbourne
+  nearest_town: Dargo
+  park_name: Alpine National Park
+  osm_reference: node/1861193606
+  facilities: {has_toilets: true}
 
 horseyard-flat:
   name: Horseyard Flat
@@ -301,6 +358,20 @@ omeo:
   time_zone: Australia/Melbourne
   osm_reference: node/161302593
   facilities: {has_fuel: true, has_diesel: true}
+
+anglers-rest:
+  name: Anglers Rest
+  category: campsite
+  description: >-
+    Riverside camp on the winding Omeo Highway, close to the Blue Duck Inn.
+  importance: 70
+  lat: -36.99064
+  lng: 147.48963
+  time_zone: Australia/Melbourne
+  nearest_town: Omeo
+  park_name: Alpine National Park
+  osm_reference: node/316597299
+  facilities: {has_toilets: true, has_showers: false, is_free: true}
 
 bairnsdale:
   name: Bairnsdale
@@ -381,6 +452,19 @@ boroka-lookout:
   osm_reference: node/746321061
   facilities: {has_toilets: true}
 
+reeds-lookout:
+  name: Reeds Lookout
+  category: lookout
+  description: >-
+    View across Victoria Valley, and the start of the walk to the Balconies. Good at sunset.
+  importance: 80
+  lat: -37.14754
+  lng: 142.44655
+  time_zone: Australia/Melbourne
+  nearest_town: Halls Gap
+  park_name: Grampians National Park
+  osm_reference: node/11639972089
+
 mackenzie-falls:
   name: MacKenzie Falls
   category: other
@@ -457,6 +541,20 @@ ouyen:
   osm_reference: node/10780927727
   facilities: {has_fuel: true, has_diesel: true}
 
+lake-crosbie-campground:
+  name: Lake Crosbie Campground
+  category: campsite
+  description: >-
+    Mallee camp on the shore of one of the Pink Lakes, whose salt changes colour with the light.
+  importance: 80
+  lat: -35.05581
+  lng: 141.73012
+  time_zone: Australia/Melbourne
+  nearest_town: Underbool
+  park_name: Murray-Sunset National Park
+  osm_reference: node/1808391953
+  facilities: {allows_dogs: false}
+
 apollo-bay:
   name: Apollo Bay
   category: town
@@ -500,6 +598,20 @@ johanna-beach-campground:
   osm_reference: way/132188749
   facilities: {has_toilets: true, is_free: false}
 
+the-twelve-apostles:
+  name: The Twelve Apostles
+  category: lookout
+  description: >-
+    Limestone stacks standing in the Southern Ocean, seen from clifftop boardwalks.
+  importance: 90
+  lat: -38.66428
+  lng: 143.1038
+  time_zone: Australia/Melbourne
+  is_coastal: true
+  nearest_town: Princetown
+  park_name: Port Campbell National Park
+  osm_reference: node/357060751
+
 warrnambool:
   name: Warrnambool
   category: town
@@ -524,4 +636,40 @@ geelong:
   time_zone: Australia/Melbourne
   is_coastal: true
   osm_reference: node/36701460
+  facilities: {has_fuel: true, has_diesel: true}
+
+bendigo:
+  name: Bendigo
+  category: town
+  description: >-
+    Gold-rush city in central Victoria.
+  importance: 60
+  lat: -36.75902
+  lng: 144.28267
+  time_zone: Australia/Melbourne
+  osm_reference: node/30917754
+  facilities: {has_fuel: true, has_diesel: true}
+
+ballarat:
+  name: Ballarat
+  category: town
+  description: >-
+    Gold-rush city on the way from Melbourne to the Grampians.
+  importance: 60
+  lat: -37.5623
+  lng: 143.86057
+  time_zone: Australia/Melbourne
+  osm_reference: node/189820294
+  facilities: {has_fuel: true, has_diesel: true}
+
+echuca:
+  name: Echuca
+  category: town
+  description: >-
+    Historic paddle-steamer port on the Murray.
+  importance: 60
+  lat: -36.12814
+  lng: 144.7517
+  time_zone: Australia/Melbourne
+  osm_reference: node/135631881
   facilities: {has_fuel: true, has_diesel: true}

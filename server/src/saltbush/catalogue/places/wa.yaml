@@ -11,19 +11,19 @@ broome:
   osm_reference: node/53919243
   facilities: {has_fuel: true}
 
-cable-beach:
-  name: Cable Beach
-  category: swimming
+james-price-point:
+  name: James Price Point
+  category: campsite
   description: >-
-    A long, flat beach famous for sunsets. Stingers come in the wet season and crocodiles now and
-    then, so check the signs.
+    Walmadany has bush camping by red cliffs and white sand north of Broome, with no facilities. The
+    road is sandy.
   importance: 80
-  lat: -17.77611
-  lng: 122.2056
+  lat: -17.48361
+  lng: 122.14923
   time_zone: Australia/Perth
   is_coastal: true
   nearest_town: Broome
-  osm_reference: way/167772534
+  osm_reference: node/13826311301
 
 derby:
   name: Derby
@@ -38,6 +38,62 @@ derby:
   osm_reference: node/316203762
   facilities: {has_fuel: true}
 
+gibb-river-road-derby-to-mount-barnett:
+  name: 'Gibb River Road: Derby to Mount Barnett'
+  category: track
+  description: >-
+    The western Gibb crosses boab plains and winds through the Napier and Wunaamin Miliwundi ranges.
+    Dry season only.
+  importance: 90
+  lat: -17.1502
+  lng: 125.3861
+  time_zone: Australia/Perth
+  nearest_town: Imintji
+  park_name: King Leopold Ranges Conservation Park
+  track:
+    length_km: 301.1
+    points:
+      - {lat: -17.3441, lng: 123.6646}
+      - {lat: -17.3954, lng: 124.7544}
+      - {lat: -17.1502, lng: 125.3861}
+      - {lat: -16.7997, lng: 125.8439}
+      - {lat: -16.7167, lng: 125.9275}
+
+gibb-river-road-mount-barnett-to-el-questro:
+  name: 'Gibb River Road: Mount Barnett to El Questro'
+  category: track
+  description: >-
+    The long, corrugated eastern Gibb, which fords the Pentecost River under the Cockburn Range. Dry
+    season only.
+  importance: 100
+  lat: -16.0014
+  lng: 127.0562
+  time_zone: Australia/Perth
+  nearest_town: Ngallagunda
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 306
+    points:
+      - {lat: -16.7167, lng: 125.9275}
+      - {lat: -16.119, lng: 126.52}
+      - {lat: -16.0014, lng: 127.0562}
+      - {lat: -15.797, lng: 127.882}
+      - {lat: -15.9193, lng: 128.035}
+
+windjana-gorge-campground:
+  name: Windjana Gorge Campground
+  category: campsite
+  description: >-
+    Camp under the walls of an ancient limestone reef at Bandilngan, where freshwater crocodiles
+    bask along the river.
+  importance: 90
+  lat: -17.41266
+  lng: 124.94185
+  time_zone: Australia/Perth
+  nearest_town: Imintji
+  osm_reference: way/484653029
+  facilities: {has_toilets: true, is_free: false}
+
 tunnel-creek:
   name: Tunnel Creek
   category: other
@@ -51,6 +107,20 @@ tunnel-creek:
   osm_reference: node/331262906
   facilities: {has_toilets: true}
 
+silent-grove-campground:
+  name: Silent Grove Campground
+  category: campsite
+  description: >-
+    Dulundi is the nearest camp to Bell Gorge. Dry season only.
+  importance: 80
+  lat: -17.06682
+  lng: 125.24826
+  time_zone: Australia/Perth
+  nearest_town: Imintji
+  park_name: King Leopold Ranges Conservation Park
+  osm_reference: node/1811194802
+  facilities: {has_toilets: true, has_drinking_water: false, has_showers: true}
+
 bell-gorge:
   name: Bell Gorge
   category: swimming
@@ -58,11 +128,13 @@ bell-gorge:
     Dalmanyi's tiered waterfall drops into a deep pool between red cliffs, at the end of a rocky
     walk.
   importance: 90
-  lat: -16.93658
-  lng: 125.17969
+  lat: -17.00012
+  lng: 125.207
   time_zone: Australia/Perth
   nearest_town: Imintji
   park_name: King Leopold Ranges Conservation Park
+  osm_reference: node/4287965792
+  facilities: {has_toilets: true}
 
 galvans-gorge:
   name: Galvans Gorge
@@ -74,6 +146,20 @@ galvans-gorge:
   lng: 125.84387
   time_zone: Australia/Perth
   nearest_town: Kupungarri
+
+mount-barnett-roadhouse:
+  name: Mount Barnett Roadhouse
+  category: fuel
+  description: >-
+    The main fuel stop and store on the Gibb River Road. Pay here for Manning Gorge.
+  importance: 70
+  lat: -16.71668
+  lng: 125.92752
+  time_zone: Australia/Perth
+  nearest_town: Kupungarri
+  osm_name: Kupungarri
+  osm_reference: node/312165823
+  facilities: {has_fuel: true}
 
 manning-gorge-campground:
   name: Manning Gorge Campground
@@ -115,6 +201,46 @@ mitchell-falls-campground:
   park_name: Mitchell River National Park
   osm_reference: node/311947358
   facilities: {has_toilets: true, requires_four_wheel_drive: true}
+
+ringers-camp-ellenbrae:
+  name: Ringers Camp, Ellenbrae
+  category: campsite
+  description: >-
+    Station camp on the eastern Gibb, known for its scones.
+  importance: 70
+  lat: -15.96454
+  lng: 127.05969
+  time_zone: Australia/Perth
+  nearest_town: Ngallagunda
+  osm_name: Ringers
+  osm_reference: node/1811172940
+
+cockburn-ranges-lookout:
+  name: Cockburn Ranges Lookout
+  category: lookout
+  description: >-
+    Roadside view over the Pentecost River to the red ramparts of the Cockburn Range. Best late in
+    the day.
+  importance: 80
+  lat: -15.74618
+  lng: 127.82575
+  time_zone: Australia/Perth
+  nearest_town: Wyndham
+  osm_reference: node/3186040717
+
+el-questro-campground:
+  name: El Questro Campground
+  category: campsite
+  description: >-
+    Riverside camp on a huge property of gorges, thermal springs and 4WD tracks. A visitor permit is
+    needed.
+  importance: 90
+  lat: -16.01
+  lng: 127.98
+  time_zone: Australia/Perth
+  nearest_town: Wyndham
+  osm_reference: node/316594343
+  facilities: {has_drinking_water: true, has_showers: true}
 
 emma-gorge:
   name: Emma Gorge
@@ -167,6 +293,18 @@ kununurra:
   osm_reference: node/30480122
   facilities: {has_fuel: true, has_diesel: true}
 
+lake-argyle-resort:
+  name: Lake Argyle Resort
+  category: campsite
+  description: >-
+    Camp on a hill above the vast lake held back by the Ord River Dam.
+  importance: 80
+  lat: -16.11274
+  lng: 128.74066
+  time_zone: Australia/Perth
+  nearest_town: Kununurra
+  osm_reference: way/1206032287
+
 warmun:
   name: Warmun
   category: town
@@ -197,6 +335,24 @@ purnululu-national-park-road:
       - {lat: -17.43, lng: 127.993}
       - {lat: -17.388, lng: 128.1491}
       - {lat: -17.4194, lng: 128.2986}
+
+walardi-campground:
+  name: Walardi Campground
+  category: campsite
+  description: >-
+    Bush camp in southern Purnululu, the nearer one to the beehive domes.
+  importance: 80
+  lat: -17.52232
+  lng: 128.30061
+  time_zone: Australia/Perth
+  nearest_town: Warmun
+  park_name: Purnululu National Park
+  osm_reference: node/1811201339
+  facilities:
+    has_toilets: true
+    has_drinking_water: false
+    has_showers: false
+    requires_four_wheel_drive: true
 
 cathedral-gorge:
   name: Cathedral Gorge
@@ -234,6 +390,19 @@ fitzroy-crossing:
   lng: 125.56683
   time_zone: Australia/Perth
   osm_reference: node/3806574898
+  facilities: {has_fuel: true}
+
+sandfire-roadhouse:
+  name: Sandfire Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse on the long, empty run between Broome and Port Hedland.
+  importance: 60
+  lat: -19.76868
+  lng: 121.09143
+  time_zone: Australia/Perth
+  nearest_town: Bidyadanga
+  osm_reference: node/585127761
   facilities: {has_fuel: true}
 
 eighty-mile-beach-caravan-park:
@@ -275,6 +444,33 @@ karratha:
   osm_reference: node/3887250742
   facilities: {has_fuel: true, has_diesel: true}
 
+auski-roadhouse:
+  name: Auski Roadhouse
+  category: fuel
+  description: >-
+    Highway roadhouse at Munjina, north-east of Karijini.
+  importance: 60
+  lat: -22.37717
+  lng: 118.69104
+  time_zone: Australia/Perth
+  nearest_town: Packsaddle Village
+  osm_reference: node/1947570169
+  facilities: {has_fuel: true}
+
+dales-campground:
+  name: Dales Campground
+  category: campsite
+  description: >-
+    Karijini's main camp, on red earth near the rim of Dales Gorge.
+  importance: 80
+  lat: -22.46998
+  lng: 118.5511
+  time_zone: Australia/Perth
+  nearest_town: Packsaddle Village
+  park_name: Karijini National Park
+  osm_reference: way/1193755027
+  facilities: {has_toilets: true}
+
 fortescue-falls:
   name: Fortescue Falls
   category: swimming
@@ -301,17 +497,6 @@ joffre-lookout:
   park_name: Karijini National Park
   osm_reference: node/1962428208
   facilities: {has_toilets: true}
-
-hamersley-gorge:
-  name: Hamersley Gorge
-  category: swimming
-  description: >-
-    Pools beneath walls of folded, many-coloured rock in the north-west of Karijini.
-  importance: 80
-  lat: -22.22198
-  lng: 118.00372
-  time_zone: Australia/Perth
-  nearest_town: Tom Price
 
 tom-price:
   name: Tom Price
@@ -362,6 +547,37 @@ exmouth:
   is_coastal: true
   osm_reference: node/302954813
   facilities: {has_fuel: true, has_diesel: true}
+
+mesa-campground:
+  name: Mesa Campground
+  category: campsite
+  description: >-
+    Open camp behind the dunes on the Ningaloo shore, a short drive from the snorkelling at
+    Turquoise Bay. Book months ahead.
+  importance: 80
+  lat: -22.00645
+  lng: 113.92746
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Exmouth
+  park_name: Cape Range National Park
+  osm_reference: way/111594267
+  facilities: {has_toilets: true}
+
+yardie-creek:
+  name: Yardie Creek
+  category: campsite
+  description: >-
+    Small camp where the bitumen ends, beside a red gorge that holds water all year.
+  importance: 80
+  lat: -22.32086
+  lng: 113.81322
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Exmouth
+  park_name: Cape Range National Park
+  osm_reference: way/1204897298
+  facilities: {has_toilets: true}
 
 coral-bay:
   name: Coral Bay
@@ -453,6 +669,19 @@ jurien-bay:
   osm_reference: node/33565163
   facilities: {has_fuel: true, has_diesel: true}
 
+sandy-cape:
+  name: Sandy Cape
+  category: campsite
+  description: >-
+    Camp behind white dunes on a sheltered bay north of Jurien Bay.
+  importance: 80
+  lat: -30.18439
+  lng: 114.99786
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Green Head
+  osm_reference: node/1811194302
+
 pinnacles-desert:
   name: Pinnacles Desert
   category: other
@@ -527,6 +756,26 @@ margaret-river:
   osm_reference: node/251285017
   facilities: {has_fuel: true, has_diesel: true}
 
+conto-campground:
+  name: Conto Campground
+  category: campsite
+  description: >-
+    Large camp in peppermint woodland, between Boranup's karri forest and the coast.
+  importance: 80
+  lat: -34.08104
+  lng: 115.01484
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Gnarabup
+  park_name: Leeuwin-Naturaliste National Park
+  osm_reference: way/310199076
+  facilities:
+    has_toilets: true
+    has_drinking_water: true
+    has_showers: false
+    allows_dogs: false
+    is_free: false
+
 pemberton:
   name: Pemberton
   category: town
@@ -566,6 +815,20 @@ greens-pool:
   osm_reference: node/2372022847
   facilities: {has_toilets: true}
 
+parry-beach-campground:
+  name: Parry Beach Campground
+  category: campsite
+  description: >-
+    Shady camp under peppermint trees, beside a fishing beach.
+  importance: 70
+  lat: -35.03956
+  lng: 117.16016
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Denmark
+  osm_reference: node/316592873
+  facilities: {has_toilets: true, has_showers: true, is_free: false}
+
 albany:
   name: Albany
   category: town
@@ -579,6 +842,21 @@ albany:
   osm_reference: node/1939438483
   facilities: {has_fuel: true, has_diesel: true}
 
+the-gap-lookout:
+  name: The Gap Lookout
+  category: lookout
+  description: >-
+    A platform juts out above a chasm where the Southern Ocean surges in.
+  importance: 80
+  lat: -35.11855
+  lng: 117.89233
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Little Grove
+  park_name: Torndirrup National Park
+  osm_reference: node/595962962
+  facilities: {has_toilets: true}
+
 esperance:
   name: Esperance
   category: town
@@ -591,6 +869,21 @@ esperance:
   is_coastal: true
   osm_reference: node/1918583620
   facilities: {has_fuel: true, has_diesel: true}
+
+lucky-bay-campground:
+  name: Lucky Bay Campground
+  category: campsite
+  description: >-
+    Camp above a curve of brilliant white sand at Cape Le Grand. Book well ahead.
+  importance: 90
+  lat: -33.99276
+  lng: 122.22016
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Esperance
+  park_name: Cape Le Grand National Park
+  osm_reference: node/252533620
+  facilities: {has_toilets: true}
 
 ravensthorpe:
   name: Ravensthorpe
@@ -640,6 +933,30 @@ norseman:
   osm_reference: node/5432456986
   facilities: {has_fuel: true, has_diesel: true}
 
+balladonia-roadhouse:
+  name: Balladonia Roadhouse
+  category: fuel
+  description: >-
+    Eyre Highway roadhouse west of the Ninety Mile Straight.
+  importance: 60
+  lat: -32.35233
+  lng: 123.61694
+  time_zone: Australia/Perth
+  osm_reference: node/2257597311
+  facilities: {has_toilets: false, has_fuel: true, has_diesel: true}
+
+cocklebiddy-roadhouse:
+  name: Cocklebiddy Roadhouse
+  category: fuel
+  description: >-
+    Eyre Highway roadhouse in the Nullarbor's cave country.
+  importance: 60
+  lat: -32.03767
+  lng: 126.09726
+  time_zone: Australia/Eucla
+  osm_reference: node/2003852493
+  facilities: {has_toilets: true, has_fuel: true, has_diesel: true}
+
 eucla:
   name: Eucla
   category: town
@@ -651,3 +968,42 @@ eucla:
   time_zone: Australia/Eucla
   is_coastal: true
   facilities: {has_fuel: true, has_diesel: true}
+
+northam:
+  name: Northam
+  category: town
+  description: >-
+    Avon Valley town on the highway east from Perth.
+  importance: 60
+  lat: -31.65352
+  lng: 116.67269
+  time_zone: Australia/Perth
+  osm_reference: node/2553978905
+  facilities: {has_fuel: true, has_diesel: true}
+
+willare-bridge-roadhouse:
+  name: Willare Bridge Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse by the Fitzroy River, between Broome and Derby.
+  importance: 60
+  lat: -17.72698
+  lng: 123.65473
+  time_zone: Australia/Perth
+  is_coastal: true
+  nearest_town: Mowanjum
+  osm_reference: way/187626663
+  facilities: {has_fuel: true}
+
+roebuck-plains-roadhouse:
+  name: Roebuck Plains Roadhouse
+  category: fuel
+  description: >-
+    Highway roadhouse at the turn-off to Broome.
+  importance: 60
+  lat: -17.84829
+  lng: 122.50044
+  time_zone: Australia/Perth
+  nearest_town: Broome
+  osm_reference: way/542662323
+  facilities: {has_fuel: true}
