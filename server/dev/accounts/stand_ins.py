@@ -9,15 +9,12 @@ from fastapi import FastAPI
 
 from dev.accounts import identity_provider, sessions
 from dev.accounts.mailbox import Mailbox, run_mailbox
-from dev.accounts.settings import get_account_settings
 from dev.accounts.store import FakeStore, create_store_router
 from dev.options import DevOptions
 from saltbush.auth.clients import create_auth_clients
 from saltbush.billing.clients import BillingClients
 from saltbush.billing.models import Store
 from saltbush.clients import Clients
-
-__all__ = ["AccountStandIns", "get_account_settings", "run_account_stand_ins"]
 
 
 @dataclass(frozen=True)

@@ -64,9 +64,9 @@ class RateLimit:
                     "expires_at": case((is_expired, window_end), else_=counter.expires_at),
                 },
             )
-            .returning(counter.request_count, counter.expires_at - func.now())
+            .returning(counter.request_count, counter.expires_at, func.now())
         )
         async with context.engine.begin() as connection:
-            request_count, remaining_time = (await connection.execute(statement)).one()
+            request_count, expires_at, now = (await connection.execute(statement)).one()
         if request_count > self.max_requests:
-            raise RateLimitError(remaining_time)
+            raise RateLimitError(expires_at - now)

@@ -1,0 +1,5 @@
+from tests.permissions.rules import ANYONE, Rule
+
+RULES = {
+    "GET /health": Rule(ANYONE),
+}

@@ -1,0 +1,5 @@
+from tests.permissions.rules import ANYONE, Rule
+
+RULES = {
+    "POST /route": Rule(ANYONE),
+}
