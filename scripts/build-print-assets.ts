@@ -40,7 +40,38 @@ const CHARACTERS = CODE_POINT_RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, offset) => String.fromCodePoint(first + offset)),
 );
 
-type PrintFont = { woff2Base64: string; widthsEm: Record<string, number> };
+const ASCII_CHARACTERS = CHARACTERS.filter((character) => character <= '~');
+
+type LengthsEm = Record<string, number>;
+type PrintFont = { woff2Base64: string; widthsEm: LengthsEm; kerningEm: LengthsEm };
+
+function convertToEm(fontUnits: number, font: Font): number {
+  return Math.ceil((fontUnits / font.unitsPerEm) * 1000) / 1000;
+}
+
+function measureWidths(font: Font): LengthsEm {
+  const widthsEm: LengthsEm = {};
+  for (const character of CHARACTERS) {
+    const glyph = font.glyphForCodePoint(character.charCodeAt(0));
+    if (glyph.id !== 0) widthsEm[character] = convertToEm(glyph.advanceWidth, font);
+  }
+  return widthsEm;
+}
+
+/** Returns the kerning of each ASCII pair that has any. */
+function measureKerning(font: Font): LengthsEm {
+  const kerningEm: LengthsEm = {};
+  for (const left of ASCII_CHARACTERS) {
+    const { glyphs, positions } = font.layout(
+      ASCII_CHARACTERS.map((right) => left + right).join(''),
+    );
+    ASCII_CHARACTERS.forEach((right, pairIndex) => {
+      const kerning = positions[2 * pairIndex]!.xAdvance - glyphs[2 * pairIndex]!.advanceWidth;
+      if (kerning !== 0) kerningEm[left + right] = convertToEm(kerning, font);
+    });
+  }
+  return kerningEm;
+}
 
 async function buildPrintFont(style: string): Promise<PrintFont> {
   const source = await readFile(
@@ -53,13 +84,12 @@ async function buildPrintFont(style: string): Promise<PrintFont> {
     ...options,
     targetFormat: 'woff2',
   });
-  const font = createFont(source) as Font;
-  const widthsEm = CHARACTERS.flatMap((character) => {
-    const glyph = font.glyphForCodePoint(character.charCodeAt(0));
-    const widthEm = Math.ceil((glyph.advanceWidth / font.unitsPerEm) * 1000) / 1000;
-    return glyph.id === 0 ? [] : [[character, widthEm] as const];
-  });
-  return { woff2Base64: woff2.toString('base64'), widthsEm: Object.fromEntries(widthsEm) };
+  const font = createFont(woff2) as Font;
+  return {
+    woff2Base64: woff2.toString('base64'),
+    widthsEm: measureWidths(font),
+    kerningEm: measureKerning(font),
+  };
 }
 
 async function writeJson(fileName: string, value: unknown): Promise<void> {

@@ -7,11 +7,16 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const RASTER_DPI = 150;
 const POINTS_PER_INCH = 72;
 
-export type PdfPage = { text: string; qrCodes: string[]; widthPt: number; heightPt: number };
+type PdfPage = { text: string; qrCodes: string[]; widthPt: number; heightPt: number };
 
-// By default zxing-wasm downloads its binary from a CDN.
-const wasmBytes = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
-prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmBytes).buffer } });
+/** Unless they are given their binaries, both libraries may try to download them. */
+function readWasmBinary(modulePath: string): ArrayBuffer {
+  return new Uint8Array(readFileSync(require.resolve(modulePath))).buffer;
+}
+
+prepareZXingModule({
+  overrides: { wasmBinary: readWasmBinary('zxing-wasm/reader/zxing_reader.wasm') },
+});
 
 /** Returns the text of every QR code in an image file, from top to bottom. */
 export async function decodeQrCodes(imageFile: Uint8Array): Promise<string[]> {
@@ -27,7 +32,9 @@ export async function decodeQrCodes(imageFile: Uint8Array): Promise<string[]> {
 
 /** Extracts each page's text, and decodes its QR codes from a 150 dpi greyscale raster. */
 export async function readPdfPages(pdfFile: Uint8Array): Promise<PdfPage[]> {
-  const library = await PDFiumLibrary.init();
+  const library = await PDFiumLibrary.init({
+    wasmBinary: readWasmBinary('@hyzyla/pdfium/pdfium.wasm'),
+  });
   const document = await library.loadDocument(pdfFile);
   const pages: PdfPage[] = [];
   for (const page of document.pages()) {

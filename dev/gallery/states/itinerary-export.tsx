@@ -72,6 +72,5 @@ export const states: GalleryStates = {
   'export-failed': () => <Sample failedAction="sharePdf" />,
   offline: () => <Sample sample="unrouted" isOffline />,
   locked: () => <Sample isLocked />,
-  empty: () => <NothingToExportScreen reason="noStops" onBack={ignoreEvent} />,
-  'not-found': () => <NothingToExportScreen reason="notFound" onBack={ignoreEvent} />,
+  empty: () => <NothingToExportScreen onBack={ignoreEvent} />,
 };

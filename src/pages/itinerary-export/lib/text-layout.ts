@@ -7,6 +7,8 @@ export type TextStyle = {
   letterSpacingEm?: number;
 };
 
+type FontMetrics = Record<'widthsEm' | 'kerningEm', Record<string, number>>;
+
 // Glyphs outside the inlined font come from a system font, so their widths are upper estimates.
 const FALLBACK_WIDTHS_EM: [pattern: RegExp, widthEm: number][] = [
   [/[\p{Mn}\p{Cf}]/u, 0],
@@ -24,13 +26,14 @@ function estimateFallbackWidthEm(character: string): number {
   return match ? match[1] : DEFAULT_FALLBACK_WIDTH_EM;
 }
 
-/** Returns the width of `text` on one line, without kerning. */
 export function measureTextWidthPt(text: string, style: TextStyle): number {
-  const widthsEm: Record<string, number> = fonts[style.weight].widthsEm;
+  const { widthsEm, kerningEm }: FontMetrics = fonts[style.weight];
   let widthEm = 0;
+  let previousCharacter = '';
   for (const character of text) {
     widthEm += widthsEm[character] ?? estimateFallbackWidthEm(character);
-    widthEm += style.letterSpacingEm ?? 0;
+    widthEm += (kerningEm[previousCharacter + character] ?? 0) + (style.letterSpacingEm ?? 0);
+    previousCharacter = character;
   }
   return widthEm * style.sizePt;
 }
@@ -40,25 +43,21 @@ function splitGraphemes(text: string): string[] {
 }
 
 function wrapParagraph(paragraph: string, style: TextStyle, maxWidthPt: number): string[] {
+  const fitsLine = (text: string): boolean => measureTextWidthPt(text, style) <= maxWidthPt;
+  if (fitsLine(paragraph)) return [paragraph];
   const lines: string[] = [];
   let line = '';
-  let lineWidthPt = 0;
-
-  function appendSegment(segment: string, separator: string): void {
-    const addedWidthPt = measureTextWidthPt(separator + segment, style);
-    if (line && lineWidthPt + addedWidthPt <= maxWidthPt) {
-      line += separator + segment;
-      lineWidthPt += addedWidthPt;
-      return;
-    }
-    if (line) lines.push(line);
-    line = segment;
-    lineWidthPt = measureTextWidthPt(segment, style);
-  }
-
-  for (const word of paragraph.split(/[ \t]+/)) {
-    const segments = measureTextWidthPt(word, style) > maxWidthPt ? splitGraphemes(word) : [word];
-    segments.forEach((segment, index) => appendSegment(segment, index === 0 ? ' ' : ''));
+  for (const word of paragraph.split(' ')) {
+    const segments = fitsLine(word) ? [word] : splitGraphemes(word);
+    segments.forEach((segment, index) => {
+      const extendedLine = line && index === 0 ? `${line} ${segment}` : line + segment;
+      if (line && !fitsLine(extendedLine)) {
+        lines.push(line);
+        line = segment;
+      } else {
+        line = extendedLine;
+      }
+    });
   }
   return [...lines, line];
 }
@@ -71,7 +70,7 @@ export function wrapText(text: string, style: TextStyle, maxWidthPt: number): st
   return text
     .trim()
     .split(LINE_BREAK)
-    .map((paragraph) => paragraph.trim())
+    .map((paragraph) => paragraph.trim().replace(/[ \t]+/g, ' '))
     .filter((paragraph, index, paragraphs) => paragraph || paragraphs[index - 1])
     .flatMap((paragraph) => wrapParagraph(paragraph, style, maxWidthPt));
 }

@@ -6,6 +6,7 @@ import { useHasCapability } from '@/entities/entitlement';
 import { useItinerary, useTimeline, type Timeline } from '@/entities/itinerary';
 import { useIsOffline } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
+import { MissingItineraryScreen } from '@/widgets/route-overview';
 
 import { layOutImages } from '../lib/image-layout';
 import { buildExportModel } from '../model/build-export-model';
@@ -71,8 +72,7 @@ export function ItineraryExportPage({
 }: StaticScreenProps<{ itineraryId: string }>): ReactNode {
   const navigation = useNavigation();
   const timeline = useTimeline(useItinerary(route.params.itineraryId));
-  if (!timeline) return <NothingToExportScreen reason="notFound" onBack={navigation.goBack} />;
-  if (timeline.stops.length === 0)
-    return <NothingToExportScreen reason="noStops" onBack={navigation.goBack} />;
+  if (!timeline) return <MissingItineraryScreen onBack={navigation.goBack} />;
+  if (timeline.stops.length === 0) return <NothingToExportScreen onBack={navigation.goBack} />;
   return <TimelineExport timeline={timeline} onBack={navigation.goBack} />;
 }

@@ -16,6 +16,7 @@ export function OffscreenImage({ onReady, ...imageProps }: OffscreenImageProps):
       <View
         key={imageProps.imageIndex}
         ref={viewRef}
+        testID={`offscreen-image-${imageProps.imageIndex}`}
         collapsable={false}
         style={{ width }}
         onLayout={() => viewRef.current && onReady(viewRef.current)}

@@ -1,3 +1,5 @@
+import { TextDecoder } from 'node:util';
+
 import { buildMapUrl } from '@/shared/lib';
 import { launchChromium, printHtml } from '@test/chromium';
 import { readPdfPages } from '@test/exported-files';
@@ -13,6 +15,9 @@ import { buildPdfHtml } from './build-pdf-html';
 
 const DEFAULT_OPTIONS = { units: 'metric', includesNotes: true, includesIntentions: true };
 const mapSource = { renderMap: async () => '<svg/>', attribution: '' };
+
+// The PDF reader decodes UTF-16, which Expo's TextDecoder does not support.
+globalThis.TextDecoder = TextDecoder;
 
 let browser;
 let browserPage;
