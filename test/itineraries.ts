@@ -21,6 +21,7 @@ import { buildPlace, PLACES } from '../dev/gallery/fixtures/places';
 import { API_URL } from './api-server';
 
 export { buildLongItinerary } from '../dev/gallery/fixtures/itineraries';
+export { buildPlace, PLACES };
 
 export const ACCOUNT_ID = '00000000-0000-4000-8000-00000000000a';
 

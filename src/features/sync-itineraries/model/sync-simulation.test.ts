@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { createItinerary } from '@/entities/itinerary';
 import { ApiError } from '@/shared/api';
 import { FakeServer } from '@test/sync/fake-server';
-import { advanceTime, deliverImmediately, TestDevice, type Transport } from '@test/sync/test-device';
+import {
+  advanceTime,
+  deliverImmediately,
+  TestDevice,
+  type Transport,
+} from '@test/sync/test-device';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const SETTLING_TIME_MS = 60_000;

@@ -14,7 +14,7 @@ const getKey = (request: LegRequest): string => request.key;
 export class LegRouter {
   private readonly displayedRequests = new Set<{ requests: LegRequest[] }>();
   private storedRequests: LegRequest[] = [];
-  /** The keys that the server has answered since launch, which need no refresh. */
+  /** The keys that the server has answered since `start`, which need no refresh. */
   private readonly answeredKeys = new Set<string>();
   private latestDataVersion: string | null = null;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
@@ -27,6 +27,8 @@ export class LegRouter {
 
   start(): void {
     this.isStarted = true;
+    this.latestDataVersion = null;
+    this.answeredKeys.clear();
     void this.routeNow();
   }
 

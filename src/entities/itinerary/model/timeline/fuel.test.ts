@@ -1,0 +1,121 @@
+import type { LegFuelStop } from '@/shared/api';
+import { buildItinerary, buildTestStop, buildTestTimeline } from '@test/itineraries';
+
+import { applyWarningFix } from '../edits/itinerary-edits';
+import type { Itinerary } from '../itinerary';
+import { listStops } from '../selectors';
+
+const VEHICLE = { fuelRangeKm: 500, fuelReservePercent: 20 };
+const A_TO_B = buildItinerary([['A', 'B']]);
+
+function buildFuelStop(name: string, distanceKm: number): LegFuelStop {
+  const surfaces = { unsealedKm: 0, unrecordedKm: 0, ferryKm: 0, trackKm: 0 };
+  return {
+    ...buildTestStop(name),
+    placeId: name,
+    state: 'NSW',
+    hasDiesel: null,
+    offsetKm: 0,
+    fromStart: { distanceKm, sealedKm: distanceKm, ...surfaces },
+  };
+}
+
+/** The usable range is 400 km. */
+function assessFuel(itinerary: Itinerary, legs: Parameters<typeof buildTestTimeline>[1]) {
+  const timeline = buildTestTimeline(itinerary, legs, { vehicle: VEHICLE });
+  const warnings = timeline.warnings.filter(({ kind }) => /fuel/i.test(kind));
+  return { ...timeline.fuelPlan, warnings, titles: warnings.map(({ title }) => title) };
+}
+
+it.each([
+  [400, 'withinRange'],
+  [401, 'noFuel'],
+])('rates %d km against the range less the reserve as %s', (distanceKm, expectedStatus) => {
+  expect(assessFuel(A_TO_B, { B: { distanceKm } }).status).toBe(expectedStatus);
+});
+
+it.each([
+  [{ unsealedKm: 100 }, 125],
+  [{ unrecordedKm: 100 }, 125],
+  [{ unsealedKm: 100, trackKm: 100 }, 175],
+  [{ ferryKm: 90 }, 10],
+])('counts 100 km with %j as %d sealed km', (surfaces, expectedKm) => {
+  expect(assessFuel(A_TO_B, { B: { distanceKm: 100, ...surfaces } }).gaps[0].equivalentKm).toBe(
+    expectedKm,
+  );
+});
+
+it('measures gaps across days, between the stops that sell fuel', () => {
+  const itinerary = buildItinerary([
+    ['A', 'B'],
+    ['scone', 'C'],
+  ]);
+  const legs = { B: { distanceKm: 200 }, scone: { distanceKm: 150 }, C: { distanceKm: 80 } };
+
+  expect(assessFuel(itinerary, legs).gaps).toMatchObject([
+    { startKm: 0, distanceKm: 350 },
+    { startKm: 350, distanceKm: 80 },
+  ]);
+});
+
+describe('with fuel beside a leg that is beyond the range', () => {
+  const fuelStops = [
+    buildFuelStop('Early', 100),
+    buildFuelStop('Late', 350),
+    buildFuelStop('Unreachable', 450),
+  ];
+  const { titles, warnings } = assessFuel(A_TO_B, { B: { distanceKm: 600, fuelStops } });
+
+  it('suggests the last fuel within range', () => {
+    expect(titles).toEqual(['Fill up at Late']);
+  });
+
+  it('inserts that fuel stop as the fix', () => {
+    const stops = listStops(applyWarningFix(A_TO_B, warnings[0].fix!));
+
+    expect(stops).toMatchObject([{ name: 'A' }, { name: 'Late', hasFuel: true }, { name: 'B' }]);
+  });
+});
+
+it('says to carry extra where no fuel stop can close the gap', () => {
+  const fuelStops = [buildFuelStop('Yuendumu', 290)];
+
+  const { titles, warnings } = assessFuel(A_TO_B, { B: { distanceKm: 1060, fuelStops } });
+
+  expect(titles).toEqual(['Fill up at Yuendumu', 'No fuel for 770 km']);
+  expect(warnings[1].detail).toContain('between Yuendumu and B. Carry extra for at least 370 km');
+});
+
+it('does not suggest a second fill in the town of the last one', () => {
+  const fuelStops = [buildFuelStop('Next door', 1)];
+
+  expect(assessFuel(A_TO_B, { B: { distanceKm: 600, fuelStops } }).titles).toEqual([
+    'No fuel for 600 km',
+  ]);
+});
+
+it('offers no fix for fuel part-way along a track', () => {
+  const track = {
+    lengthKm: 500,
+    points: [
+      { lat: -17, lng: 124 },
+      { lat: -16, lng: 128 },
+    ],
+  };
+  const itinerary = buildItinerary([['A', buildTestStop('B', { track })]]);
+  const fuelStops = [buildFuelStop('Mt Barnett', 300)];
+
+  const { warnings } = assessFuel(itinerary, { B: { distanceKm: 600, fuelStops } });
+
+  expect(warnings).toMatchObject([{ title: 'Fill up at Mt Barnett', fix: null }]);
+});
+
+it('never calls a trip within range while a leg is approximate', () => {
+  expect(assessFuel(A_TO_B, { B: null }).status).toBe('unknown');
+});
+
+it('warns when the straight line alone is beyond the range', () => {
+  const itinerary = buildItinerary([['A', buildTestStop('B', { lng: 130 })]]);
+
+  expect(assessFuel(itinerary, { B: null }).titles).toEqual(['Beyond your fuel range']);
+});
