@@ -14,8 +14,8 @@ import { assembleItinerary, buildStop } from '../../dev/gallery/fixtures/itinera
 import { API_URL } from '../../playwright.config';
 import { openApp } from './accounts';
 
-/** A place's name, or its name with other fields of the stop. */
-type StopSeed = string | (Partial<Stop> & { name: string });
+/** A place's name, or fields of the stop. The place is looked up by `placeName`, else by `name`. */
+type StopSeed = string | (Partial<Stop> & { name: string; placeName?: string });
 
 type ItinerarySeed = Partial<Omit<Itinerary, 'days'>> & { days: StopSeed[][]; dayNotes?: string[] };
 
@@ -29,8 +29,9 @@ export async function findPlace(page: Page, name: string): Promise<PlaceRead> {
 }
 
 async function createStop(page: Page, seed: StopSeed) {
-  const { name, ...fields } = typeof seed === 'string' ? { name: seed } : seed;
-  return buildStop(await findPlace(page, name), { id: randomUUID(), ...fields });
+  const { name, placeName, ...fields } = typeof seed === 'string' ? { name: seed } : seed;
+  const place = await findPlace(page, placeName ?? name);
+  return buildStop(place, { id: randomUUID(), name: placeName ? name : place.name, ...fields });
 }
 
 /**
