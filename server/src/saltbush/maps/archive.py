@@ -36,7 +36,7 @@ def build_sea(coastlines: Geometries, bounds: Bounds) -> Geometries:
 def build_borders(states: Geometries) -> Geometries:
     """Returns the edges that two of `states` share."""
     edges = [
-        state.boundary.intersection(other_state.buffer(0.002))
+        state.boundary.intersection(other_state.boundary)
         for index, state in enumerate(states)
         for other_state in states[:index]
     ]

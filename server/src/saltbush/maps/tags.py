@@ -25,9 +25,9 @@ NON_PARK_NAME = re.compile(r"Marine|Indigenous Protected|Quarantine|Fish Habitat
 
 SETTLEMENT_KINDS_AND_ZOOMS = {
     "city": (LabelKind.CITY, 2),
-    "town": (LabelKind.TOWN, 3),
+    "town": (LabelKind.TOWN, 2),
     "village": (LabelKind.VILLAGE, 4),
-    "hamlet": (LabelKind.VILLAGE, 5),
+    "hamlet": (LabelKind.LOCALITY, 5),
     "locality": (LabelKind.LOCALITY, 9),
     "suburb": (LabelKind.LOCALITY, 10),
 }
@@ -79,7 +79,7 @@ def build_node_label(node: Node) -> Label | None:
     name, place = node.tags.get("name"), node.tags.get("place")
     if name and place in SETTLEMENT_KINDS_AND_ZOOMS:
         kind, min_zoom = SETTLEMENT_KINDS_AND_ZOOMS[place]
-        # Subtracting min_zoom ranks a village above a hamlet when neither has a population.
+        # Subtracting min_zoom ranks a hamlet above a suburb when neither has a population.
         weight = parse_integer_tag(node.tags, "population") - min_zoom
         return Label(name, kind, node.lon, node.lat, min_zoom, weight)
     if name and node.tags.get("natural") == "peak":

@@ -23,6 +23,7 @@ from saltbush.maps.geometry import (
 from saltbush.maps.labels import Label, NamedLines, build_line_labels, thin_labels
 
 MIN_ZOOM = 2
+LABEL_FIELD_TYPES = {"name": "String", "kind": "String", "angle": "Number", "rank": "Number"}
 
 
 class Generalisation(NamedTuple):
@@ -108,11 +109,15 @@ def build_tiles(frames: dict[str, GeoDataFrame], zoom: int) -> list[tuple[int, b
 def write_archive(content: MapContent, max_zoom: int, output_path: Path) -> None:
     bound_names = ("min_lon_e7", "min_lat_e7", "max_lon_e7", "max_lat_e7")
     header = {name: round(v * 1e7) for name, v in zip(bound_names, content.bounds, strict=True)}
+    vector_layers = [
+        *({"id": name, "fields": {}} for name in sorted({layer.name for layer in content.layers})),
+        {"id": "labels", "fields": LABEL_FIELD_TYPES},
+    ]
     with write(output_path) as writer:
         for zoom in range(MIN_ZOOM, max_zoom + 1):
             for tile_id, tile in build_tiles(build_frames(content, zoom, zoom == max_zoom), zoom):
                 writer.write_tile(tile_id, tile)
         writer.finalize(
             {**header, "tile_type": TileType.MVT, "tile_compression": Compression.GZIP},
-            {"attribution": "© OpenStreetMap contributors"},
+            {"attribution": "© OpenStreetMap contributors", "vector_layers": vector_layers},
         )
