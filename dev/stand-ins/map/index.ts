@@ -1,3 +1,6 @@
 import type { MapAdapters } from '@/shared/device';
 
-export const browserMapAdapters: MapAdapters = {};
+import { browserMapFiles } from './browser-map-files';
+import { MapFrame } from './MapFrame';
+
+export const browserMapAdapters: MapAdapters = { MapWebView: MapFrame, mapFiles: browserMapFiles };

@@ -1,5 +1,1 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-
-export function MapProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
-}
+export { DetailedArchiveProvider as MapProvider } from '@/shared/map';

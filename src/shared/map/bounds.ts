@@ -32,12 +32,14 @@ export function getStateBounds(states: readonly State[]): MapBounds {
   return states.map((state) => STATE_BOUNDS[state]).reduce(mergeBounds);
 }
 
+export function getPointBounds({ lat, lng }: Coordinates): MapBounds {
+  return { south: lat, west: lng, north: lat, east: lng };
+}
+
 /** Returns the bounds of `positions`, or undefined when `positions` is empty. */
 export function getBounds(positions: readonly Coordinates[]): MapBounds | undefined {
   if (positions.length === 0) return undefined;
-  return positions
-    .map(({ lat, lng }) => ({ south: lat, west: lng, north: lat, east: lng }))
-    .reduce(mergeBounds);
+  return positions.map(getPointBounds).reduce(mergeBounds);
 }
 
 /** Returns the bounds of the undimmed stops and lines, or of all of them if all are dimmed. */

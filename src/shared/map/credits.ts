@@ -1,1 +1,1 @@
-export const MAP_ATTRIBUTION = '© OpenStreetMap contributors, GeoNames';
+export const MAP_ATTRIBUTION = '© OpenStreetMap © GeoNames';

@@ -1,6 +1,12 @@
+export { DetailedArchiveProvider } from './archive/DetailedArchiveProvider';
+export {
+  deleteDownloadedArchive,
+  downloadArchive,
+  useDownloadedArchive,
+} from './archive/downloaded-archive';
 export { getBounds, getRouteBounds, getStateBounds } from './bounds';
 export { MAP_ATTRIBUTION } from './credits';
-export { MapView, type MapViewHandle, type MapViewProps } from './MapView';
+export { MapView, type MapViewProps } from './MapView';
 export type {
   MapBounds,
   MapOverlay,
@@ -10,4 +16,5 @@ export type {
   MapStopPin,
   MapViewport,
 } from './overlay';
+export type { MapViewHandle } from './PageHost';
 export { useStaticMapRenderer, type StaticMapRenderer } from './use-static-map-renderer';

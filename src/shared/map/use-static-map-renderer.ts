@@ -1,11 +1,24 @@
-import type { MapOverlay } from './overlay';
+import { useMemo } from 'react';
 
-export type StaticMapRequest = { overlay: MapOverlay; widthPt: number; heightPt: number };
+import { useDevice } from '@/shared/device';
+import { useUnits } from '@/shared/preferences';
+
+import { useDetailedArchive } from './archive/DetailedArchiveProvider';
+import { renderStaticMap, type StaticMapRequest } from './print/render-static-map';
+import { createTileReader } from './tiles/tile-reader';
+
 export type StaticMapRenderer = (request: StaticMapRequest) => Promise<string>;
 
-const renderStaticMap: StaticMapRenderer = async ({ widthPt, heightPt }) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${widthPt} ${heightPt}"/>`;
-
+/** Returns a renderer of SVG maps for print. Its calls share their decoded tiles. */
 export function useStaticMapRenderer(): StaticMapRenderer {
-  return renderStaticMap;
+  const { mapFiles } = useDevice();
+  const detailedArchive = useDetailedArchive();
+  const units = useUnits();
+  return useMemo(() => {
+    const readers = {
+      overview: createTileReader(mapFiles.readOverview),
+      detailed: detailedArchive && createTileReader(detailedArchive.readBytes),
+    };
+    return (request) => renderStaticMap(readers, request, units);
+  }, [detailedArchive, mapFiles, units]);
 }

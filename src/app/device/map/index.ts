@@ -1,3 +1,6 @@
 import type { MapAdapters } from '@/shared/device';
 
-export const mapAdapters: MapAdapters = {};
+import { mapFiles } from './map-files';
+import { MapWebView } from './MapWebView';
+
+export const mapAdapters: MapAdapters = { MapWebView, mapFiles };

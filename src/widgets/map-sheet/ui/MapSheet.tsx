@@ -1,9 +1,29 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapView, type MapViewProps } from '@/shared/map';
+import { SHADOWS } from '@/shared/theme';
+import { Chip, useTheme } from '@/shared/ui';
 
-export type SheetSnapPoint = 'collapsed' | 'half' | 'expanded';
+import { SheetHandle, SheetHandleContext } from './SheetHandle';
+
+const SNAP_POINTS = ['collapsed', 'half', 'expanded'] as const;
+const HALF_HEIGHT_FRACTION = 0.52;
+const HEADER_GAP = 10;
+const SHEET_RADIUS = 24;
+
+export type SheetSnapPoint = (typeof SNAP_POINTS)[number];
 
 export type MapSheetHandle = { snapTo: (snapPoint: SheetSnapPoint) => void };
 
@@ -26,14 +46,142 @@ type MapSheetProps = PropsWithChildren<{
   ref?: Ref<MapSheetHandle>;
 }>;
 
-export function MapSheet({ map, header, sheetHeader, footer, children }: MapSheetProps): ReactNode {
+/** Returns a view's last height and its `onLayout` handler. A hidden screen's zero is ignored. */
+function useHeight(initialHeight: number): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(initialHeight);
+  return [height, ({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)];
+}
+
+/** A full-screen map under a sheet. `children` get exactly the sheet's visible height. */
+export function MapSheet({
+  map,
+  header,
+  mapAction,
+  fuelToggle,
+  sheetHeader,
+  footer,
+  bottomInset = 0,
+  initialSnapPoint = 'half',
+  onSnapPointChange,
+  ref,
+  children,
+}: MapSheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [snapPoint, setSnapPoint] = useState(initialSnapPoint);
+  const [screenHeight, measureScreen] = useHeight(useSafeAreaFrame().height);
+  const [headerHeight, measureHeader] = useHeight(0);
+  const [handleHeight, measureHandle] = useHeight(SHEET_RADIUS);
+  const [footerHeight, measureFooter] = useHeight(0);
+
+  const headerTop = insets.top + HEADER_GAP;
+  const expandedHeight = screenHeight - headerTop - headerHeight - HEADER_GAP;
+  const collapsedHeight = Math.min(
+    handleHeight + Math.max(footerHeight, bottomInset, insets.bottom),
+    expandedHeight - 2,
+  );
+  const halfHeight = Math.max(Math.round(screenHeight * HALF_HEIGHT_FRACTION), collapsedHeight + 1);
+  const snapHeights = useMemo(
+    () => [collapsedHeight, halfHeight, expandedHeight],
+    [collapsedHeight, halfHeight, expandedHeight],
+  );
+
+  const sheetTop = useSharedValue(screenHeight - halfHeight);
+  const contentStyle = useAnimatedStyle(() => ({
+    height: Math.max(0, screenHeight - sheetTop.get() - handleHeight - footerHeight),
+  }));
+
+  function snapTo(target: SheetSnapPoint): void {
+    sheetRef.current?.snapToIndex(SNAP_POINTS.indexOf(target));
+  }
+  useImperativeHandle(ref, () => ({ snapTo }));
+
+  function handleIndexChange(index: number): void {
+    const target = SNAP_POINTS[index];
+    if (!target || target === snapPoint) return;
+    setSnapPoint(target);
+    onSnapPointChange?.(target);
+  }
+
+  const isExpanded = snapPoint === 'expanded';
   return (
-    <View className="flex-1">
-      {header}
-      <MapView {...map} className="h-64" />
-      {sheetHeader}
-      <View className="flex-1">{children}</View>
-      {footer}
+    <View className="flex-1 overflow-hidden bg-background" onLayout={measureScreen}>
+      <MapView
+        {...map}
+        overlay={fuelToggle?.isOn === false ? { ...map.overlay, fuelPins: [] } : map.overlay}
+        // The expanded sheet hides the map, which stays as it was at half height.
+        padding={{
+          top: headerTop + headerHeight,
+          bottom: snapPoint === 'collapsed' ? collapsedHeight : halfHeight,
+        }}
+        controls={
+          <>
+            {map.controls}
+            {fuelToggle && (
+              <Chip
+                label="Fuel"
+                icon="gas-station-outline"
+                isFloating
+                isSelected={fuelToggle.isOn}
+                className="h-10"
+                onPress={fuelToggle.onToggle}
+              />
+            )}
+          </>
+        }
+      />
+      <View
+        className="absolute inset-x-0 gap-2.5"
+        style={{ top: headerTop }}
+        pointerEvents="box-none"
+      >
+        <View pointerEvents="box-none" onLayout={measureHeader}>
+          {header}
+        </View>
+        <View className="items-center" pointerEvents="box-none">
+          {!isExpanded && mapAction}
+        </View>
+      </View>
+      <SheetHandleContext
+        value={{
+          sheetHeader,
+          isExpanded,
+          onPress: () => snapTo(snapPoint === 'half' ? 'expanded' : 'half'),
+          onLayout: measureHandle,
+        }}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          index={SNAP_POINTS.indexOf(initialSnapPoint)}
+          snapPoints={snapHeights}
+          animatedPosition={sheetTop}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[
+            SHADOWS.floating,
+            {
+              backgroundColor: colors.background,
+              borderTopLeftRadius: SHEET_RADIUS,
+              borderTopRightRadius: SHEET_RADIUS,
+            },
+          ]}
+          onAnimate={(_, index) => handleIndexChange(index)}
+          onChange={handleIndexChange}
+        >
+          <Animated.View style={contentStyle}>{children}</Animated.View>
+        </BottomSheet>
+      </SheetHandleContext>
+      <View className="absolute inset-x-0 bottom-0" onLayout={measureFooter}>
+        {footer}
+      </View>
     </View>
   );
 }

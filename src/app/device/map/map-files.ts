@@ -1,0 +1,45 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { MapFiles } from '@/shared/device';
+import overviewAssetId from '@assets/map/overview.pmtiles';
+
+// The system may empty the cache directory, which would remove the map far from any signal.
+const getDirectory = (): Directory => new Directory(Paths.document, 'maps');
+const getFile = (name: string): File => new File(getDirectory(), name);
+
+function readRange(file: File, offset: number, length: number): Uint8Array {
+  // The default mode is read-write, which fails inside the iOS bundle.
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+export const mapFiles: MapFiles = {
+  async readOverview(offset, length) {
+    const { localUri } = await Asset.fromModule(overviewAssetId).downloadAsync();
+    if (!localUri) throw new Error('The overview asset has no localUri after downloadAsync');
+    return readRange(new File(localUri), offset, length);
+  },
+  async listFiles() {
+    const directory = getDirectory();
+    if (!directory.exists) return [];
+    return directory.list().map((file) => ({ name: file.name, sizeBytes: file.size ?? 0 }));
+  },
+  readFile: async (name, offset, length) => readRange(getFile(name), offset, length),
+  async downloadFile(url, name, { signal, onProgress }) {
+    getDirectory().create({ idempotent: true });
+    await File.downloadFileAsync(url, getFile(name), {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  },
+  renameFile: (name, newName) => getFile(name).move(getFile(newName), { overwrite: true }),
+  deleteFile: async (name) => getFile(name).delete(),
+  getFreeBytes: async () => Paths.availableDiskSpace,
+};

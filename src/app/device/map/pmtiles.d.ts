@@ -1,0 +1,4 @@
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}

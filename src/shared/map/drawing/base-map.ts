@@ -1,0 +1,97 @@
+import simplify from 'simplify-js';
+
+import { buildLayerRules, type LayerRule, type Paint } from '../style/layers';
+import {
+  containsBox,
+  expandBox,
+  hasArea,
+  intersectBoxes,
+  overlapsBox,
+  subtractBox,
+  type Box,
+} from '../tiles/projection';
+import type { PositionedTile, Scene } from '../tiles/scene';
+import { TILE_EXTENT } from '../tiles/tile';
+import { formatClippedLine, formatClippedRing, formatPath, type Vertex } from './path-data';
+
+/** Neighbouring tiles overlap by this many pixels, which hides their seam. */
+const TILE_OVERLAP = 2;
+
+export type PaintedPath = { paint: Paint; path: string };
+
+/** Both in pixels. Polygons whose width and height sum to less than `minSize` are dropped. */
+type Generalisation = { tolerance: number; minSize: number };
+
+function buildTilePath(
+  { tile, box }: PositionedTile,
+  rule: LayerRule,
+  visibleBox: Box,
+  { tolerance, minSize }: Generalisation,
+): string {
+  const overlap = intersectBoxes(box, visibleBox);
+  if (!hasArea(overlap)) return '';
+  const clipBox = expandBox(overlap, TILE_OVERLAP);
+  const [left, top, right] = box;
+  const scale = (right - left) / TILE_EXTENT;
+  const tileClipBox = clipBox.map(
+    (edge, index) => (edge - (index % 2 ? top : left)) / scale,
+  ) as Box;
+  const isLine = rule.width !== undefined;
+  const formatClippedShape = isLine ? formatClippedLine : formatClippedRing;
+
+  let path = '';
+  for (const shape of tile?.getShapes(rule.layerName) ?? []) {
+    if (!overlapsBox(shape.box, tileClipBox)) continue;
+    const size = (shape.box[2] - shape.box[0] + shape.box[3] - shape.box[1]) * scale;
+    if (size < (isLine ? tolerance : minSize)) continue;
+    const vertices = simplify(shape.points, tolerance / scale).map(({ x, y }): Vertex => [
+      left + x * scale,
+      top + y * scale,
+    ]);
+    path += containsBox(tileClipBox, shape.box)
+      ? formatPath(vertices)
+      : formatClippedShape(vertices, clipBox);
+  }
+  return path;
+}
+
+function formatBoxes(boxes: Box[]): string {
+  return boxes
+    .map((box) => {
+      const [left, top, right, bottom] = expandBox(box, TILE_OVERLAP);
+      return formatPath([
+        [left, top],
+        [right, top],
+        [right, bottom],
+        [left, bottom],
+      ]);
+    })
+    .join('');
+}
+
+/** Returns one path per style rule, from the bottom up, to be drawn on the land colour. */
+export function buildBaseMapPaths(scene: Scene, generalisation: Generalisation): PaintedPath[] {
+  const { view, overviewTiles, detailedTiles, detailedBox } = scene;
+  const viewBox: Box = [0, 0, view.width, view.height];
+  const overviewBoxes = subtractBox(viewBox, detailedBox);
+  const pathsByLayer: Record<string, string> = {};
+
+  function joinTilePaths(rule: LayerRule, tiles: PositionedTile[], boxes: Box[]): string {
+    return tiles
+      .flatMap((tile) => boxes.map((box) => buildTilePath(tile, rule, box, generalisation)))
+      .join('');
+  }
+
+  const paths = buildLayerRules(view.zoom, scene.hasDetail).map((rule): PaintedPath => ({
+    paint: rule,
+    path: (pathsByLayer[rule.layerName] ??= rule.isTerrain
+      ? joinTilePaths(rule, overviewTiles, [viewBox])
+      : joinTilePaths(rule, overviewTiles, overviewBoxes) +
+        joinTilePaths(rule, detailedTiles, [detailedBox])),
+  }));
+  paths.push({
+    paint: { color: 'water' },
+    path: formatBoxes(subtractBox(viewBox, scene.overviewBox)),
+  });
+  return paths.filter(({ path }) => path !== '');
+}

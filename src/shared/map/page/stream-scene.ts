@@ -1,0 +1,16 @@
+import type { View } from '../tiles/projection';
+import { loadScene, type Scene, type TileReaders } from '../tiles/scene';
+
+const DETAIL_TIMEOUT_MS = 350;
+
+/** Calls `onScene` with the scene of `view`, and first with the overview alone if detail is slow. */
+export async function streamScene(
+  readers: TileReaders,
+  view: View,
+  onScene: (scene: Scene) => void,
+): Promise<void> {
+  const fullScene = loadScene(readers, view);
+  const overviewScene = await loadScene({ overview: readers.overview }, view);
+  const timer = setTimeout(() => onScene(overviewScene), DETAIL_TIMEOUT_MS);
+  onScene(await fullScene.finally(() => clearTimeout(timer)));
+}

@@ -1,0 +1,52 @@
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import Pbf from 'pbf';
+
+import { LABEL_STYLES, type LabelKind } from '../style/labels';
+import type { Box, Point } from './projection';
+
+/** The width of a tile in its own coordinates. */
+export const TILE_EXTENT = 4096;
+
+/** A line, or one ring of a polygon. */
+type Shape = { points: Point[]; box: Box };
+
+/** A name that the map may draw. A lower `rank` is more important. */
+export type LabelCandidate = Point & { name: string; kind: LabelKind; rank: number; angle: number };
+
+export type Tile = { getShapes: (layerName: string) => Shape[]; labels: LabelCandidate[] };
+
+function buildShape(points: Point[]): Shape {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    if (x < box[0]) box[0] = x;
+    if (y < box[1]) box[1] = y;
+    if (x > box[2]) box[2] = x;
+    if (y > box[3]) box[3] = y;
+  }
+  return { points, box };
+}
+
+/** Decodes a Mapbox vector tile. A layer's shapes are decoded on first use. */
+export function decodeTile(bytes: ArrayBuffer): Tile {
+  const { layers } = new VectorTile(new Pbf(bytes));
+  const shapesByLayer: Record<string, Shape[]> = {};
+
+  function readFeatures(layerName: string): VectorTileFeature[] {
+    const layer = layers[layerName];
+    return layer ? Array.from({ length: layer.length }, (_, index) => layer.feature(index)) : [];
+  }
+
+  return {
+    getShapes: (layerName) =>
+      (shapesByLayer[layerName] ??= readFeatures(layerName).flatMap((feature) =>
+        feature.loadGeometry().map(buildShape),
+      )),
+    labels: readFeatures('labels')
+      .map(
+        (feature) =>
+          ({ ...feature.properties, ...feature.loadGeometry()[0]?.[0] }) as LabelCandidate,
+      )
+      // An archive from a newer server may hold kinds that this release cannot draw.
+      .filter((label) => label.kind in LABEL_STYLES),
+  };
+}
