@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getCentre, startTouch } from './gestures';
+import { openItinerary } from './itineraries';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
@@ -44,6 +45,17 @@ export async function readRoutedKm(page: Page) {
 export async function expandSheet(page: Page) {
   await getButton(page, 'Show more of the list').tap();
   await getCentre(getButton(page, 'Show more map'));
+}
+
+/** Opens `seed` in the editor, routed and with the sheet expanded. */
+export async function openEditor(
+  page: Page,
+  seed: Parameters<typeof openItinerary>[1],
+  account: 'free' | 'basic' = 'basic',
+) {
+  await openItinerary(page, seed, { account });
+  await readRoutedKm(page);
+  await expandSheet(page);
 }
 
 /** Touches a stop's drag handle, and returns the touch once the drag has begun. */

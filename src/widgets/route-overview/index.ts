@@ -1,3 +1,4 @@
+export { summariseSurface } from './lib/summarise-surface';
 export { useRouteOverlay } from './model/use-route-overlay';
 export { DayPills } from './ui/DayPills';
 export { LegSummary } from './ui/LegSummary';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatSurface, formatTotals, type RouteTotals, type Timeline } from '@/entities/itinerary';
+import { formatTotals, type RouteTotals, type Timeline } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Icon, IconButton, Text, Touchable } from '@/shared/ui';
-import { RouteSummaryBar } from '@/widgets/route-overview';
+import { RouteSummaryBar, summariseSurface } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../model/editor-actions';
 import { RemoveTarget } from './RemoveTarget';
@@ -26,7 +26,7 @@ function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => 
   const hasSurface = !totals.isApproximate && totals.distanceKm > 0;
   const summary = joinDetails(
     formatTotals(totals, units),
-    hasSurface && formatSurface(totals, units),
+    hasSurface && summariseSurface(totals, units),
   );
   return (
     <Touchable

@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatSurface, formatTotals, type TimelineLeg } from '@/entities/itinerary';
+import { formatTotals, type TimelineLeg } from '@/entities/itinerary';
 import { formatDistance, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Icon, Skeleton, Text } from '@/shared/ui';
 
+import { summariseSurface } from '../lib/summarise-surface';
 import { listSurfaceShares } from '../model/surfaces';
 import { SurfaceBar } from './SurfaceBar';
 
 function describeSurface(leg: TimelineLeg, units: Units): string {
   if (leg.isApproximate) return 'Straight line';
   if (leg.distanceKm === 0) return 'Same spot';
-  const surface = formatSurface(leg, units);
-  return leg.trackKm >= 1 ? `${surface} · ${formatDistance(leg.trackKm, units)} 4WD` : surface;
+  const surface = summariseSurface(leg, units);
+  return leg.trackKm >= 1 ? `${surface}\n${formatDistance(leg.trackKm, units)} 4WD track` : surface;
 }
 
 /** One line with a leg's distance, drive time and surfaces. */
@@ -29,11 +30,11 @@ export function LegSummary({ leg }: { leg: TimelineLeg }): ReactNode {
       {leg.status === 'pending' ? (
         <Skeleton className="ml-auto h-2 w-[92px] rounded-full" />
       ) : (
-        <Text variant="caption" color="textSecondary" className="flex-1 text-right">
+        <Text variant="caption" color="textSecondary" className="ml-auto shrink text-right">
           {describeSurface(leg, units)}
         </Text>
       )}
-      {shares.length > 0 && <SurfaceBar shares={shares} className="w-[18%]" />}
+      {shares.length > 0 && <SurfaceBar shares={shares} className="min-w-7 max-w-[60px] flex-1" />}
     </View>
   );
 }

@@ -6,22 +6,19 @@ import { formatDistance, formatDuration, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Icon, Skeleton, Text, Touchable } from '@/shared/ui';
 
+import { formatUnsealedRange } from '../lib/summarise-surface';
+
 type RouteSummaryBarProps = { totals: RouteTotals; isRouting: boolean; onPress?: () => void };
 
 /** `value` is null while a leg is approximate. */
 type Statistic = { label: string; value: string | null };
 
 function listStatistics(totals: RouteTotals, units: Units): Statistic[] {
-  const { distanceKm, durationMin, unsealedKm, unrecordedKm, isApproximate } = totals;
-  // An unrecorded surface may be unsealed, so it counts towards an upper bound.
-  const unsealedDistance =
-    unrecordedKm >= 1
-      ? `≤ ${formatDistance(unsealedKm + unrecordedKm, units)}`
-      : formatDistance(unsealedKm, units);
+  const { distanceKm, durationMin, isApproximate } = totals;
   return [
     { label: isApproximate ? 'Total, approx.' : 'Total', value: formatDistance(distanceKm, units) },
     { label: 'Drive time', value: durationMin === null ? null : formatDuration(durationMin) },
-    { label: 'Unsealed', value: isApproximate ? null : unsealedDistance },
+    { label: 'Unsealed', value: isApproximate ? null : formatUnsealedRange(totals, units) },
   ];
 }
 
@@ -30,7 +27,8 @@ export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarP
   const description = statistics.map(({ label, value }) => `${label} ${value ?? 'unknown'}`);
   const barProps = {
     'aria-label': `Route summary: ${description.join(', ')}`,
-    className: 'flex-row items-center gap-3 rounded-button bg-surfaceVariant py-[9px] pl-3.5 pr-2',
+    className:
+      'flex-row items-center gap-2.5 rounded-button bg-surfaceVariant py-[9px] pl-3.5 pr-2',
   };
   const content = statistics.map(({ label, value }, index) => (
     <Fragment key={index}>

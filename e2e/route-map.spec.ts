@@ -1,0 +1,23 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getRouteSummary, openEditor } from './support/editor';
+
+test.beforeEach(async ({ page }) => {
+  await openEditor(page, { days: [['Gloucester', 'Polblue Campground'], ['Lake Glenbawn']] });
+  await getRouteSummary(page).tap();
+});
+
+test('a day tab limits the summary to that day', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Day 1' }).tap();
+
+  await expect(page.getByLabel(/^Route summary: Total [67]\d km/)).toBeVisible();
+});
+
+test('a listed stop is selected on the map and opens its place', async ({ page }) => {
+  await getButton(page, 'Show more of the list').tap();
+  await getButton(page, 'Show stop 2, Polblue Campground, on the map').tap();
+
+  await getButton(page, /^Stop 2 · Day 1.*About this place/).tap();
+
+  await expect(page).toHaveURL(/\/places\//);
+});

@@ -1,0 +1,27 @@
+import { moveStop, setTitle, type ItineraryEdit } from '@/entities/itinerary';
+import { buildLongItinerary, buildTestTimeline } from '@test/itineraries';
+
+import { createRowBuilder } from './rows';
+
+/** Returns the keys of the rows that `edit` replaces in a 600-stop itinerary. */
+function listChangedKeys(edit: ItineraryEdit) {
+  const itinerary = buildLongItinerary(100, 6);
+  const buildRows = createRowBuilder();
+  const previousRows = new Set(buildRows(buildTestTimeline(itinerary), null));
+  const rows = buildRows(buildTestTimeline(edit(itinerary)), null);
+  return rows.filter((row) => !previousRows.has(row)).map(({ key }) => key);
+}
+
+describe('createRowBuilder', () => {
+  it('keeps every row after an edit that no row displays', () => {
+    expect(listChangedKeys((itinerary) => setTitle(itinerary, 'West'))).toEqual([]);
+  });
+
+  it('replaces only rows of the reordered day', () => {
+    const changedKeys = listChangedKeys((itinerary) =>
+      moveStop(itinerary, 'stop-304', { dayId: 'day-50', index: 3 }),
+    );
+
+    expect(changedKeys).toEqual(['day-50', 'stop-304', 'stop-303', 'stop-305']);
+  });
+});
