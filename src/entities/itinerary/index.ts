@@ -3,7 +3,12 @@ export * from './model/actions';
 export { itineraryStore, legCache } from './model/instances';
 export { clearAccountItineraries, loadItineraries, startRouting } from './model/lifecycle';
 export * from './model/use-itineraries';
-export { useAreLegsStored, useRouteTotals, useTimeline } from './model/use-timeline';
+export {
+  useOfflineReadiness,
+  useRouteTotals,
+  useTimeline,
+  type OfflineReadiness,
+} from './model/use-timeline';
 export * from './model/edits/day-edits';
 export * from './model/edits/itinerary-edits';
 export * from './model/edits/stop-edits';

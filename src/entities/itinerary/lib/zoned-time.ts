@@ -26,6 +26,9 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 function computeUtcOffsetMin(epochMs: number, timeZone: string): number {
+  // A pin at sea has a nautical zone, which iOS does not list. `Etc/GMT-10` means UTC+10.
+  const nauticalZone = /^Etc\/GMT([+-]\d+)?$/.exec(timeZone);
+  if (nauticalZone) return -60 * Number(nauticalZone[1] ?? 0);
   const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = fields.map(Number);
   // With `hour12: false`, some engines write midnight as hour 24.

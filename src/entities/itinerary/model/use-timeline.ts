@@ -7,6 +7,7 @@ import { usePreferences, useUnits } from '@/shared/preferences';
 import { legCache, legRouter } from './instances';
 import type { Itinerary } from './itinerary';
 import {
+  isUnrouted,
   listLegRequests,
   needsRouting,
   resolveLeg,
@@ -52,10 +53,16 @@ export function useRouteTotals(itinerary: Itinerary): RouteTotals & { isRouting:
   }, [itinerary, getLeg]);
 }
 
-/** True when every leg of `itinerary` is on disk. */
-export function useAreLegsStored(itinerary: Itinerary | null): boolean {
+/** `ready` when every leg is on disk, and `needsConnection` when a route request has failed. */
+export type OfflineReadiness = 'ready' | 'preparing' | 'needsConnection';
+
+export function useOfflineReadiness(itinerary: Itinerary | null): OfflineReadiness {
   const requests = itinerary ? listLegRequests(itinerary) : NO_REQUESTS;
-  return useStore(legCache.state, ({ storedKeys }) =>
-    requests.every((request) => !needsRouting(request) || storedKeys.has(request.key)),
-  );
+  return useStore(legCache.state, ({ legs, storedKeys }) => {
+    const unstoredLegs = requests
+      .filter((request) => needsRouting(request) && !storedKeys.has(request.key))
+      .map(({ key }) => legs.get(key));
+    if (unstoredLegs.length === 0) return 'ready';
+    return unstoredLegs.some((leg) => leg && isUnrouted(leg)) ? 'needsConnection' : 'preparing';
+  });
 }

@@ -1,9 +1,12 @@
 import { StackActions } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import { FREE_DAY_LIMIT, hasCapability, openPaywall } from '@/entities/entitlement';
 import { confirmAndAddItinerary, keepFirstDays, type Itinerary } from '@/entities/itinerary';
 import { navigationRef } from '@/shared/navigation';
 import { showDialog } from '@/shared/ui';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 type StartOptions = {
   /** The editor replaces the current screen, so that going back skips it. */
@@ -51,5 +54,10 @@ async function startItinerary(itinerary: Itinerary, options: StartOptions = {}):
  * user it first asks about the day limit and about replacing the draft.
  */
 export function useStartItinerary(): StartItinerary {
-  return startItinerary;
+  const lastCallMsRef = useRef(-Infinity);
+  return useCallback(async (itinerary, options) => {
+    if (performance.now() - lastCallMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastCallMsRef.current = performance.now();
+    await startItinerary(itinerary, options);
+  }, []);
 }

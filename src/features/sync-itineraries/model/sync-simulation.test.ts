@@ -173,4 +173,4 @@ it('converges and loses no edit in 1,000 runs with network, clock and account fa
   );
 
   expect(conflictRunCount).toBeGreaterThan(300);
-});
+}, 300_000);

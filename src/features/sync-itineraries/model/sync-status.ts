@@ -5,10 +5,12 @@ import { useSession } from '@/entities/session';
 import { useIsOffline } from '@/shared/api';
 
 import { syncState } from './sync-state';
+import { useConflictCopies } from './use-conflict-copies';
 
 export type SyncStatus =
   | 'writeFailed'
   | 'draft'
+  | 'conflict'
   | 'needsSignIn'
   | 'needsSubscription'
   | 'rejected'
@@ -29,6 +31,7 @@ export function useSyncStatus(itineraryId: string): SyncStatus {
   const { user } = useSession();
   const isOffline = useIsOffline();
   const connection = useStore(syncState, (state) => state.connection);
+  const hasConflict = useConflictCopies(itineraryId).length > 0;
   const isRejected = useRejectionMessage(itineraryId) !== null;
   const { hasFailedWrite, isDraft, isPending, canSave } = useRecordState((state) => ({
     hasFailedWrite: state.failedWriteIds.includes(itineraryId),
@@ -39,6 +42,7 @@ export function useSyncStatus(itineraryId: string): SyncStatus {
 
   if (hasFailedWrite) return 'writeFailed';
   if (isDraft) return 'draft';
+  if (hasConflict) return 'conflict';
   if (!user || connection === 'unauthorised') return 'needsSignIn';
   if (!canSave || connection === 'forbidden') return 'needsSubscription';
   if (isRejected) return 'rejected';

@@ -1,10 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { itineraryStore, useRecordState, type ItineraryRecord } from '@/entities/itinerary';
 import { navigationRef } from '@/shared/navigation';
 import { Notice, showToast } from '@/shared/ui';
 
+import { useConflictCopies } from '../model/use-conflict-copies';
 import { useSyncProblems } from '../model/use-sync-problems';
 import { ConflictCard } from './ConflictCard';
 
@@ -17,18 +18,6 @@ function keepCopy(itineraryId: string): void {
 function discardCopy(itineraryId: string): void {
   const restoreCopy = itineraryStore.deleteItinerary(itineraryId);
   showToast({ message: 'Version discarded', action: { label: 'Undo', onPress: restoreCopy } });
-}
-
-function useConflictCopies(itineraryId?: string): ItineraryRecord[] {
-  return useRecordState(({ records, accountId }) =>
-    Object.values(records).filter(
-      ({ ownerId, isDeleted, conflictOfId }) =>
-        ownerId === accountId &&
-        !isDeleted &&
-        conflictOfId !== null &&
-        (itineraryId === undefined || conflictOfId === itineraryId),
-    ),
-  );
 }
 
 function StoredConflictCard({ record }: { record: ItineraryRecord }): ReactNode {
@@ -46,7 +35,7 @@ function StoredConflictCard({ record }: { record: ItineraryRecord }): ReactNode 
   );
 }
 
-type SyncNoticesProps = Pick<ComponentProps<typeof View>, 'className'> & { itineraryId?: string };
+type SyncNoticesProps = { itineraryId?: string; className?: string };
 
 /** Shows storage and sync problems and conflict copies: all of them, or those of one itinerary. */
 export function SyncNotices({ itineraryId, className = '' }: SyncNoticesProps): ReactNode {

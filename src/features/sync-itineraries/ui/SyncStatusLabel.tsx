@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAreLegsStored, useItinerary } from '@/entities/itinerary';
+import { useItinerary, useOfflineReadiness, type OfflineReadiness } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import type { ColorName } from '@/shared/theme';
 import { Icon, Text, type IconName } from '@/shared/ui';
@@ -10,6 +10,7 @@ import { useSyncStatus, type SyncStatus } from '../model/sync-status';
 
 const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
   writeFailed: { label: 'Not saved on this phone', icon: 'alert-circle-outline', color: 'error' },
+  conflict: { label: 'Changed on two phones', icon: 'call-split', color: 'warning' },
   draft: { label: 'Draft', icon: 'cellphone', color: 'textSecondary' },
   needsSignIn: { label: 'Sign in to sync', icon: 'cloud-off-outline', color: 'warning' },
   needsSubscription: { label: 'Sync paused', icon: 'cloud-lock-outline', color: 'warning' },
@@ -20,17 +21,22 @@ const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: Co
   upToDate: { label: 'Up to date', icon: 'cloud-check-outline', color: 'secondary' },
 };
 
-type SyncStatusTextProps = { status: SyncStatus; isReadyOffline: boolean };
+const READINESS_LABELS: Record<OfflineReadiness, string> = {
+  ready: 'Ready offline',
+  preparing: 'Saving route',
+  needsConnection: 'Route needs signal',
+};
 
-export function SyncStatusText({ status, isReadyOffline }: SyncStatusTextProps): ReactNode {
+type SyncStatusTextProps = { status: SyncStatus; readiness: OfflineReadiness };
+
+export function SyncStatusText({ status, readiness }: SyncStatusTextProps): ReactNode {
   const { label, icon, color } = APPEARANCES[status];
-  const readiness = isReadyOffline ? 'Ready offline' : 'Route needs signal';
-  const shownColor = isReadyOffline || color === 'error' ? color : 'warning';
+  const shownColor = readiness === 'needsConnection' && color !== 'error' ? 'warning' : color;
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={icon} size={14} color={shownColor} />
       <Text variant="caption" color={shownColor} className="shrink">
-        {joinDetails(label, status !== 'writeFailed' && readiness)}
+        {joinDetails(label, status !== 'writeFailed' && READINESS_LABELS[readiness])}
       </Text>
     </View>
   );
@@ -39,6 +45,6 @@ export function SyncStatusText({ status, isReadyOffline }: SyncStatusTextProps):
 /** Says whether an itinerary is up to date, and whether it is ready for use with no signal. */
 export function SyncStatusLabel({ itineraryId }: { itineraryId: string }): ReactNode {
   const status = useSyncStatus(itineraryId);
-  const isReadyOffline = useAreLegsStored(useItinerary(itineraryId));
-  return <SyncStatusText status={status} isReadyOffline={isReadyOffline} />;
+  const readiness = useOfflineReadiness(useItinerary(itineraryId));
+  return <SyncStatusText status={status} readiness={readiness} />;
 }

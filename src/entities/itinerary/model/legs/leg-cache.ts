@@ -63,13 +63,18 @@ export class LegCache {
   /** Writes each of `keys` that is routed and only in memory. The next call retries a failure. */
   async storeLegs(keys: string[]): Promise<void> {
     const { legs, storedKeys } = this.state.getState();
+    const { files } = this;
+    if (!files) return;
+    const unwrittenLegs = new Map<string, TimelineLeg>();
+    for (const key of keys) {
+      const leg = legs.get(key);
+      if (!leg || isUnrouted(leg)) continue;
+      if (!storedKeys.has(key) || !this.storedLegs.has(leg)) unwrittenLegs.set(key, leg);
+    }
     const writtenKeys: string[] = [];
     await Promise.allSettled(
-      [...new Set(keys)].map(async (key) => {
-        const leg = legs.get(key);
-        if (!this.files || !leg || isUnrouted(leg)) return;
-        if (storedKeys.has(key) && this.storedLegs.has(leg)) return;
-        await this.files.writeText(key, serialiseLeg(leg));
+      [...unwrittenLegs].map(async ([key, leg]) => {
+        await files.writeText(key, serialiseLeg(leg));
         this.storedLegs.add(leg);
         writtenKeys.push(key);
       }),

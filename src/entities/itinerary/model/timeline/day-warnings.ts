@@ -1,7 +1,7 @@
 import { formatDuration } from '@/shared/lib';
 
 import { formatClockTime } from '../../lib/format-time';
-import { computeSunTime } from '../../lib/sun-times';
+import { getSunTimes } from '../../lib/sun-times';
 import {
   addMinutes,
   countMinutesBetween,
@@ -42,7 +42,7 @@ function suggestEarlierDeparture(day: TimelineDay, excessMin: number): WarningFi
   const stepCount = Math.floor((day.day.departureMinute - excessMin) / DEPARTURE_STEP_MIN);
   const departureMinute = stepCount * DEPARTURE_STEP_MIN;
   const startStop = day.origin ?? day.day.stops[0];
-  const sunrise = day.date && startStop && computeSunTime('sunrise', day.date, startStop);
+  const sunrise = day.date && startStop && getSunTimes(day.date, startStop).sunrise;
   const earliestMinute = sunrise ? getMinuteOfDay(sunrise) : UNDATED_EARLIEST_DEPARTURE_MINUTE;
   if (departureMinute < earliestMinute) return null;
   return { kind: 'leaveEarlier', label: 'Leave earlier', dayId: day.day.id, departureMinute };

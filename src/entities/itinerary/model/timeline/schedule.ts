@@ -1,4 +1,4 @@
-import { computeSunTime } from '../../lib/sun-times';
+import { getSunTimes } from '../../lib/sun-times';
 import {
   addCalendarDays,
   addMinutes,
@@ -77,8 +77,8 @@ export function scheduleDays(
       stops,
       totals: sumLegs(stops.map(({ leg }) => leg)),
       overnightStop: isFinalDay ? null : endStop,
-      sunset: sunLocation && computeSunTime('sunset', date, sunLocation),
-      nextSunrise: sunLocation && computeSunTime('sunrise', addCalendarDays(date, 1), sunLocation),
+      sunset: sunLocation && getSunTimes(date, sunLocation).sunset,
+      nextSunrise: sunLocation && getSunTimes(addCalendarDays(date, 1), sunLocation).sunrise,
       warnings: [],
     };
   });
