@@ -1,4 +1,4 @@
-"""A stand-in for Open-Meteo: its HTTP shapes, with plausible values that depend on place and date."""
+"""A stand-in for Open-Meteo: its HTTP shapes, with values derived from position and date."""
 
 import math
 from collections.abc import Mapping

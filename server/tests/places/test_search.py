@@ -207,3 +207,13 @@ async def test_pins_past_the_limit_are_reported_as_truncated(client, create_plac
     await create_place()
 
     assert (await client.get("/place-pins")).json()["isTruncated"] is True
+
+
+async def test_the_rating_sort_pages_from_the_best_rated(create_place, search, search_names):
+    await create_place("Unrated", importance=90)
+    await create_place("Good", rating_avg=11 / 3)
+    await create_place("Best", rating_avg=14 / 3)
+
+    cursor = (await search(sort="rating", limit=1))["nextCursor"]
+
+    assert await search_names(sort="rating", cursor=cursor) == ["Good", "Unrated"]

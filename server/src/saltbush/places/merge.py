@@ -31,10 +31,9 @@ async def upsert_rows(session: AsyncSession, rows: list[dict[str, Any]]) -> None
         return
     statement = insert(Place)
     new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    # RETURNING makes SQLAlchemy send the rows in batches rather than one statement each.
     upsert = statement.on_conflict_do_update(index_elements=[Place.id], set_=new_values)
     connection = await session.connection()
-    await connection.execute(upsert.returning(Place.id), rows)
+    await connection.execute(upsert, rows)
 
 
 async def retire_places(session: AsyncSession, place_ids: set[UUID]) -> None:
@@ -104,7 +103,7 @@ async def upsert_imported_places(session: AsyncSession, places: Sequence[PlaceAt
             Place.osm_reference.is_not(None), ~is_in_catalogue
         )
     )
-    unclaimed_ids = {reference: place_id for reference, place_id in previous_rows}
+    unclaimed_ids = {row.osm_reference: row.id for row in previous_rows}
     rows = [
         build_row(unclaimed_ids.pop(place.osm_reference, uuid4()), place, PlaceSource.OPENSTREETMAP)
         for place in places

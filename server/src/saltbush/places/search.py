@@ -70,7 +70,7 @@ class PlaceSearch:
         )
 
     async def correct_typo(self) -> bool:
-        """Searches for corrections from now on if the text matches no place, whatever the filters."""
+        """Switches to the corrections of text that matches no place even without filters."""
         if not self.text or await self.has_match(omitted_names=self.query_filters):
             return False
         corrections = await find_corrections(self.session, normalise_name(self.text))

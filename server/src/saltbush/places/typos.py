@@ -33,7 +33,7 @@ async def find_known_prefixes(session: AsyncSession, words: set[str]) -> dict[st
     rows = await session.execute(
         select(word, next_term.c.term).where(func.starts_with(next_term.c.term, word))
     )
-    return {prefix: term for prefix, term in rows}
+    return {row.word: row.term for row in rows}
 
 
 async def find_corrections(session: AsyncSession, phrase: str) -> list[str]:

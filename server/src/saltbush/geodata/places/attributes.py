@@ -15,7 +15,7 @@ MAX_IMPORTED_IMPORTANCE = 59
 GENERIC_NAME = re.compile(
     r"((free|bush|dispersed|wild) )?camp(ing)? ?(site|ground|area|spot|reserve)?( \d+)?|\d*"
     r"|caravan park|rest area|picnic area|lookout|views?|viewing platform|swimming hole|beach"
-    r"|waterfall|ruins?|fuel|(petrol|service) station|roadhouse"
+    r"|waterfall|ruins?|fuel|(petrol|service) station|roadhouse|ampol|bp|caltex|mobil|shell|united"
 )
 
 
@@ -25,8 +25,8 @@ def has_generic_name(feature: Feature) -> bool:
 
 def build_name(feature: Feature, town: Feature | None, park_name: str | None) -> str:
     """Returns the feature's name, followed by its locality if many places have that name."""
-    brand = feature.tags.get("brand")
-    if not has_generic_name(feature) and feature.name != brand:
+    brand = feature.tags.get("brand", "")
+    if not has_generic_name(feature) and normalise_name(feature.name) != normalise_name(brand):
         return feature.name
     locality = feature.tags.get("addr:suburb")
     if not locality and feature.kind.category is not Category.FUEL:

@@ -13,6 +13,8 @@ from saltbush.places.schemas import Category
 # Two stations of one brand can be a block apart.
 FUEL_RADIUS_KM = 0.1
 UNNAMED_RADIUS_KM = 0.4
+# A locality is often mapped both at its settlement and at the middle of its district.
+TOWN_RADIUS_KM = 15
 
 
 def is_duplicate(feature: Feature, other: Feature) -> bool:
@@ -42,7 +44,8 @@ def merge_duplicates(features: Sequence[Feature]) -> list[Feature]:
             continue
         visited.add(feature)
         tags = feature.tags
-        for other in index.find_within(feature, MATCH_RADIUS_KM):
+        radius_km = TOWN_RADIUS_KM if feature.kind.category is Category.TOWN else MATCH_RADIUS_KM
+        for other in index.find_within(feature, radius_km):
             if other not in visited and is_duplicate(feature, other):
                 visited.add(other)
                 tags = {**other.tags, **tags}

@@ -66,10 +66,14 @@ EXCLUDING_TAGS = {
 }
 UNAVAILABLE_NAME = re.compile(r"\b(closed|private)\b", re.IGNORECASE)
 EXCLUDED_NAMES = {
-    Category.CAMPSITE: re.compile(r"\b(scouts?|cub|girl guides?|no camping|former)\b", re.IGNORECASE),
-    Category.FUEL: re.compile(r"\b(marina|air bp|avgas|aviation|former|disused|lpg$)\b", re.IGNORECASE),
+    Category.CAMPSITE: re.compile(
+        r"\b(scouts?|cub|girl guides?|no camping|former)\b", re.IGNORECASE
+    ),
+    Category.FUEL: re.compile(
+        r"\b(marina|air bp|avgas|aviation|former|disused|lpg$)\b", re.IGNORECASE
+    ),
     Category.SWIMMING: re.compile(r"\b(school|aquatic|ruins|no swimming)\b", re.IGNORECASE),
-}  # fmt: skip
+}
 TRUE_VALUES = {"yes", "customers", "hot", "cold", "leashed", "unleashed", "treated", "recommended"}
 FALSE_VALUES = {"no", "boil", "untreated"}
 

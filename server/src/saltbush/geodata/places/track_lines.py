@@ -29,7 +29,7 @@ def bridge_gaps(graph: RoadGraph, max_gap_km: float) -> None:
     points = shapely.points(dead_ends)
     index_pairs = shapely.STRtree(points).query(points, "dwithin", max_gap_km / KM_PER_DEGREE)
     gaps = [(dead_ends[start], dead_ends[end]) for start, end in index_pairs.T if start < end]
-    components = nx.utils.UnionFind()
+    components: nx.utils.UnionFind[Vertex] = nx.utils.UnionFind()
     for component in nx.connected_components(graph):
         components.union(*component)
     for start, end in sorted(gaps, key=lambda gap: math.dist(*gap)):

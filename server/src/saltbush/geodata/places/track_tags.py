@@ -17,10 +17,12 @@ UNSEALED_ROUTE_SPEED_KMH = 50
 FOUR_WHEEL_DRIVE_NAME = re.compile(r"\b(4wd|4x4)\b", re.IGNORECASE)
 FOUR_WHEEL_DRIVE_SUFFIX = re.compile(r"[\s(,-]+(4wd|4x4)( only)?\)?$", re.IGNORECASE)
 TRACK_NAME = re.compile(r"\b(track|trail|4wd|4x4)\b", re.IGNORECASE)
+MANAGEMENT_TRACK_NAME = re.compile(r"\b(fire|boundary)\b", re.IGNORECASE)
 EXCLUDED_TRACK_NAME = re.compile(
     r"\b(rail|walk(ing)?|bike|cycle|mtb|horse|bridle|pipe ?line|power ?lines?|transmission|fence"
     r"|fire ?break|access|survey|management|mvo|bibbulmun|munda biddi|heysen|mawson|larapinta"
-    r"|bicentennial|unnamed)\b|^(4wd |4x4 |fire |dirt )?(track|trail|4wd|4x4)( only)?$",
+    r"|bicentennial|unnamed|service|no through)\b"
+    r"|^(4wd |4x4 |fire |dirt )?(track|trail|4wd|4x4)( only)?$",
     re.IGNORECASE,
 )
 
@@ -88,6 +90,11 @@ def is_open_to_vehicles(tags: Tags, line: shapely.LineString) -> bool:
         and not EXCLUDED_TRACK_NAME.search(tags["name"])
         and not load_closed_areas().intersects(line)
     )
+
+
+def is_presumed_locked(tags: Tags) -> bool:
+    """Most fire and boundary trails are for management vehicles, though few are tagged so."""
+    return MANAGEMENT_TRACK_NAME.search(tags["name"]) is not None and "motor_vehicle" not in tags
 
 
 def is_marked_four_wheel_drive(tags: Tags) -> bool:

@@ -97,7 +97,11 @@ def build_track_features(
         return
     roads = [road for road in namesakes if line.intersects(road.line)]
     is_marked = any(track_tags.is_marked_four_wheel_drive(road.tags) for road in roads)
-    track_length = sum(road.line.length for road in roads if road.tags["highway"] == "track")
+    track_length = sum(
+        road.line.length
+        for road in roads
+        if road.tags["highway"] == "track" and not track_tags.is_presumed_locked(road.tags)
+    )
     if not (route or is_marked or track_length >= line.length / 2):
         return
 
