@@ -1,0 +1,24 @@
+import { applyFilterChange, buildSearchParams, EMPTY_FILTERS, type Filters } from './filters';
+
+const AREA_FILTERS = {
+  ...EMPTY_FILTERS,
+  bbox: { west: 151, south: -32.5, east: 152, north: -31.5 },
+};
+
+it.each<Partial<Filters>>([{ q: 'Uluru' }, { state: ['NT'] }])(
+  'clears the searched area on %j',
+  (change) => {
+    expect(applyFilterChange(AREA_FILTERS, change).bbox).toBeNull();
+  },
+);
+
+it.each<Partial<Filters>>([{ q: '' }, { category: ['fuel'] }])(
+  'keeps the searched area on %j',
+  (change) => {
+    expect(applyFilterChange(AREA_FILTERS, change).bbox).toBe(AREA_FILTERS.bbox);
+  },
+);
+
+it('writes bbox as west, south, east, north', () => {
+  expect(buildSearchParams(AREA_FILTERS).bbox).toBe('151.0000,-32.5000,152.0000,-31.5000');
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from '@/shared/storage';
+
+// The notes share one AsyncStorage row, which Android fails to read above 2 MB.
+const MAX_SERIALISED_LENGTH = 600_000;
+
+const placeNoteSchema = z.object({
+  placeId: z.string(),
+  /** Null for a note written while signed out. The account that next edits it takes it over. */
+  ownerId: z.string().nullable(),
+  text: z.string(),
+});
+
+type PlaceNote = z.infer<typeof placeNoteSchema>;
+type NoteKey = Omit<PlaceNote, 'text'>;
+
+const useNoteStore = createPersistedStore<{ notes: PlaceNote[] }>({
+  name: 'place-notes',
+  version: 1,
+  schema: z.object({ notes: z.array(placeNoteSchema) }),
+  initialState: { notes: [] },
+});
+
+function matchesKey(note: PlaceNote, { placeId, ownerId }: NoteKey): boolean {
+  return note.placeId === placeId && (note.ownerId === ownerId || note.ownerId === null);
+}
+
+/** Returns the account's note, followed by any that was written while signed out. */
+export function usePlaceNote(key: NoteKey): string {
+  return useNoteStore(({ notes }) =>
+    notes
+      .filter((note) => matchesKey(note, key))
+      .map((note) => note.text)
+      .join('\n\n'),
+  );
+}
+
+/** Saves `text`, or deletes the note if it is blank. Returns false if the store is full. */
+export function savePlaceNote(key: NoteKey, text: string): boolean {
+  const notes = useNoteStore.getState().notes.filter((note) => !matchesKey(note, key));
+  if (text.trim() !== '') notes.push({ ...key, text: text.trim() });
+  if (JSON.stringify(notes).length > MAX_SERIALISED_LENGTH) return false;
+  useNoteStore.setState({ notes });
+  return true;
+}

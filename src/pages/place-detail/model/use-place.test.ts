@@ -1,0 +1,54 @@
+import { API_URL, setUpApiServer } from '@test/api-server';
+import { buildItinerary, buildTestStop, resetItineraries, seedItinerary } from '@test/itineraries';
+import { createWrapper } from '@test/render';
+import { renderHook, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { resetPersistedStores } from '@/shared/storage';
+
+import { usePlace } from './use-place';
+
+const server = setUpApiServer();
+
+const PLACE = { id: 'place-id', name: 'Polblue Campground' };
+const respondWithPlace = () => HttpResponse.json(PLACE);
+const respondNotFound = () =>
+  HttpResponse.json({ code: 'place_not_found', message: '' }, { status: 404 });
+
+async function loadPlace(respond: () => Response, settledField: 'details' | 'error') {
+  server.use(
+    http.get(`${API_URL}/places/${PLACE.id}`, respond),
+    http.get(`${API_URL}/places/${PLACE.id}/nearest-fuel`, () => HttpResponse.json(null)),
+  );
+  const { result, unmount } = renderHook(() => usePlace(PLACE.id), { wrapper: createWrapper() });
+  await waitFor(() => expect(result.current[settledField]).toBeTruthy(), { timeout: 10_000 });
+  unmount();
+  return result.current;
+}
+
+beforeEach(async () => {
+  resetPersistedStores();
+  await resetItineraries();
+});
+
+it('falls back to the last viewing when the server is unreachable', async () => {
+  await loadPlace(respondWithPlace, 'details');
+
+  expect((await loadPlace(HttpResponse.error, 'error')).details).toEqual(PLACE);
+});
+
+it('falls back to the stop of a place that was never viewed', async () => {
+  seedItinerary(buildItinerary([[buildTestStop('A', { placeId: PLACE.id, name: PLACE.name })]]));
+
+  expect(await loadPlace(HttpResponse.error, 'error')).toMatchObject({
+    summary: PLACE,
+    details: undefined,
+  });
+});
+
+it('deletes the stored copy of a place that the server has removed', async () => {
+  await loadPlace(respondWithPlace, 'details');
+  await loadPlace(respondNotFound, 'error');
+
+  expect((await loadPlace(HttpResponse.error, 'error')).summary).toBeUndefined();
+});
