@@ -43,7 +43,7 @@ const CHARACTERS = CODE_POINT_RANGES.flatMap(([first, last]) =>
 const ASCII_CHARACTERS = CHARACTERS.filter((character) => character <= '~');
 
 type LengthsEm = Record<string, number>;
-type PrintFont = { woff2Base64: string; widthsEm: LengthsEm; kerningEm: LengthsEm };
+type PrintFont = { woffBase64: string; widthsEm: LengthsEm; kerningEm: LengthsEm };
 
 function convertToEm(fontUnits: number, font: Font): number {
   return Math.ceil((fontUnits / font.unitsPerEm) * 1000) / 1000;
@@ -80,13 +80,13 @@ async function buildPrintFont(style: string): Promise<PrintFont> {
   // Ligatures and contextual alternates are dropped, since they change widths and copied text.
   // Name ids 13 and 14 are the licence, which must accompany the font.
   const options = { keepFeatures: ['kern'], noHinting: true, preserveNameIds: [13, 14] };
-  const woff2 = await subsetFont(source, CHARACTERS.join(''), {
+  const woff = await subsetFont(source, CHARACTERS.join(''), {
     ...options,
-    targetFormat: 'woff2',
+    targetFormat: 'woff',
   });
-  const font = createFont(woff2) as Font;
+  const font = createFont(woff) as Font;
   return {
-    woff2Base64: woff2.toString('base64'),
+    woffBase64: woff.toString('base64'),
     widthsEm: measureWidths(font),
     kerningEm: measureKerning(font),
   };

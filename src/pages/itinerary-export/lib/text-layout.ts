@@ -5,6 +5,7 @@ export type TextStyle = {
   lineHeightPt: number;
   weight: 400 | 600 | 700;
   letterSpacingEm?: number;
+  wordSpacingEm?: number;
 };
 
 type FontMetrics = Record<'widthsEm' | 'kerningEm', Record<string, number>>;
@@ -33,6 +34,7 @@ export function measureTextWidthPt(text: string, style: TextStyle): number {
   for (const character of text) {
     widthEm += widthsEm[character] ?? estimateFallbackWidthEm(character);
     widthEm += (kerningEm[previousCharacter + character] ?? 0) + (style.letterSpacingEm ?? 0);
+    if (character === ' ') widthEm += style.wordSpacingEm ?? 0;
     previousCharacter = character;
   }
   return widthEm * style.sizePt;

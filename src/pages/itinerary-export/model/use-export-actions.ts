@@ -92,11 +92,16 @@ export function useExportActions(
     }
   }
 
-  const mutation = useMutation({ mutationFn: performAction, networkMode: 'always' });
+  // The task is bound at the press, so that one deferred by the paywall exports what was previewed.
+  const mutation = useMutation({
+    mutationFn: (task: { action: ExportAction; run: () => Promise<void> }) => task.run(),
+    networkMode: 'always',
+  });
   return {
-    runAction: (action) => guardExport(() => mutation.mutate(action)),
-    runningAction: mutation.isPending ? mutation.variables : null,
-    failedAction: mutation.isError ? mutation.variables : null,
+    runAction: (action) =>
+      guardExport(() => mutation.mutate({ action, run: () => performAction(action) })),
+    runningAction: mutation.isPending ? mutation.variables.action : null,
+    failedAction: mutation.isError ? mutation.variables.action : null,
     captureRequest,
   };
 }

@@ -11,8 +11,10 @@ export type ExportFormat = 'pdf' | 'image';
 type ExportActionBarProps = {
   format: ExportFormat;
   stopCount: number;
-  /** The number of pages or images. Null until they are laid out. */
-  partCount: number | null;
+  /** Null until the PDF is laid out. */
+  pageCount: number | null;
+  imageCount: number;
+  isRouting: boolean;
   isLocked: boolean;
   runningAction: ExportAction | null;
   failedAction: ExportAction | null;
@@ -56,7 +58,8 @@ const FORMAT_ACTIONS: Record<ExportFormat, [secondary: ExportAction, primary: Ex
 function describeExport({
   format,
   stopCount,
-  partCount,
+  pageCount,
+  imageCount,
   isLocked,
   runningAction,
 }: ExportActionBarProps): { icon: IconName; text: string } {
@@ -64,16 +67,16 @@ function describeExport({
   if (runningAction) return { icon: 'timer-sand', text: ACTIONS[runningAction].progress };
   if (isLocked)
     return { icon: 'lock-outline', text: 'This is a preview. Exporting comes with Basic.' };
-  if (format === 'pdf' && partCount !== null) {
+  if (format === 'pdf' && pageCount !== null) {
     return {
       icon: 'gesture-spread',
-      text: `${formatCount(partCount, 'A4 page')}, ${qrCodesText}. Pinch to zoom.`,
+      text: `${formatCount(pageCount, 'page')}, ${qrCodesText}. Pinch to zoom.`,
     };
   }
-  if (partCount !== null && partCount > 1) {
+  if (format === 'image' && imageCount > 1) {
     return {
       icon: 'image-multiple-outline',
-      text: `Too long for one image, so it’s split into ${partCount}.`,
+      text: `Too long for one image, so it’s split into ${imageCount}.`,
     };
   }
   return {
@@ -94,15 +97,17 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactNode {
 }
 
 export function ExportActionBar(props: ExportActionBarProps): ReactNode {
-  const { format, partCount, runningAction, failedAction, onAction } = props;
+  const { format, pageCount, isRouting, runningAction, failedAction, onAction } = props;
   const actions = FORMAT_ACTIONS[format];
+  const isAvailable = (action: ExportAction): boolean =>
+    !isRouting && (action !== 'sharePdf' || pageCount !== null);
   const caption =
-    failedAction && partCount !== null && actions.includes(failedAction) ? (
+    failedAction && isAvailable(failedAction) && actions.includes(failedAction) ? (
       <Notice
         tone="error"
         icon="alert-circle-outline"
         title={ACTIONS[failedAction].failure}
-        message="Check that your phone has free space."
+        message="Is your phone’s storage full?"
         action={{ label: 'Try again', onPress: () => onAction(failedAction) }}
       />
     ) : (
@@ -118,7 +123,7 @@ export function ExportActionBar(props: ExportActionBarProps): ReactNode {
           variant={index === 0 ? 'outline' : 'primary'}
           className={index === 0 ? 'min-w-[35%]' : 'flex-1'}
           isLoading={runningAction === action}
-          isDisabled={runningAction ? runningAction !== action : partCount === null}
+          isDisabled={runningAction ? runningAction !== action : !isAvailable(action)}
           onPress={() => onAction(action)}
         />
       ))}

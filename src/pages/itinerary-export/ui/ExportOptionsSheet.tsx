@@ -23,14 +23,14 @@ export function ExportOptionsSheet({
         <SwitchRow
           icon="note-text-outline"
           title="Notes"
-          subtitle="Your trip, day and stop notes, in the PDF and the GPX file"
+          subtitle="Your trip, day and stop notes"
           isOn={options.includesNotes}
           onChange={(includesNotes) => onChange({ ...options, includesNotes })}
         />
         <SwitchRow
           icon="shield-account-outline"
           title="Trip intentions"
-          subtitle="A page to leave with someone you trust"
+          subtitle="A page to leave with a contact"
           isOn={options.includesIntentions}
           onChange={(includesIntentions) => onChange({ ...options, includesIntentions })}
         />

@@ -57,7 +57,6 @@ export function ItineraryExportScreen(props: ItineraryExportScreenProps): ReactN
   const { model, pdf, images, format, isRouting, unroutedLegCount, isOffline } = props;
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const [previewWidth, setPreviewWidth] = useState(0);
-  const partCounts = { pdf: pdf.status === 'ready' ? pdf.pageCount : null, image: images.length };
   return (
     <Screen>
       <Header
@@ -100,7 +99,9 @@ export function ItineraryExportScreen(props: ItineraryExportScreenProps): ReactN
       <ExportActionBar
         format={format}
         stopCount={model.stopCount}
-        partCount={isRouting ? null : partCounts[format]}
+        pageCount={pdf.status === 'ready' ? pdf.pageCount : null}
+        imageCount={images.length}
+        isRouting={isRouting}
         isLocked={props.isLocked}
         runningAction={props.runningAction}
         failedAction={props.failedAction}

@@ -17,16 +17,20 @@ export const PRINT_COLORS = { ...COLORS.light, textSecondary: COLORS.light.seale
 const { accent, outline, sea, sealed, surface, text, textSecondary, unsealed } = PRINT_COLORS;
 
 const FONT_FACES = Object.entries(fonts).map(
-  ([weight, { woff2Base64 }]) => `@font-face {
+  ([weight, { woffBase64 }]) => `@font-face {
     font-family: Inter; font-weight: ${weight}; font-display: swap;
-    src: url(data:font/woff2;base64,${woff2Base64}) format("woff2");
+    src: url(data:font/woff;base64,${woffBase64}) format("woff");
   }`,
 );
 
 const TEXT_CLASSES = Object.entries<TextStyle>(TEXT_STYLES).map(
-  ([name, { weight, sizePt, lineHeightPt, letterSpacingEm = 0 }]) => `.line.${name} {
+  ([
+    name,
+    { weight, sizePt, lineHeightPt, letterSpacingEm = 0, wordSpacingEm = 0 },
+  ]) => `.line.${name} {
     height: ${lineHeightPt}pt; line-height: ${lineHeightPt}pt;
-    font-size: ${sizePt}pt; font-weight: ${weight}; letter-spacing: ${letterSpacingEm}em;
+    font-size: ${sizePt}pt; font-weight: ${weight};
+    letter-spacing: ${letterSpacingEm}em; word-spacing: ${wordSpacingEm}em;
   }`,
 );
 

@@ -12,10 +12,28 @@ export const CONTENT_HEIGHT_PT = 720;
 const MIN_TEXT_SIZE_PT = 9.55;
 
 export const TEXT_STYLES = {
-  cover: { sizePt: 34, lineHeightPt: 40, weight: 700, letterSpacingEm: -0.032 },
-  title: { sizePt: 24, lineHeightPt: 29, weight: 700, letterSpacingEm: -0.028 },
-  figure: { sizePt: 19, lineHeightPt: 24, weight: 700, letterSpacingEm: -0.022 },
-  time: { sizePt: 14, lineHeightPt: 19, weight: 700, letterSpacingEm: -0.02 },
+  cover: {
+    sizePt: 34,
+    lineHeightPt: 40,
+    weight: 700,
+    letterSpacingEm: -0.032,
+    wordSpacingEm: 0.04,
+  },
+  title: {
+    sizePt: 24,
+    lineHeightPt: 29,
+    weight: 700,
+    letterSpacingEm: -0.028,
+    wordSpacingEm: 0.04,
+  },
+  figure: {
+    sizePt: 19,
+    lineHeightPt: 24,
+    weight: 700,
+    letterSpacingEm: -0.022,
+    wordSpacingEm: 0.05,
+  },
+  time: { sizePt: 14, lineHeightPt: 19, weight: 700, letterSpacingEm: -0.02, wordSpacingEm: 0.04 },
   dates: { sizePt: 13.5, lineHeightPt: 19, weight: 400 },
   section: { sizePt: 13, lineHeightPt: 18, weight: 700, letterSpacingEm: -0.012 },
   name: { sizePt: 11.5, lineHeightPt: 16, weight: 600, letterSpacingEm: -0.008 },
