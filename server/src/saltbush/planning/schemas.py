@@ -8,6 +8,9 @@ from saltbush.routing.schemas import RoadPreference, Waypoint
 from saltbush.schemas import ApiModel
 
 MAX_PLAN_DAY_COUNT = 30
+MAX_DAILY_DRIVE_MIN = 720
+MAX_TITLE_LENGTH = 80
+MAX_NOTE_COUNT = 100
 
 
 class PlanRequest(ApiModel):
@@ -25,7 +28,7 @@ class PlanRequest(ApiModel):
     )
     excluded_place_ids: list[UUID] = Field(default_factory=list, max_length=200)
     excluded_categories: list[Category] = Field(default_factory=list, max_length=len(Category))
-    max_daily_drive_min: int = Field(default=300, ge=60, le=720)
+    max_daily_drive_min: int = Field(default=300, ge=60, le=MAX_DAILY_DRIVE_MIN)
     road_preference: RoadPreference = RoadPreference.ANY
     fuel_range_km: float = Field(
         default=500, ge=50, le=5000, description="Range on sealed roads, less the reserve."
@@ -47,9 +50,9 @@ class PlanDay(ApiModel):
 
 
 class Plan(ApiModel):
-    title: str = Field(max_length=80)
+    title: str = Field(max_length=MAX_TITLE_LENGTH)
     days: list[PlanDay] = Field(max_length=MAX_PLAN_DAY_COUNT)
-    notes: list[str] = Field(max_length=100)
+    notes: list[str] = Field(max_length=MAX_NOTE_COUNT)
     road_preference: RoadPreference
 
 

@@ -50,7 +50,7 @@ def build_road_path(route: OsrmRoute, end: Position) -> RoadPath:
 
 def build_geometry(sections: Sequence[RoadSection]) -> tuple[str, list[LegSegment]]:
     """Returns the encoded polyline and its segments. Simplification keeps the segments' ends."""
-    points: list[list[float]] = []
+    points: list[tuple[float, float]] = []
     segments: list[LegSegment] = []
     for (surface, is_track), group in groupby(sections, lambda x: (x.surface, x.is_track)):
         line = shapely.LineString(join_points(list(group)))
@@ -103,7 +103,7 @@ def split_road(sections: Sequence[RoadSection]) -> Iterator[LegRoad]:
 
 
 def encode_straight_line(points: Sequence[Position]) -> str:
-    return str(polyline.encode([(point.lat, point.lng) for point in points]))
+    return polyline.encode([(point.lat, point.lng) for point in points])
 
 
 def build_routed_leg(

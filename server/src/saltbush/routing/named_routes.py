@@ -8,6 +8,8 @@ import shapely
 import yaml
 from pydantic import BaseModel, ConfigDict, TypeAdapter
 
+NAMED_ROUTES_PATH = Path(__file__).parent / "profile" / "named_routes.yaml"
+
 
 class RouteArea(BaseModel):
     model_config = ConfigDict(extra="forbid")
@@ -17,6 +19,11 @@ class RouteArea(BaseModel):
     tracks: dict[int, list[str]] = {}
     unsealed: list[str] = []
     closed: bool = False
+
+
+def load_route_areas() -> list[RouteArea]:
+    rows = yaml.safe_load(NAMED_ROUTES_PATH.read_bytes())
+    return TypeAdapter(list[RouteArea]).validate_python(rows)
 
 
 def build_tag_key(kind: str, road_name: str) -> str:
@@ -32,15 +39,14 @@ def build_location_tags(area: RouteArea) -> dict[str, int | bool]:
     return tags
 
 
-def build_location_data(table_path: Path) -> dict[str, Any]:
+def build_location_data() -> dict[str, Any]:
     """Returns the GeoJSON for the `--location-dependent-data` option of osrm-extract."""
-    areas = TypeAdapter(list[RouteArea]).validate_python(yaml.safe_load(table_path.read_bytes()))
     features = [
         {
             "type": "Feature",
             "geometry": shapely.box(*area.bounds).__geo_interface__,
             "properties": build_location_tags(area),
         }
-        for area in areas
+        for area in load_route_areas()
     ]
     return {"type": "FeatureCollection", "features": features}

@@ -44,7 +44,6 @@ class OsrmTable:
     durations_min: FloatArray
     distances_km: FloatArray
     snapped_sources: list[Coordinates]
-    snapped_destinations: list[Coordinates]
 
 
 def parse_snapped_points(waypoints: list[dict[str, Any]]) -> list[Coordinates]:
@@ -52,7 +51,8 @@ def parse_snapped_points(waypoints: list[dict[str, Any]]) -> list[Coordinates]:
 
 
 def parse_matrix(rows: list[list[float | None]]) -> FloatArray:
-    return np.nan_to_num(np.array(rows, dtype=float), nan=np.inf).clip(min=0)
+    matrix = np.array(rows, dtype=float)
+    return np.where(np.isnan(matrix), np.inf, matrix.clip(min=0))
 
 
 @dataclass(frozen=True)
@@ -78,18 +78,18 @@ class OsrmClient:
     async def fetch_table(
         self, sources: Sequence[Position], destinations: Sequence[Position]
     ) -> OsrmTable:
-        points = [*sources, *destinations]
+        points = {(each.lat, each.lng): each for each in [*sources, *destinations]}
+        indexes = {key: str(index) for index, key in enumerate(points)}
         options = {
             "annotations": "duration,distance",
-            "sources": ";".join(map(str, range(len(sources)))),
-            "destinations": ";".join(map(str, range(len(sources), len(points)))),
+            "sources": ";".join(indexes[each.lat, each.lng] for each in sources),
+            "destinations": ";".join(indexes[each.lat, each.lng] for each in destinations),
         }
-        reply = await self._send_query("table", points, options, QUERY_TIMEOUT_S)
+        reply = await self._send_query("table", list(points.values()), options, QUERY_TIMEOUT_S)
         return OsrmTable(
             durations_min=parse_matrix(reply["durations"]) / 60,
             distances_km=parse_matrix(reply["distances"]) / 1000,
             snapped_sources=parse_snapped_points(reply["sources"]),
-            snapped_destinations=parse_snapped_points(reply["destinations"]),
         )
 
     async def _send_query(

@@ -50,6 +50,6 @@ def match_to_line[Item: Position](
     )
     offsets_km = shapely.distance(line, points[indexes])
     return [
-        LineMatch(items[index], float(offset_km), float(measure))
+        LineMatch(items[int(index)], float(offset_km), float(measure))
         for index, offset_km, measure in zip(indexes, offsets_km, matched_measures, strict=True)
     ]

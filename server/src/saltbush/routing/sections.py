@@ -23,7 +23,7 @@ class RoadSection:
 def measure_cumulative_km(lng_lat_points: FloatArray) -> FloatArray:
     """Returns the distance of each point from the first, along the line."""
     lengths_m = WGS84.line_lengths(lng_lat_points[:, 0], lng_lat_points[:, 1])
-    return np.cumulative_sum(np.asarray(lengths_m, dtype=float), include_initial=True) / 1000
+    return np.cumulative_sum(np.divide(lengths_m, 1000), include_initial=True)
 
 
 def split_step(step: OsrmStep) -> Iterator[RoadSection]:

@@ -1,0 +1,92 @@
+"""The planner's light view of a place, and the queries that load it."""
+
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from functools import cached_property
+from uuid import UUID
+
+from sqlalchemy import select
+
+from saltbush.context import AppContext
+from saltbush.geo import Coordinates, State
+from saltbush.places.filters import SELLS_FUEL, Filter
+from saltbush.places.models import Place
+from saltbush.places.schemas import Category, PlaceRead, PlaceSource, TrackSection
+from saltbush.planning.schemas import PlanStop
+from saltbush.planning.waypoints import build_waypoint_through
+
+OVERNIGHT_CATEGORIES = frozenset({Category.CAMPSITE, Category.TOWN})
+
+
+@dataclass(unsafe_hash=True, slots=True)
+class Candidate:
+    """A plan weighs thousands of places, so only those that it chooses are loaded whole."""
+
+    id: UUID
+    name: str = field(compare=False)
+    category: Category = field(compare=False)
+    state: State = field(compare=False)
+    lat: float = field(compare=False)
+    lng: float = field(compare=False)
+    importance: int = field(compare=False)
+    rating_avg: float = field(compare=False)
+    rating_count: int = field(compare=False)
+    track: TrackSection | None = field(compare=False)
+    is_curated: bool = field(compare=False)
+    sells_fuel: bool = field(compare=False)
+
+
+@dataclass(frozen=True)
+class Visit:
+    """A place as a stop. A track gives one visit per direction."""
+
+    place: Candidate
+    is_reversed: bool = False
+
+    @cached_property
+    def points(self) -> list[Coordinates]:
+        """The points that the visit drives through, from entry to exit."""
+        if self.place.track is None:
+            return [Coordinates(lat=self.place.lat, lng=self.place.lng)]
+        return self.place.track.points[:: -1 if self.is_reversed else 1]
+
+
+def list_visits(place: Candidate) -> list[Visit]:
+    return [Visit(place), Visit(place, is_reversed=True)] if place.track else [Visit(place)]
+
+
+async def fetch_candidates(
+    context: AppContext, *filters: Filter, limit: int | None = None
+) -> list[Candidate]:
+    """Returns the places that match `filters`, most important first, in a stable order."""
+    statement = (
+        select(
+            Place.id,
+            Place.name,
+            Place.category,
+            Place.state,
+            Place.lat,
+            Place.lng,
+            Place.importance,
+            Place.rating_avg,
+            Place.rating_count,
+            Place.track,
+            Place.source == PlaceSource.CATALOGUE,
+            SELLS_FUEL,
+        )
+        .where(*filters)
+        .order_by(Place.importance.desc(), Place.lat, Place.lng, Place.id)
+        .limit(limit)
+    )
+    async with context.session_factory() as session:
+        return [Candidate(*row) for row in await session.execute(statement)]
+
+
+async def fetch_plan_stops(context: AppContext, visits: Collection[Visit]) -> dict[Visit, PlanStop]:
+    statement = select(Place).where(Place.id.in_({visit.place.id for visit in visits}))
+    async with context.session_factory() as session:
+        places = {row.id: PlaceRead.model_validate(row) for row in await session.scalars(statement)}
+    return {
+        visit: PlanStop(place=places[visit.place.id], waypoint=build_waypoint_through(visit.points))
+        for visit in visits
+    }

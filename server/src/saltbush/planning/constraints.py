@@ -1,0 +1,124 @@
+"""Resolves a plan request into places and filters."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import and_, true
+
+from saltbush.context import AppContext
+from saltbush.errors import ApiError
+from saltbush.geo import measure_distance_km
+from saltbush.places.filters import Filter
+from saltbush.places.models import Place
+from saltbush.places.regions import find_region
+from saltbush.places.schemas import Category, Facilities, Region
+from saltbush.places.spatial import build_radius_filter, build_region_filter
+from saltbush.places.visibility import build_visibility_filter
+from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, fetch_candidates
+from saltbush.planning.schemas import PlanRequest
+from saltbush.routing.schemas import RoadPreference
+
+TRACK_TOWN_RADIUS_KM = 400
+
+
+@dataclass(frozen=True)
+class PlanConstraints:
+    """The planner chooses a town for a `start` or `end` that is None."""
+
+    request: PlanRequest
+    start: Candidate | None
+    end: Candidate | None
+    vias: list[Candidate]
+    region: Region | None
+    place_filter: Filter
+
+    @property
+    def required_places(self) -> list[Candidate]:
+        return list(dict.fromkeys(filter(None, [self.start, *self.vias, self.end])))
+
+    @property
+    def is_loop(self) -> bool:
+        return self.start == self.end if self.end else self.request.is_loop
+
+    @property
+    def avoids_tracks(self) -> bool:
+        return avoids_tracks(self.request)
+
+    @property
+    def sight_categories(self) -> set[Category]:
+        categories = set(Category) - {Category.FUEL, *self.request.excluded_categories}
+        return categories - {Category.TRACK} if self.avoids_tracks else categories
+
+    @property
+    def overnight_categories(self) -> frozenset[Category]:
+        return OVERNIGHT_CATEGORIES - set(self.request.excluded_categories) or OVERNIGHT_CATEGORIES
+
+    @property
+    def sight_filter(self) -> Filter:
+        return self.place_filter & Place.category.in_(self.sight_categories)
+
+    @property
+    def area_filter(self) -> Filter:
+        if self.region:
+            return build_region_filter(self.region)
+        return Place.state.in_(self.request.states) if self.request.states else true()
+
+    def is_in_area(self, place: Candidate) -> bool:
+        """The area is the region if there is one, else the states, else the whole country."""
+        if self.region:
+            is_in_radius = measure_distance_km(self.region, place) <= self.region.radius_km
+            return is_in_radius and place.state in self.region.states
+        return not self.request.states or place.state in self.request.states
+
+
+def avoids_tracks(request: PlanRequest) -> bool:
+    prefers_sealed = request.road_preference is RoadPreference.PREFER_SEALED
+    is_excluded = Category.TRACK in request.excluded_categories
+    return is_excluded or (prefers_sealed and Category.TRACK not in request.categories)
+
+
+def build_place_filter(request: PlanRequest, is_visible: Filter) -> Filter:
+    filters = [is_visible, Place.id.not_in(request.excluded_place_ids)]
+    if avoids_tracks(request):
+        filters.append(~Place.facilities.contains(Facilities(requires_four_wheel_drive=True)))
+    return and_(*filters)
+
+
+async def resolve_endpoint(
+    context: AppContext, place: Candidate | None, place_filter: Filter
+) -> Candidate | None:
+    """A track is driven as a via, so a trip that names one as an end uses a town beside it."""
+    if place is None or place.track is None:
+        return place
+    is_nearby = build_radius_filter(place, TRACK_TOWN_RADIUS_KM)
+    towns = await fetch_candidates(context, place_filter, Place.category == "town", is_nearby)
+    track_ends = (place.track.points[0], place.track.points[-1])
+    return min(
+        [town for town in towns if town.sells_fuel] or towns,
+        key=lambda town: min(measure_distance_km(town, point) for point in track_ends),
+        default=None,
+    )
+
+
+async def resolve_constraints(
+    context: AppContext, request: PlanRequest, *, is_premium: bool
+) -> PlanConstraints:
+    region = find_region(request.region_id) if request.region_id else None
+    if request.region_id and region is None:
+        raise ApiError(404, "region_not_found", "We couldn't find that region.")
+
+    is_visible = build_visibility_filter(is_premium=is_premium)
+    end_id = request.end_place_id or (request.start_place_id if request.is_loop else None)
+    ids = set(filter(None, [request.start_place_id, end_id, *request.via_place_ids]))
+    places = await fetch_candidates(context, is_visible, Place.id.in_(ids))
+    if len(places) < len(ids):
+        raise ApiError(404, "place_not_found", "We couldn't find one of those places.")
+
+    place_filter = build_place_filter(request, is_visible)
+    start, end = [
+        await resolve_endpoint(
+            context, next((place for place in places if place.id == place_id), None), place_filter
+        )
+        for place_id in (request.start_place_id, end_id)
+    ]
+    vias = [place for place in places if place not in (start, end)]
+    return PlanConstraints(request, start, end, vias, region, place_filter)

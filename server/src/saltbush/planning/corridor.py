@@ -1,0 +1,136 @@
+"""Collects the camps, towns and minor sights along a tour's roads."""
+
+import asyncio
+from collections.abc import Callable, Sequence, Set
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+
+from saltbush.context import AppContext
+from saltbush.places.filters import Filter
+from saltbush.places.models import Place
+from saltbush.places.spatial import build_corridor_filter
+from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, Visit, fetch_candidates
+from saltbush.planning.constraints import PlanConstraints
+from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix, fetch_legs_between
+from saltbush.planning.scoring import score_overnight, score_sight
+from saltbush.routing.legs import decode_points
+from saltbush.routing.osrm import FloatArray
+from saltbush.routing.projection import LineMatch, match_to_line
+from saltbush.routing.schemas import Leg
+from saltbush.routing.sections import measure_cumulative_km
+
+type Match = LineMatch[Candidate]
+
+# About 500 m.
+SIMPLIFY_TOLERANCE_DEGREES = 0.005
+CORRIDOR_RADIUS_KM = 30
+DETOUR_MIN_PER_OFFSET_KM = 3
+MIN_WAYSIDE_IMPORTANCE = 25
+OVERNIGHT_INTERVALS_PER_DAY = 5
+WAYSIDE_INTERVALS_PER_DAY = 2
+MAX_INTERVAL_DAY_COUNT = 30
+OUTSIDE_STATES_PENALTY_MIN = 60
+
+
+@dataclass(frozen=True)
+class Corridor:
+    """The scored places along a tour. `matrix` covers them and the tour."""
+
+    overnight_scores: dict[Visit, float]
+    wayside_scores: dict[Visit, float]
+    matrix: DriveMatrix
+
+
+def build_timed_line(legs: Sequence[Leg]) -> tuple[FloatArray, FloatArray]:
+    """Returns the simplified line of `legs`, and the estimated driving minutes to each point."""
+    lines, minutes = [], []
+    start_min = 0
+    for leg in legs:
+        line = shapely.LineString(decode_points(leg)).simplify(SIMPLIFY_TOLERANCE_DEGREES)
+        lines.append(shapely.get_coordinates(line))
+        cumulative_km = measure_cumulative_km(lines[-1])
+        drive_min = (leg.duration_min or 0) - leg.ferry_min
+        minutes.append(start_min + drive_min * cumulative_km / (cumulative_km[-1] or 1))
+        start_min += drive_min
+    return np.concatenate(lines), np.concatenate(minutes)
+
+
+async def fetch_matches(
+    context: AppContext,
+    points: FloatArray,
+    measures: FloatArray,
+    radius_km: float,
+    *filters: Filter,
+) -> list[Match]:
+    """Returns the places within `radius_km` of the line `points`. See `match_to_line`."""
+    in_corridor = build_corridor_filter(points[:, ::-1].tolist(), radius_km)
+    places = await fetch_candidates(context, in_corridor, *filters)
+    return await asyncio.to_thread(match_to_line, places, points, measures, radius_km)
+
+
+def select_along_line(
+    matches: Sequence[Match],
+    score_place: Callable[[Candidate], float],
+    interval: float,
+    extra_count: int,
+) -> list[Candidate]:
+    """Returns the best place in each `interval` of the line, and the `extra_count` next best."""
+    ranked_matches = sorted(
+        matches, key=lambda x: x.offset_km * DETOUR_MIN_PER_OFFSET_KM - score_place(x.item)
+    )
+    best_by_interval: dict[float, Candidate] = {}
+    others = []
+    for match in ranked_matches:
+        if best_by_interval.setdefault(match.measure // interval, match.item) != match.item:
+            others.append(match.item)
+    return [*best_by_interval.values(), *others[:extra_count]]
+
+
+async def build_corridor(
+    context: AppContext, constraints: PlanConstraints, tour: list[Visit], rejected: Set[Candidate]
+) -> Corridor:
+    request = constraints.request
+    legs = await fetch_legs_between(context, tour, request.road_preference)
+    points, minutes = await asyncio.to_thread(build_timed_line, legs)
+    is_overnight = Place.category.in_(constraints.overnight_categories)
+    is_wayside = Place.category.in_(constraints.sight_categories - OVERNIGHT_CATEGORIES) & (
+        Place.importance >= MIN_WAYSIDE_IMPORTANCE
+    )
+    filters = [constraints.place_filter, Place.track.is_(None), is_overnight | is_wayside]
+    tour_places = [visit.place for visit in tour]
+    filters.append(Place.id.not_in([place.id for place in [*tour_places, *rejected]]))
+    matches = await fetch_matches(context, points, minutes, CORRIDOR_RADIUS_KM, *filters)
+
+    def is_in_states(place: Candidate) -> bool:
+        return not request.states or place.state in request.states
+
+    def score_night(place: Candidate) -> float:
+        penalty_min = 0 if is_in_states(place) else OUTSIDE_STATES_PENALTY_MIN
+        return score_overnight(place, request) - penalty_min
+
+    total_min = max(minutes[-1], 1)
+    day_min = min(2 * total_min / request.day_count, request.max_daily_drive_min)
+    day_min = max(day_min, total_min / MAX_INTERVAL_DAY_COUNT)
+    overnights = await asyncio.to_thread(
+        select_along_line,
+        [x for x in matches if x.item.category in OVERNIGHT_CATEGORIES and request.day_count > 1],
+        score_night,
+        day_min / OVERNIGHT_INTERVALS_PER_DAY,
+        extra_count=request.day_count + 2,
+    )
+    waysides = await asyncio.to_thread(
+        select_along_line,
+        [x for x in matches if x.item.category not in OVERNIGHT_CATEGORIES],
+        lambda place: score_sight(place, request),
+        day_min / WAYSIDE_INTERVALS_PER_DAY,
+        extra_count=2,
+    )
+    matrix = await fetch_drive_matrix(context, constraints, [*tour_places, *overnights, *waysides])
+    overnights += [x for x in tour_places if x.category in constraints.overnight_categories]
+    return Corridor(
+        {visit: score_night(visit.place) for visit in matrix.list_reachable_visits(overnights)},
+        {x: score_sight(x.place, request) for x in matrix.list_reachable_visits(waysides)},
+        matrix,
+    )

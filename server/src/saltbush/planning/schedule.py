@@ -1,0 +1,139 @@
+"""Fits a tour into the requested days, dropping and adding optional stops as the days allow."""
+
+import math
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass, field
+from itertools import count
+
+import numpy as np
+
+from saltbush.errors import ApiError
+from saltbush.places.schemas import Category
+from saltbush.planning.candidates import Candidate, Visit
+from saltbush.planning.corridor import Corridor
+from saltbush.planning.day_split import DayGraph, build_day_graph, split_into_days
+from saltbush.planning.errors import DailyLimitTooLowError, NoPlacesError, TooFewDaysError
+from saltbush.planning.schemas import PlanRequest
+
+# The share of the daily limit that a long drive averages, as camps are never ideally spaced.
+TYPICAL_DAILY_LIMIT_SHARE = 0.85
+DAILY_LIMIT_STEP_MIN = 30
+MAX_DAILY_STOP_COUNT = 4
+MAX_DAILY_CATEGORY_COUNT = 2
+
+
+@dataclass(frozen=True)
+class Schedule:
+    """`days` holds the visits after `start`.
+
+    `isolated_places` were dropped because no overnight stop lies within a day's drive of them.
+    """
+
+    start: Visit
+    days: list[list[Visit]]
+    isolated_places: list[Candidate] = field(default_factory=list)
+
+    @property
+    def visits(self) -> list[Visit]:
+        return [self.start, *(visit for day in self.days for visit in day)]
+
+    def group_by_day[Item](self, leg_items: Sequence[Item]) -> Iterator[Sequence[Item]]:
+        """Splits `leg_items`, which has one item per leg, into days."""
+        index = 0
+        for day in self.days:
+            yield leg_items[index : index + len(day)]
+            index += len(day)
+
+
+def explain_failure(graph: DayGraph, request: PlanRequest, margin_min: float) -> ApiError:
+    """Returns the refusal for a tour of required places that cannot be split."""
+    daily_limit_min = request.max_daily_drive_min
+    day_count = graph.count_days(daily_limit_min - margin_min)[-1]
+    if day_count <= request.day_count:
+        return NoPlacesError()
+    if math.isinf(day_count):
+        day_count = graph.drive_min[0, -1] / (TYPICAL_DAILY_LIMIT_SHARE * daily_limit_min)
+    if day_count > request.day_count:
+        return TooFewDaysError(math.ceil(day_count), daily_limit_min)
+    limits_min = count(DAILY_LIMIT_STEP_MIN, DAILY_LIMIT_STEP_MIN)
+    return DailyLimitTooLowError(
+        next(x for x in limits_min if graph.count_days(x - margin_min)[-1] <= request.day_count)
+    )
+
+
+def find_isolated_visit(
+    graph: DayGraph, optional: Sequence[Visit], limit_min: float
+) -> Visit | None:
+    """Returns the optional visit nearest to a stretch that no number of days can cover."""
+    is_reachable = np.isfinite(graph.count_days(limit_min))
+    if is_reachable[-1]:
+        return None
+    blocked_index = graph.day_ends[np.flatnonzero(is_reachable)[-1]].tour_index + 1
+    return min(optional, key=lambda visit: abs(graph.tour.index(visit) - blocked_index))
+
+
+def find_least_valuable_visit(
+    tour: list[Visit],
+    optional: Sequence[Visit],
+    scores: Mapping[Candidate, float],
+    corridor: Corridor,
+) -> Visit:
+    def measure_detour_per_score(visit: Visit) -> float:
+        index = tour.index(visit)
+        [detour_min] = corridor.matrix.measure_detours_min(
+            [tour[index - 1], tour[index + 1]], visit
+        )
+        return float(detour_min + 1) / scores[visit.place]
+
+    return max(optional, key=measure_detour_per_score)
+
+
+def add_wayside_stops(schedule: Schedule, corridor: Corridor, limit_min: float) -> None:
+    """Inserts minor sights into the days that have room, where they are worth the detour."""
+    matrix = corridor.matrix
+    for visit, score in sorted(corridor.wayside_scores.items(), key=lambda item: -item[1]):
+        insertions = []
+        origin = schedule.start
+        for day in filter(None, schedule.days):
+            detours_min = matrix.measure_detours_min([origin, *day], visit)
+            spare_min = limit_min - matrix.sum_drive_min(origin, *day)
+            category_count = sum(x.place.category is visit.place.category for x in day)
+            has_room = len(day) < MAX_DAILY_STOP_COUNT and category_count < MAX_DAILY_CATEGORY_COUNT
+            if has_room and detours_min.min() <= min(score, spare_min):
+                insertions.append((detours_min.min(), day, int(detours_min.argmin())))
+            origin = day[-1]
+        if insertions:
+            _, day, index = min(insertions, key=lambda insertion: insertion[0])
+            day.insert(index, visit)
+
+
+def build_schedule(
+    tour: list[Visit],
+    sight_scores: Mapping[Candidate, float],
+    corridor: Corridor,
+    request: PlanRequest,
+    margin_min: float,
+) -> Schedule:
+    """Keeps each day `margin_min` under the limit. Only places in `sight_scores` are dropped."""
+    limit_min = request.max_daily_drive_min - margin_min
+    isolated_places = []
+    while True:
+        graph = build_day_graph(tour, corridor.overnight_scores, corridor.matrix)
+        optional = [visit for visit in tour[1:-1] if visit.place in sight_scores]
+        if days := split_into_days(graph, request.day_count, limit_min):
+            overnights = [day[-1] for day in days if day]
+            camps = [visit for visit in optional if visit.place.category is Category.CAMPSITE]
+            unused_camps = [camp for camp in camps if camp not in overnights]
+            if not unused_camps:
+                schedule = Schedule(tour[0], days, isolated_places)
+                add_wayside_stops(schedule, corridor, limit_min)
+                return schedule
+            dropped = find_least_valuable_visit(tour, unused_camps, sight_scores, corridor)
+        elif not optional:
+            raise explain_failure(graph, request, margin_min)
+        elif isolated_visit := find_isolated_visit(graph, optional, limit_min):
+            dropped = isolated_visit
+            isolated_places.append(dropped.place)
+        else:
+            dropped = find_least_valuable_visit(tour, optional, sight_scores, corridor)
+        tour = [visit for visit in tour if visit != dropped]

@@ -1,0 +1,155 @@
+"""Chooses and orders a trip's sights, as one tour that is not yet split into days."""
+
+import math
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+
+import numpy as np
+
+from saltbush.places.schemas import Category
+from saltbush.planning.candidates import Candidate, Visit
+from saltbush.planning.constraints import PlanConstraints
+from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
+from saltbush.planning.matrix import DriveMatrix
+from saltbush.planning.outline import compute_drive_budget_min
+from saltbush.planning.schemas import PlanRequest
+from saltbush.planning.shortlist import Shortlist
+from saltbush.planning.solver import (
+    END_NODE,
+    REQUIRED_PRIZE_MIN,
+    START_NODE,
+    NodeGroup,
+    PathProblem,
+    Quota,
+    solve_path,
+)
+from saltbush.routing.osrm import FloatArray
+
+FIRST_VISIT_NODE = 2
+SIGHTS_PER_DAY = 2.5
+MAX_CATEGORY_SHARE = 0.4
+MAX_INTEREST_SHARE = 0.7
+# The share of the time left by the required places that sights may use, on a tight trip.
+SPARE_TIME_SHARE = 0.35
+# A track must leave part of the day for reaching it and the next camp.
+MAX_TRACK_DAILY_LIMIT_SHARE = 0.97
+
+
+@dataclass(frozen=True)
+class TourGraph:
+    """A tour runs from one of `starts`, through some of `visits`, to one of `ends`."""
+
+    matrix: DriveMatrix
+    starts: list[Visit]
+    ends: list[Visit]
+    visits: list[Visit]
+
+    def build_node_matrix(self, minutes: FloatArray) -> FloatArray:
+        starts, ends = self.matrix.list_indexes(self.starts), self.matrix.list_indexes(self.ends)
+        indexes = [starts[0], ends[0], *self.matrix.list_indexes(self.visits)]
+        node_minutes = minutes[np.ix_(indexes, indexes)]
+        node_minutes[START_NODE] = minutes[np.ix_(starts, indexes)].min(axis=0)
+        node_minutes[:, END_NODE] = minutes[np.ix_(indexes, ends)].min(axis=1)
+        node_minutes[START_NODE, END_NODE] = minutes[np.ix_(starts, ends)].min()
+        return node_minutes
+
+    def list_nodes(self, *places: Candidate) -> list[int]:
+        numbered_visits = enumerate(self.visits, FIRST_VISIT_NODE)
+        return [node for node, visit in numbered_visits if visit.place in places]
+
+    def build_problem(self, prizes: Mapping[Candidate, float]) -> PathProblem:
+        groups = [NodeGroup(self.list_nodes(place), prize) for place, prize in prizes.items()]
+        return PathProblem(
+            cost_min=self.build_node_matrix(self.matrix.elapsed_min),
+            drive_min=self.build_node_matrix(self.matrix.drive_min),
+            groups=[group for group in groups if group.nodes],
+        )
+
+    def build_tour(self, nodes: Sequence[int]) -> list[Visit]:
+        visits = [self.visits[node - FIRST_VISIT_NODE] for node in nodes]
+        start, end = min(
+            ((start, end) for start in self.starts for end in self.ends),
+            key=lambda pair: self.matrix.sum_drive_min(pair[0], *visits, pair[1]),
+        )
+        return [start, *(visit for visit in visits if visit not in (start, end)), end]
+
+
+def build_quotas(
+    graph: TourGraph, sights: Sequence[Candidate], request: PlanRequest
+) -> list[Quota]:
+    """Limits the number of stops, and of each category, so that days are unhurried and varied."""
+    sight_count = math.ceil(SIGHTS_PER_DAY * request.day_count) + 1
+    daytime_sights = [sight for sight in sights if sight.category is not Category.CAMPSITE]
+    quotas = [Quota(graph.list_nodes(*daytime_sights), sight_count)]
+    for category in Category:
+        share = MAX_INTEREST_SHARE if category in request.categories else MAX_CATEGORY_SHARE
+        max_count = math.ceil(share * sight_count)
+        if category is Category.CAMPSITE:
+            max_count = request.day_count - 1
+        nodes = graph.list_nodes(*(sight for sight in sights if sight.category is category))
+        quotas.append(Quota(nodes, max_count))
+    return [quota for quota in quotas if len(quota.nodes) > quota.max_count]
+
+
+def build_required_graph(
+    constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
+) -> TourGraph:
+    for place in constraints.required_places:
+        if not matrix.list_reachable_visits([place]):
+            raise UnreachablePlaceError(place.name)
+    gateways = matrix.list_reachable_visits(shortlist.gateways)
+    main_visits = matrix.list_reachable_visits([*constraints.vias, *shortlist.sight_scores])
+    if constraints.is_loop:
+        gateways = sorted(gateways, key=lambda x: matrix.sum_drive_min(x, *main_visits[:1]))[:1]
+    starts = [Visit(constraints.start)] if constraints.start else gateways
+    ends = [Visit(constraints.end)] if constraints.end else gateways
+    if not (starts and ends):
+        raise NoPlacesError
+    return TourGraph(matrix, starts, ends, matrix.list_reachable_visits(constraints.vias))
+
+
+def compute_prizes(
+    shortlist: Shortlist, matrix: DriveMatrix, request: PlanRequest
+) -> dict[Candidate, float]:
+    """Driving a curated track is the point of it, so its duration is added to its score."""
+    prizes = {}
+    for place, score in shortlist.sight_scores.items():
+        visits = matrix.list_reachable_visits([place])
+        # One direction of a track ends where the other begins.
+        track_min = matrix.sum_drive_min(*visits)
+        has_every_direction = len(visits) == (2 if place.track else 1)
+        fits_in_day = track_min <= MAX_TRACK_DAILY_LIMIT_SHARE * request.max_daily_drive_min
+        if has_every_direction and fits_in_day:
+            prizes[place] = score + (min(track_min, score) if place.is_curated else 0)
+    return prizes
+
+
+def choose_tour(
+    constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
+) -> list[Visit]:
+    """Returns the start, the required places and the sights worth their detours, and the end."""
+    request = constraints.request
+    graph = build_required_graph(constraints, shortlist, matrix)
+    required_prizes = dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN)
+    required_nodes = solve_path(graph.build_problem(required_prizes))
+    required_tour = graph.build_tour(required_nodes)
+    required_min = matrix.sum_drive_min(*required_tour)
+    if math.isinf(required_min):
+        raise UnreachablePlaceError(constraints.required_places[-1].name)
+    for via in constraints.vias:
+        if all(visit.place != via for visit in required_tour):
+            raise UnreachablePlaceError(via.name)
+
+    spare_min = request.day_count * request.max_daily_drive_min - required_min
+    if spare_min <= 0:
+        return required_tour
+    prizes = compute_prizes(shortlist, matrix, request)
+    graph = replace(graph, visits=graph.visits + matrix.list_reachable_visits(prizes))
+    problem = replace(
+        graph.build_problem(required_prizes | prizes),
+        quotas=build_quotas(graph, list(prizes), request),
+        budget_min=max(
+            compute_drive_budget_min(request), required_min + 1 + SPARE_TIME_SHARE * spare_min
+        ),
+    )
+    return graph.build_tour(solve_path(problem, required_nodes))
