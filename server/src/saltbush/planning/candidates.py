@@ -79,7 +79,7 @@ async def fetch_candidates(
         .limit(limit)
     )
     async with context.session_factory() as session:
-        return [Candidate(*row) for row in await session.execute(statement)]
+        return [Candidate(*list(row)) for row in await session.execute(statement)]
 
 
 async def fetch_plan_stops(context: AppContext, visits: Collection[Visit]) -> dict[Visit, PlanStop]:

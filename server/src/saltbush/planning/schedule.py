@@ -116,7 +116,7 @@ def build_schedule(
 ) -> Schedule:
     """Keeps each day `margin_min` under the limit. Only places in `sight_scores` are dropped."""
     limit_min = request.max_daily_drive_min - margin_min
-    isolated_places = []
+    isolated_places: list[Candidate] = []
     while True:
         graph = build_day_graph(tour, corridor.overnight_scores, corridor.matrix)
         optional = [visit for visit in tour[1:-1] if visit.place in sight_scores]

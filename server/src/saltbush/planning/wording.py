@@ -45,7 +45,8 @@ def list_fuel_notes(fuel_plan: FuelPlan, schedule: Schedule) -> Iterator[str]:
         )
     for fill in fuel_plan.fills:
         destination = schedule.visits[fill.leg_index + 1].place.name
-        yield f"Fill up at {fill.name}, {'along' if fill.is_along_track else 'before'} {destination}."
+        preposition = "along" if fill.is_along_track else "before"
+        yield f"Fill up at {fill.name}, {preposition} {destination}."
 
 
 def list_day_notes(schedule: Schedule, legs: Sequence[Leg]) -> Iterator[str]:

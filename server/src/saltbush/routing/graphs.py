@@ -57,6 +57,7 @@ def build_graph(
         f"--profile={PROFILE_PATH}",
         f"--data_version={data_version}-{compute_profile_digest()}",
         f"--location-dependent-data={location_data_path}",
+        "--driving-side-index=off",
         f"--output={graph_path}",
         source,
         environment=environment,

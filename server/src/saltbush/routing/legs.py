@@ -56,14 +56,14 @@ def build_geometry(sections: Sequence[RoadSection]) -> tuple[str, list[LegSegmen
         line = shapely.LineString(join_points(list(group)))
         simplified_line = line.simplify(SIMPLIFY_TOLERANCE_DEGREES, preserve_topology=False)
         start_index = max(len(points) - 1, 0)
-        points[start_index:] = shapely.get_coordinates(simplified_line).tolist()
+        points[start_index:] = [(lat, lng) for lng, lat in simplified_line.coords]
         end_index = len(points) - 1
         segments.append(
             LegSegment(
                 start_index=start_index, end_index=end_index, surface=surface, is_track=is_track
             )
         )
-    return polyline.encode(points, geojson=True), segments
+    return polyline.encode(points), segments
 
 
 def decode_points(leg: Leg) -> FloatArray:
