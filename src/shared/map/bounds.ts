@@ -1,8 +1,6 @@
-import { decode } from '@mapbox/polyline';
-
 import type { Coordinates, State } from '@/shared/api';
 
-import type { MapBounds, MapOverlay } from './overlay';
+import { decodePolyline, type MapBounds, type MapOverlay } from './overlay';
 
 const STATE_BOUNDS: Record<State, MapBounds> = {
   NSW: { south: -37.5, west: 141, north: -28.2, east: 153.6 },
@@ -42,6 +40,18 @@ export function getBounds(positions: readonly Coordinates[]): MapBounds | undefi
   return positions.map(getPointBounds).reduce(mergeBounds);
 }
 
+const MAX_CACHED_POLYLINE_COUNT = 20_000;
+// Decoding every line again after each edit of a long route is slow on Hermes.
+const boundsByPolyline = new Map<string, MapBounds | undefined>();
+
+function getPolylineBounds(polyline: string): MapBounds | undefined {
+  if (!boundsByPolyline.has(polyline)) {
+    if (boundsByPolyline.size >= MAX_CACHED_POLYLINE_COUNT) boundsByPolyline.clear();
+    boundsByPolyline.set(polyline, getBounds(decodePolyline(polyline)));
+  }
+  return boundsByPolyline.get(polyline);
+}
+
 /** Returns the bounds of the undimmed stops and lines, or of all of them if all are dimmed. */
 export function getRouteBounds({
   routeLines = [],
@@ -49,9 +59,12 @@ export function getRouteBounds({
 }: MapOverlay): MapBounds | undefined {
   const parts = [...routeLines, ...stopPins];
   const undimmedParts = parts.filter((part) => !part.isDimmed);
-  return getBounds(
-    (undimmedParts.length > 0 ? undimmedParts : parts).flatMap((part) =>
-      'polyline' in part ? decode(part.polyline).map(([lat, lng]) => ({ lat, lng })) : part,
-    ),
-  );
+  return (undimmedParts.length > 0 ? undimmedParts : parts)
+    .flatMap((part) =>
+      'polyline' in part ? (getPolylineBounds(part.polyline) ?? []) : getPointBounds(part),
+    )
+    .reduce<MapBounds | undefined>(
+      (merged, bounds) => mergeBounds(merged ?? bounds, bounds),
+      undefined,
+    );
 }

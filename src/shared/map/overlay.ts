@@ -1,3 +1,5 @@
+import { decode } from '@mapbox/polyline';
+
 import type { Category, Coordinates } from '@/shared/api';
 
 export type MapBounds = { south: number; west: number; north: number; east: number };
@@ -38,3 +40,7 @@ export type MapOverlay = {
   droppedPin?: Coordinates | null;
   userLocation?: Coordinates | null;
 };
+
+export function decodePolyline(polyline: string): Coordinates[] {
+  return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+}

@@ -76,7 +76,7 @@ function useServerArchive(): DetailedArchive | undefined {
   const [failedAt, setFailedAt] = useState(0);
   const { data, dataUpdatedAt } = useGetDetailedMap({
     query: {
-      staleTime: 0,
+      refetchOnReconnect: 'always',
       refetchInterval: ({ state }) => state.dataUpdatedAt <= failedAt && SERVER_RETRY_INTERVAL_MS,
     },
   });

@@ -17,7 +17,7 @@ export const LINE_HEIGHT_EM = 1.2;
 const CHARACTER_WIDTH_EM = 0.58;
 const MAX_LINE_LENGTH = 16;
 const SYMBOL_RADIUS = 3;
-const SYMBOL_GAPS = [6, 12];
+const SYMBOL_GAPS = [6, 11, 18];
 
 /** `offset` is the centre of the text relative to the candidate's position. */
 export type PositionedLabel = LabelCandidate & {

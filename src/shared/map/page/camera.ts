@@ -124,7 +124,8 @@ export class Camera {
   }
 
   private handleMoveEnd(): void {
-    if (this.isZoomAnimating) return;
+    // A map on a hidden screen has no size, and so no viewport.
+    if (this.isZoomAnimating || this.map.getSize().x === 0) return;
     const bounds = unprojectBox(this.map, this.getUncoveredBox());
     sendMessage({
       type: 'viewportChange',

@@ -54,7 +54,7 @@ function drawDisc(
   radius: number,
   view: View,
 ): DrawnPin {
-  const boxes = [buildBoxAround(projectPosition(position, view), radius)];
+  const boxes = [buildBoxAround(projectPosition(position, view), radius + 1.5)];
   return { id, position, markup, zIndex: Z_INDEXES.place, boxes };
 }
 

@@ -1,8 +1,7 @@
-import { decode } from '@mapbox/polyline';
 import { layerGroup, polyline, svg, type LatLngLiteral, type Map as LeafletMap } from 'leaflet';
 
 import type { Vertex } from '../drawing/path-data';
-import type { MapRouteLine } from '../overlay';
+import { decodePolyline, type MapRouteLine } from '../overlay';
 import type { MapColors } from '../style/colors';
 import { buildRouteStrokes } from '../style/route';
 import { projectPosition, type View } from '../tiles/projection';
@@ -22,7 +21,7 @@ export function createRouteLayer(map: LeafletMap): RouteLayer {
       decodedLines = routeLines
         .map((line) => ({
           ...line,
-          positions: decode(line.polyline).map(([lat, lng]) => ({ lat, lng })),
+          positions: decodePolyline(line.polyline),
         }))
         .filter(({ positions }) => positions.length > 1);
       group.clearLayers();

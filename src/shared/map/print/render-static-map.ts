@@ -1,4 +1,3 @@
-import { decode } from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
 import type { Units } from '@/shared/lib';
@@ -10,7 +9,7 @@ import { buildLabelMarkup } from '../drawing/label-markup';
 import { formatClippedLine, PATH_SCALE, type Vertex } from '../drawing/path-data';
 import { getHeadCentre, layOutPins } from '../drawing/pin-layout';
 import { buildNumberMarkup, buildPinMarkup, buildStopRingMarkup } from '../drawing/pin-markup';
-import type { MapBounds, MapOverlay, MapStopPin } from '../overlay';
+import { decodePolyline, type MapBounds, type MapOverlay, type MapStopPin } from '../overlay';
 import { MAP_COLORS } from '../style/colors';
 import { buildRouteStrokes } from '../style/route';
 import {
@@ -118,7 +117,9 @@ export async function renderStaticMap(
 
   const routeLines = (overlay.routeLines ?? [])
     .map((line) => {
-      const points = decode(line.polyline).map(([lat, lng]) => projectPosition({ lat, lng }, view));
+      const points = decodePolyline(line.polyline).map((position) =>
+        projectPosition(position, view),
+      );
       const vertices = simplify(points, GENERALISATION.tolerance).map(({ x, y }): Vertex => [x, y]);
       return { ...line, vertices };
     })
