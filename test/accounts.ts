@@ -1,7 +1,7 @@
 import { saveEntitlement } from '@/entities/entitlement';
 import { startSession } from '@/entities/session';
 import type { Entitlement, Tier, UserRead } from '@/shared/api';
-import type { TokenStorage } from '@/shared/device';
+import type { Billing, TokenStorage } from '@/shared/device';
 
 export function buildUser(fields: Partial<UserRead> = {}): UserRead {
   return {
@@ -36,4 +36,17 @@ export async function signInAs(tier: Tier, fields: Partial<UserRead> = {}) {
   await startSession(createTokenStorage(), { token: 'session-token', user });
   saveEntitlement(user.id, buildEntitlement(tier));
   return user;
+}
+
+/** Returns a `Billing` whose checks report `tier`, and whose purchases succeed. */
+export function createBillingMock(tier: Tier): jest.Mocked<Billing> {
+  return {
+    getOffers: jest.fn(),
+    purchase: jest.fn(async (purchasedTier) => ({
+      status: 'purchased',
+      entitlement: buildEntitlement(purchasedTier),
+    })),
+    restore: jest.fn(async () => buildEntitlement(tier)),
+    currentEntitlement: jest.fn(async () => buildEntitlement(tier)),
+  };
 }

@@ -1,7 +1,15 @@
 import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
 
-import { ApiError, getAccount, getEntitlement, submitPurchase, type Store } from '@/shared/api';
+import {
+  ApiError,
+  getAccount,
+  getEntitlement,
+  submitPurchase,
+  toApiError,
+  type Entitlement,
+  type Store,
+} from '@/shared/api';
 import type { Billing, BillingAdapters, Offer, PaidTier } from '@/shared/device';
 
 import type { StoreBillingModule, StoreProduct } from '../../../../modules/store-billing';
@@ -30,17 +38,30 @@ function findOffer(products: StoreProduct[], tier: PaidTier): Offer {
   return { tier, displayPrice: product.displayPrice, period, trialDayCount };
 }
 
+function isTransientError({ status }: ApiError): boolean {
+  return status === null || status === 429 || status >= 500;
+}
+
 /** The device only carries proofs from the store to the server, which decides the entitlement. */
 function createBilling(store: Store, getModule: () => StoreBillingModule): Billing {
-  /** Resolves to the first error, after every proof has been tried. */
-  async function submitProofs(): Promise<unknown> {
+  /** Submits every proof, and resolves to the errors of those that failed. */
+  async function submitProofs(): Promise<ApiError[]> {
     const proofs = await getModule().getProofs();
     const results = await Promise.allSettled(
       proofs.map((proof) => submitPurchase({ store, proof })),
     );
-    const failure = results.find((result) => result.status === 'rejected');
-    if (!failure) await getModule().finishTransactions();
-    return failure?.reason;
+    const errors = results
+      .filter((result) => result.status === 'rejected')
+      .map(({ reason }) => toApiError(reason));
+    if (errors.length === 0) await getModule().finishTransactions();
+    return errors;
+  }
+
+  /** Rejects with `proofError` instead of reporting the free tier that the error may have caused. */
+  async function fetchEntitlement(proofError: ApiError | undefined): Promise<Entitlement> {
+    const entitlement = await getEntitlement();
+    if (proofError && entitlement.tier === 'free') throw proofError;
+    return entitlement;
   }
 
   return {
@@ -66,16 +87,14 @@ function createBilling(store: Store, getModule: () => StoreBillingModule): Billi
 
     async restore() {
       await getModule().syncPurchases();
-      const error = await submitProofs();
-      const entitlement = await getEntitlement();
-      if (error && entitlement.tier === 'free') throw error;
-      return entitlement;
+      const errors = await submitProofs();
+      return fetchEntitlement(errors[0]);
     },
 
     async currentEntitlement() {
       // The server knows of a subscription from another device even when this store is unusable.
-      await submitProofs().catch(() => undefined);
-      return getEntitlement();
+      const errors = await submitProofs().catch(() => []);
+      return fetchEntitlement(errors.find(isTransientError));
     },
   };
 }

@@ -12,7 +12,7 @@ import { BrandHero } from './BrandHero';
 const TEXTS = {
   onboarding: {
     title: 'Take the long way round',
-    message: 'Real camps, tracks and fuel, Australia-wide. Sign in to save and share your trips.',
+    message: 'Real camps, tracks and fuel, Australia-wide.\nSign in to save and share your trips.',
     dismissLabel: 'Look around first',
   },
   required: {

@@ -23,8 +23,13 @@ export async function purchaseTier(
   if (!user || !includesTier(displayedTier, getTier())) return PURCHASE_NOTICES.restored;
 
   const result = await billing.purchase(tier);
-  if (result.status === 'unconfirmed') scheduleEntitlementCheck();
-  if (result.status !== 'purchased') return PURCHASE_NOTICES[result.status];
+  if (result.status === 'pending' || result.status === 'cancelled') {
+    return PURCHASE_NOTICES[result.status];
+  }
+  if (result.status !== 'purchased' || !includesTier(result.entitlement.tier, tier)) {
+    scheduleEntitlementCheck();
+    return PURCHASE_NOTICES.unconfirmed;
+  }
   saveEntitlement(user.id, result.entitlement);
   return result.entitlement.tier === tier ? null : PURCHASE_NOTICES.deferred;
 }

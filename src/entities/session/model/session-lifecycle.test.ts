@@ -1,0 +1,69 @@
+import { buildUser, createTokenStorage } from '@test/accounts';
+import { API_URL, setUpApiServer } from '@test/api-server';
+import { waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { getSessionToken, setSessionToken } from '@/shared/api';
+import { resetPersistedStores } from '@/shared/storage';
+
+import { restoreSession, signOut, startSession, updateSessionUser } from './session-lifecycle';
+import { getSession } from './session-store';
+
+const server = setUpApiServer();
+const user = buildUser();
+const tokenStorage = createTokenStorage();
+
+beforeEach(async () => {
+  server.use(http.delete(`${API_URL}/me/session`, () => HttpResponse.error()));
+  await startSession(tokenStorage, { token: 'stored-token', user });
+});
+
+it('restores the stored token without a request', async () => {
+  setSessionToken(null);
+
+  await restoreSession(tokenStorage);
+
+  expect(getSessionToken()).toBe('stored-token');
+});
+
+it('keeps the owner of the local data when the token is lost', async () => {
+  await restoreSession(createTokenStorage(null));
+
+  expect(getSession()).toMatchObject({ user: null, ownerId: user.id });
+});
+
+it('deletes a token that outlived an uninstall', async () => {
+  resetPersistedStores();
+
+  await restoreSession(tokenStorage);
+
+  expect(await tokenStorage.readToken()).toBeNull();
+});
+
+it('revokes the token on sign-out', async () => {
+  const headers = [];
+  server.use(
+    http.delete(`${API_URL}/me/session`, ({ request }) => {
+      headers.push(request.headers.get('Authorization'));
+      return new HttpResponse(null, { status: 204 });
+    }),
+  );
+
+  await signOut(tokenStorage);
+
+  await waitFor(() => expect(headers).toEqual(['Bearer stored-token']), { timeout: 10_000 });
+});
+
+it('signs out while the server is unreachable', async () => {
+  await signOut(tokenStorage);
+
+  expect(getSession()).toMatchObject({ user: null, ownerId: null });
+});
+
+it('ignores a profile that arrives after the sign-out', async () => {
+  await signOut(tokenStorage);
+
+  updateSessionUser(user);
+
+  expect(getSession().user).toBeNull();
+});
