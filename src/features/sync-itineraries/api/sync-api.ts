@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { itinerarySchema } from '@/entities/itinerary';
+import { itinerarySchema } from '@/entities/itinerary/index.core';
 import {
   apiSchemas,
   deleteSavedItinerary,
