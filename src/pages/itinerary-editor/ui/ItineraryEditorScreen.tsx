@@ -71,6 +71,8 @@ export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactN
         ref={mapSheetRef}
         map={{
           overlay,
+          // A new plan or another selected day refits the map. Other edits leave a panned map alone.
+          focusKey: `${dayIndex}-${itinerary.planRequest?.seed}`,
           locationButton: { fallbackStates: listStates(itinerary) },
           onPinPress: openPinSheet,
           onPress: isDroppingPin ? dropPin : undefined,

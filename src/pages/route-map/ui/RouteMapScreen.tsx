@@ -68,6 +68,7 @@ export function RouteMapScreen({
         initialSnapPoint={timeline.stops.length > 0 ? 'collapsed' : 'half'}
         map={{
           overlay,
+          focusKey: String(dayIndex),
           accessibilityLabel: 'Route map',
           locationButton: { fallbackStates: listStates(timeline.itinerary) },
           onPinPress: setSelectedPinId,

@@ -23,6 +23,7 @@ import type { EditorActions } from '../../model/editor-actions';
 import { StopList } from './StopList';
 import { StopListItem } from './StopListItem';
 
+jest.useFakeTimers();
 jest.mock('./StopListItem', () => ({
   StopListItem: jest.fn(jest.requireActual('./StopListItem').StopListItem),
 }));
@@ -51,10 +52,7 @@ function listRenderedStopIds() {
   return jest.mocked(StopListItem).mock.calls.map(([{ row }]) => row.stop.id);
 }
 
-afterEach(async () => {
-  screen.unmount();
-  await resetItineraries();
-});
+beforeEach(resetItineraries);
 
 describe('StopList in a 600-stop itinerary', () => {
   it('re-renders only the edited row after a note changes', () => {
