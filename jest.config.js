@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'color',
   'pbf',
+  'lineclip',
   '@mapbox',
 ];
 

@@ -10,6 +10,7 @@ import { DeviceContext, type Device } from '@/shared/device';
 import { OverlayHost } from '@/shared/ui';
 
 import { API_URL } from './api-server';
+import { testMapAdapters } from './map-adapters';
 
 const config = parseAppConfig({
   apiUrl: API_URL,
@@ -27,10 +28,11 @@ export function createWrapper(device: Partial<Device> = {}) {
       mutations: { gcTime: Infinity, networkMode: 'always' },
     },
   });
+  const allAdapters = { ...testMapAdapters, ...device } as Device;
   return function Wrapper({ children }: PropsWithChildren) {
     return (
       <AppConfigContext value={config}>
-        <DeviceContext value={device as Device}>
+        <DeviceContext value={allAdapters}>
           <QueryClientProvider client={queryClient}>
             <GestureHandlerRootView>
               <PaperProvider>

@@ -23,7 +23,7 @@ export function FeaturedItineraryCard({
   const subtitle = joinDetails(
     timing,
     formatCount(countStops(itinerary), 'stop'),
-    totals.distanceKm > 0 && formatRouteDistance(totals, units),
+    !totals.isRouting && totals.distanceKm > 0 && formatRouteDistance(totals, units),
   );
   return (
     <HeroCard

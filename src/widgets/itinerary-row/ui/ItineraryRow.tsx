@@ -27,7 +27,9 @@ export function ItineraryRow({ itinerary, onPress, trailing }: ItineraryRowProps
   const details = joinDetails(
     formatDateRange(itinerary),
     formatCount(itinerary.days.length, 'day'),
-    countStops(itinerary) === 0 ? 'No stops yet' : formatRouteDistance(totals, units),
+    countStops(itinerary) === 0
+      ? 'No stops yet'
+      : !totals.isRouting && formatRouteDistance(totals, units),
   );
   return (
     <Card className="flex-row items-center pr-1">
