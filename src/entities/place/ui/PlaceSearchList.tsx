@@ -14,6 +14,8 @@ export type PlaceSearchListProps = {
   suggestionParams?: ListPlacesParams;
   /** Replaces the suggestions. */
   idleContent?: ReactNode;
+  /** Replaces the results for `text` unless it returns null. */
+  renderTextContent?: (text: string) => ReactNode;
 };
 
 function PlaceResults({
@@ -59,9 +61,11 @@ export function PlaceSearchList({
   onSelect,
   suggestionParams = {},
   idleContent,
+  renderTextContent,
 }: PlaceSearchListProps): ReactNode {
   const [text, setText] = useState('');
   const isIdle = text.trim() === '';
+  const customContent = isIdle ? idleContent : renderTextContent?.(text);
   return (
     <>
       <View className="px-4 pb-3">
@@ -73,9 +77,7 @@ export function PlaceSearchList({
           onChangeText={setText}
         />
       </View>
-      {isIdle && idleContent ? (
-        idleContent
-      ) : (
+      {customContent || (
         <PlaceResults params={isIdle ? suggestionParams : { q: text }} onSelect={onSelect} />
       )}
     </>

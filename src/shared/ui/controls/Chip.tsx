@@ -33,7 +33,9 @@ export function Chip({
   ...props
 }: ChipProps): ReactNode {
   const color = isSelected ? 'onAccent' : 'text';
-  const unselectedClassName = isFloating ? 'border-border bg-surface' : 'border-outline bg-surface';
+  const unselectedClassName = isFloating
+    ? 'border-floatingBorder bg-background'
+    : 'border-outline bg-surface';
   return (
     <Touchable
       role={role}

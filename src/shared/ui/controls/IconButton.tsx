@@ -9,7 +9,7 @@ const VARIANTS = {
   plain: { className: '', color: 'text' },
   tonal: { className: 'bg-surfaceVariant', color: 'text' },
   outline: { className: 'border border-outline bg-surface', color: 'text' },
-  floating: { className: 'border border-border bg-surface', color: 'text' },
+  floating: { className: 'border border-floatingBorder bg-background', color: 'text' },
   primary: { className: 'bg-accent', color: 'onAccent' },
   success: { className: 'bg-secondaryContainer', color: 'secondary' },
 } satisfies Record<string, { className: string; color: ColorName }>;

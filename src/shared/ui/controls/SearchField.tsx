@@ -24,7 +24,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   return (
     <View
-      className={`min-h-[50px] flex-row items-center gap-1 rounded-full border bg-surface pl-4 pr-1.5 ${isFloating ? 'border-border' : 'border-outline'}`}
+      className={`min-h-[50px] flex-row items-center gap-1 rounded-full border bg-surface pl-4 pr-1.5 ${isFloating ? 'border-floatingBorder' : 'border-outline'}`}
       style={isFloating && SHADOWS.floating}
     >
       <Icon name="magnify" size={22} />
