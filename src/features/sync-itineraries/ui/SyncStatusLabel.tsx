@@ -10,7 +10,7 @@ import { useSyncStatus, type SyncStatus } from '../model/sync-status';
 
 const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
   writeFailed: { label: 'Not saved on this phone', icon: 'alert-circle-outline', color: 'error' },
-  conflict: { label: 'Changed on two phones', icon: 'call-split', color: 'warning' },
+  conflict: { label: 'Two versions', icon: 'call-split', color: 'warning' },
   draft: { label: 'Draft', icon: 'cellphone', color: 'textSecondary' },
   needsSignIn: { label: 'Sign in to sync', icon: 'cloud-off-outline', color: 'warning' },
   needsSubscription: { label: 'Sync paused', icon: 'cloud-lock-outline', color: 'warning' },
