@@ -37,6 +37,7 @@ export {
 export { snapshotCustomLocation, snapshotFuelStop, snapshotPlace } from './model/place-snapshot';
 export * from './model/selectors';
 export { buildTimeline } from './model/timeline/build-timeline';
+export { suggestFuelStop } from './model/timeline/fuel';
 export type * from './model/timeline/timeline';
 export { buildWaypoints, measureStraightKm } from './model/waypoints';
 export { itinerarySchema } from './model/itinerary';

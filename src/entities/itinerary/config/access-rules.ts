@@ -103,7 +103,11 @@ export const ACCESS_RULES: AccessRule[] = [
     detail: 'They close in the wet season, from about November to April. The dates vary each year.',
     period: { start: '11-01', end: '04-30' },
     areas: [
-      { bounds: { south: -13.9, west: 131.9, north: -12.1, east: 133 }, surface: 'unsealed' },
+      {
+        bounds: { south: -13.9, west: 131.9, north: -12.1, east: 133 },
+        surface: 'unsealed',
+        excludedName: /highway|jabiru/i,
+      },
     ],
     source: {
       name: 'An unofficial guide to Kakadu’s closures',

@@ -34,9 +34,12 @@ export function ConflictCard({
             “{itinerary.title}” was changed on two phones
           </Text>
           <Text variant="label" color="warning">
-            {isOriginalDeleted ? 'It has since been deleted.' : 'We’re using the later change.'} You can keep the other version.
+            {isOriginalDeleted ? 'It has since been deleted.' : 'We’re using the later change.'} You
+            can keep the other version.
           </Text>
-          <Text variant="caption" weight="medium" color="warning">{summary}</Text>
+          <Text variant="caption" weight="medium" color="warning">
+            {summary}
+          </Text>
         </View>
       </View>
       <View className="flex-row flex-wrap justify-end gap-2">

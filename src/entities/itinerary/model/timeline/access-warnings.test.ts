@@ -68,6 +68,12 @@ it('leaves the Gloucester to Scone road out of the winter closure', () => {
   expect(listWarnings(buildDrive('2027-07-01'), 'closure', [road])).toEqual([]);
 });
 
+it('does not take a Kakadu town street with no recorded surface for a closed road', () => {
+  const street = { name: null, lat: -12.67, lng: 132.83, distanceKm: 2, sealedKm: 0, trackKm: 0 };
+
+  expect(listWarnings(buildDrive('2027-01-20'), 'closure', [street])).toEqual([]);
+});
+
 it('names a permit with its source in any season', () => {
   expect(listWarnings(buildDrive('2027-07-01'), 'permit', [FRENCH_LINE])).toMatchObject([
     { title: 'You need a Desert Parks Pass', target: 'leg', source: { url: expect.any(String) } },

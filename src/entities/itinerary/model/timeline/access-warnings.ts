@@ -5,8 +5,8 @@ import type { Position, Stop } from '../itinerary';
 import { createWarning } from './create-warning';
 import type { RouteWarning, TimelineDay, TimelineLeg } from './timeline';
 
-/** A shorter stretch, such as a campground's driveway, does not match by its surface. */
-const MIN_MATCHED_SURFACE_KM = 1;
+/** Shorter stretches are campground driveways, or town streets whose surface is not recorded. */
+const MIN_MATCHED_KM = { track: 1, unsealed: 5 };
 
 // Stops and routed legs keep their identity across edits, so each is matched only once.
 const rulesBySubject = new WeakMap<Stop | TimelineLeg, AccessRule[]>();
@@ -22,7 +22,7 @@ function matchesRoad(area: AccessArea, road: LegRoad): boolean {
   if (!isInArea(area, road, road.name ?? '')) return false;
   if ('name' in area) return area.name.test(road.name ?? '');
   const surfaceKm = area.surface === 'track' ? road.trackKm : road.distanceKm - road.sealedKm;
-  return surfaceKm >= MIN_MATCHED_SURFACE_KM;
+  return surfaceKm >= MIN_MATCHED_KM[area.surface];
 }
 
 function matchesStop(area: AccessArea, stop: Stop): boolean {

@@ -95,7 +95,10 @@ function createNoFuelWarning(start: FuelPoint, end: FuelPoint, options: FuelOpti
 }
 
 /** Returns null part-way along a track, where a stop before the track would double the route back. */
-function suggestFuelStop(fuelStop: LegFuelStop, { stop, leg }: TimelineStop): WarningFix | null {
+export function suggestFuelStop(
+  fuelStop: LegFuelStop,
+  { stop, leg }: TimelineStop,
+): WarningFix | null {
   const remainingKm = (leg?.distanceKm ?? 0) - fuelStop.fromStart.distanceKm;
   if (stop.track && remainingKm < stop.track.lengthKm - SAME_FILL_KM) return null;
   const place = snapshotFuelStop(fuelStop);
