@@ -72,7 +72,7 @@ points:
   singleton: {lat: -32.5666, lng: 151.1734}
   stroud: {lat: -32.4166, lng: 151.9675}
   stroud-road: {lat: -32.3452, lng: 151.9298}
-  sydney: {lat: -33.8698, lng: 151.2083}
+  sydney: {lat: -33.8689, lng: 151.2084}
   tea-gardens-turn-off: {lat: -32.611, lng: 152.0885}
   the-firs-picnic-area: {lat: -31.9384, lng: 151.3704}
   the-grandis: {lat: -32.365, lng: 152.2924}
@@ -252,7 +252,7 @@ roads:
     road_class: secondary
     surface: paved
     odometer_km: {branxton: 0, cessnock: 22.6}
-  - name: Mount View Road
+  - name: Bimbadeen Road
     road_class: unclassified
     surface: paved
     odometer_km: {cessnock: 0, bimbadeen-lookout: 9.8}

@@ -12,17 +12,17 @@ oodnadatta-track:
       two spare tyres.
   days:
     - stops: [marree, lake-eyre-south-lookout, the-bubbler, coward-springs-campground]
-      distance_km: 152
-      duration_min: 160
+      distance_km: 141
+      duration_min: 169
     - stops: [william-creek]
-      distance_km: 78
-      duration_min: 81
+      distance_km: 74
+      duration_min: 78
     - stops: [algebuckina-bridge, pink-roadhouse, oodnadatta]
-      distance_km: 199
-      duration_min: 249
+      distance_km: 202
+      duration_min: 252
     - stops: [marla]
-      distance_km: 211
-      duration_min: 264
+      distance_km: 209
+      duration_min: 261
 
 gibb-river-road:
   title: Gibb River Road
@@ -41,23 +41,23 @@ gibb-river-road:
       it is safe.
   days:
     - stops: [derby, windjana-gorge-campground]
-      distance_km: 161
-      duration_min: 152
+      distance_km: 148
+      duration_min: 142
     - stops: [tunnel-creek, silent-grove-campground]
-      distance_km: 202
-      duration_min: 264
+      distance_km: 205
+      duration_min: 268
     - stops: [bell-gorge, galvans-gorge, mount-barnett-roadhouse, manning-gorge-campground]
-      distance_km: 136
-      duration_min: 166
+      distance_km: 133
+      duration_min: 158
     - stops: [ringers-camp-ellenbrae]
-      distance_km: 187
-      duration_min: 212
+      distance_km: 188
+      duration_min: 219
     - stops: [cockburn-ranges-lookout, el-questro-campground]
-      distance_km: 152
-      duration_min: 168
+      distance_km: 158
+      duration_min: 178
     - stops: [emma-gorge, five-rivers-lookout, kununurra]
-      distance_km: 213
-      duration_min: 170
+      distance_km: 212
+      duration_min: 190
 
 barrington-tops:
   title: Over Barrington Tops
@@ -74,17 +74,17 @@ barrington-tops:
     - stops: [gloucester, cobark-lookout, thunderbolts-lookout, devils-hole-lookout,
         polblue-campground]
       distance_km: 69
-      duration_min: 75
+      duration_min: 79
     - stops: [barrington-trail, moonan-lookout, moonan-flat, scone]
-      distance_km: 111
-      duration_min: 230
+      distance_km: 105
+      duration_min: 208
 
 red-centre-way:
   title: Red Centre Way
   state: NT
   summary: >-
-    Take the back way from Alice Springs to Uluru, by the West MacDonnell waterholes, Palm Valley
-    and Kings Canyon.
+    Take the back way from Alice Springs to Uluru, by the West MacDonnell waterholes, the Mereenie
+    Loop and Kings Canyon.
   landscape: red-centre
   cover_category: lookout
   notes:
@@ -92,21 +92,18 @@ red-centre-way:
       Uluru-Kata Tjuta pass.
     - Go in the cooler months, and walk early in the day.
   days:
-    - stops: [alice-springs, simpsons-gap, ellery-creek-big-hole, ormiston-gorge-campground]
-      distance_km: 154
-      duration_min: 117
-    - stops: [mount-sonder-lookout, tylers-pass-lookout, hermannsburg, palm-valley-campground]
-      distance_km: 159
-      duration_min: 157
-    - stops: [mereenie-loop, kings-canyon-resort]
-      distance_km: 206
-      duration_min: 231
+    - stops: [alice-springs, standley-chasm, ellery-creek-big-hole, ormiston-gorge-campground]
+      distance_km: 158
+      duration_min: 139
+    - stops: [mount-sonder-lookout, tylers-pass-lookout, mereenie-loop, kings-canyon-resort]
+      distance_km: 237
+      duration_min: 226
     - stops: [kings-canyon, mount-conner-lookout, yulara]
-      distance_km: 308
-      duration_min: 233
+      distance_km: 311
+      duration_min: 290
     - stops: [kata-tjuta-dune-viewing-area, uluru-sunset-viewing-area, yulara]
-      distance_km: 80
-      duration_min: 67
+      distance_km: 78
+      duration_min: 72
 
 high-country:
   title: Blue Rag and Billy Goat
@@ -123,11 +120,11 @@ high-country:
     - Fill up in Bright. The Crooked River Track fords the river many times, so check its level.
   days:
     - stops: [bright, dannys-lookout, blue-rag-range-track, talbotville]
-      distance_km: 133
-      duration_min: 227
+      distance_km: 118
+      duration_min: 187
     - stops: [billy-goat-bluff-track, the-pinnacles-lookout, licola]
-      distance_km: 90
-      duration_min: 184
+      distance_km: 119
+      duration_min: 232
 
 cape-york:
   title: Cairns to the Tip
@@ -144,26 +141,26 @@ cape-york:
     - Several communities on the way restrict alcohol, even in a vehicle.
   days:
     - stops: [cairns, mossman-gorge, mount-alexandra-lookout, noah-beach-campground]
-      distance_km: 128
-      duration_min: 112
+      distance_km: 140
+      duration_min: 121
     - stops: [bloomfield-track, lions-den-hotel, grassy-hill-lookout, cooktown]
-      distance_km: 110
-      duration_min: 125
+      distance_km: 114
+      duration_min: 163
     - stops: [kalpowar-crossing-campground]
-      distance_km: 166
-      duration_min: 193
-    - stops: [musgrave-roadhouse, coen]
-      distance_km: 208
-      duration_min: 225
-    - stops: [archer-river-roadhouse, moreton-telegraph-station]
-      distance_km: 195
-      duration_min: 189
-    - stops: [bramwell-junction-roadhouse, fruit-bat-falls, eliot-falls-campground]
-      distance_km: 148
-      duration_min: 196
-    - stops: [bamaga, pajinka-road, punsand-bay]
-      distance_km: 149
+      distance_km: 172
       duration_min: 212
+    - stops: [musgrave-roadhouse, coen]
+      distance_km: 221
+      duration_min: 247
+    - stops: [archer-river-roadhouse, moreton-telegraph-station]
+      distance_km: 189
+      duration_min: 184
+    - stops: [bramwell-junction-roadhouse, fruit-bat-falls, eliot-falls-campground]
+      distance_km: 171
+      duration_min: 215
+    - stops: [bamaga, pajinka-road, punsand-bay]
+      distance_km: 150
+      duration_min: 203
 
 wild-tasmania:
   title: Tasmania, west to east
@@ -179,26 +176,26 @@ wild-tasmania:
     - You need a Tasmanian parks pass. Expect wildlife on the roads from dusk to dawn.
   days:
     - stops: [devonport, boat-harbour-beach, stanley, smithton, manuka-campground]
-      distance_km: 217
-      duration_min: 154
+      distance_km: 216
+      duration_min: 152
     - stops: [edge-of-the-world, western-explorer, zeehan, strahan]
-      distance_km: 187
-      duration_min: 181
+      distance_km: 204
+      duration_min: 210
     - stops: [queenstown, iron-blow-lookout, lake-st-clair-campground]
-      distance_km: 109
-      duration_min: 81
+      distance_km: 133
+      duration_min: 103
     - stops: [mount-field-visitor-centre, land-of-the-giants-campground]
-      distance_km: 124
-      duration_min: 100
+      distance_km: 129
+      duration_min: 97
     - stops: [mount-wellington, hobart, swansea]
-      distance_km: 226
-      duration_min: 175
+      distance_km: 251
+      duration_min: 180
     - stops: [wineglass-bay-lookout, bicheno, st-helens, cosy-corner-north]
-      distance_km: 188
-      duration_min: 148
+      distance_km: 195
+      duration_min: 154
     - stops: [st-columba-falls, launceston, devonport]
-      distance_km: 259
-      duration_min: 191
+      distance_km: 298
+      duration_min: 214
 
 brindabella-namadgi:
   title: Brindabellas and Namadgi
@@ -213,8 +210,8 @@ brindabella-namadgi:
     - Book the camp ahead. Snow and fire danger can close the mountain roads.
   days:
     - stops: [canberra, two-sticks-road, mount-coree, cotter-campground]
-      distance_km: 93
-      duration_min: 153
+      distance_km: 81
+      duration_min: 132
     - stops: [gibraltar-falls, tharwa, hospital-hill-lookout, canberra]
-      distance_km: 161
-      duration_min: 153
+      distance_km: 146
+      duration_min: 161

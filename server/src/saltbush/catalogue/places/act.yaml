@@ -101,7 +101,7 @@ honeysuckle-campground:
   nearest_town: Tharwa
   park_name: Namadgi National Park
   osm_reference: way/583604424
-  facilities: {has_toilets: true, has_drinking_water: true, is_free: false}
+  facilities: {has_toilets: true, is_free: false}
 
 orroral-campground:
   name: Orroral Campground
@@ -157,7 +157,7 @@ mount-franklin-road:
   nearest_town: Uriarra Village
   park_name: Bimberi Nature Reserve
   track:
-    length_km: 23.8
+    length_km: 24.3
     points:
       - {lat: -35.3591, lng: 148.7997}
       - {lat: -35.388, lng: 148.8047}

@@ -601,7 +601,7 @@ glow-worm-tunnel-road:
   time_zone: Australia/Sydney
   nearest_town: Lithgow
   track:
-    length_km: 30.6
+    length_km: 30.7
     points:
       - {lat: -33.448, lng: 150.1762}
       - {lat: -33.3629, lng: 150.2473}
@@ -810,19 +810,21 @@ two-sticks-road:
   name: Two Sticks Road
   category: track
   description: >-
-    Forest road that climbs from Uriarra around Mount Coree to Piccadilly Circus. Slippery when wet.
+    Forest road that climbs from Uriarra into the Brindabellas, to the foot of Mount Coree. Slippery
+    when wet.
   importance: 70
-  lat: -35.2971
-  lng: 148.8063
+  lat: -35.2702
+  lng: 148.8418
   time_zone: Australia/Sydney
   nearest_town: Uriarra Village
   park_name: Brindabella National Park
   track:
-    length_km: 21.8
+    length_km: 20.8
     points:
       - {lat: -35.2619, lng: 148.9145}
+      - {lat: -35.2502, lng: 148.8701}
+      - {lat: -35.2702, lng: 148.8418}
       - {lat: -35.2971, lng: 148.8063}
-      - {lat: -35.3591, lng: 148.7997}
 
 mount-coree:
   name: Mount Coree
@@ -914,7 +916,7 @@ long-plain-road:
   nearest_town: Talbingo
   park_name: Kosciuszko National Park
   track:
-    length_km: 19.3
+    length_km: 17.1
     points:
       - {lat: -35.721, lng: 148.5312}
       - {lat: -35.6584, lng: 148.5653}
@@ -933,7 +935,7 @@ yarrangobilly-thermal-pool:
   nearest_town: Talbingo
   park_name: Kosciuszko National Park
   osm_reference: way/92551352
-  facilities: {has_drinking_water: false, has_toilets: true, is_free: true}
+  facilities: {has_drinking_water: false, has_toilets: true}
 
 barry-way:
   name: Barry Way
@@ -942,16 +944,16 @@ barry-way:
     Narrow gravel road that drops from the Monaro to the Snowy River and follows it to the Victorian
     border. Long unfenced drops.
   importance: 80
-  lat: -36.7495
-  lng: 148.4461
+  lat: -36.7497
+  lng: 148.4462
   time_zone: Australia/Sydney
   nearest_town: Thredbo
   park_name: Kosciuszko National Park
   track:
-    length_km: 27.4
+    length_km: 32.7
     points:
       - {lat: -36.6923, lng: 148.451}
-      - {lat: -36.7495, lng: 148.4461}
+      - {lat: -36.7497, lng: 148.4462}
       - {lat: -36.8882, lng: 148.4207}
 
 wallace-craigie-lookout:
@@ -1054,11 +1056,11 @@ darling-river-run-tilpa-to-wilcannia:
   nearest_town: Wilcannia
   osm_name: West Tilpa Road
   track:
-    length_km: 133.9
+    length_km: 128.8
     points:
-      - {lat: -30.932, lng: 144.418}
+      - {lat: -30.9319, lng: 144.4169}
       - {lat: -31.2892, lng: 143.9212}
-      - {lat: -31.5592, lng: 143.3746}
+      - {lat: -31.559, lng: 143.3744}
 
 wilcannia:
   name: Wilcannia

@@ -22,20 +22,6 @@ anzac-hill:
   nearest_town: Alice Springs
   osm_reference: node/300759105
 
-simpsons-gap:
-  name: Simpsons Gap
-  category: other
-  description: >-
-    A short walk up a sandy creek to a cleft in the range, where rock-wallabies live.
-  importance: 80
-  lat: -23.72309
-  lng: 133.73501
-  time_zone: Australia/Darwin
-  nearest_town: Ilparpa
-  park_name: Tjoritja / West MacDonnell National Park
-  osm_reference: node/322865750
-  facilities: {has_toilets: true}
-
 standley-chasm:
   name: Standley Chasm
   category: other
@@ -148,17 +134,18 @@ palm-valley-track:
     Follows the sandy, rocky bed of the Finke River to a valley of rare red cabbage palms. Needs
     high clearance.
   importance: 90
-  lat: -24.0575
-  lng: 132.7466
+  lat: -24.025
+  lng: 132.7675
   time_zone: Australia/Darwin
   nearest_town: Hermannsburg
-  park_name: Finke Gorge National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 21.1
+    length_km: 23
     points:
-      - {lat: -23.9428, lng: 132.7795}
-      - {lat: -24.0575, lng: 132.7466}
+      - {lat: -23.9421, lng: 132.7789}
+      - {lat: -23.9815, lng: 132.7743}
+      - {lat: -24.025, lng: 132.7675}
+      - {lat: -24.0574, lng: 132.7466}
       - {lat: -24.0479, lng: 132.7111}
 
 palm-valley-campground:
@@ -188,12 +175,12 @@ mereenie-loop:
   nearest_town: Kings Canyon Resort
   osm_name: Larapinta Drive
   track:
-    length_km: 141.4
+    length_km: 149.4
     points:
       - {lat: -23.891, lng: 132.3554}
       - {lat: -23.8875, lng: 131.7946}
       - {lat: -24.0601, lng: 131.4012}
-      - {lat: -24.2494, lng: 131.5125}
+      - {lat: -24.2496, lng: 131.5124}
 
 kings-canyon:
   name: Kings Canyon
@@ -337,7 +324,7 @@ chambers-pillar-campground:
   lng: 133.82806
   time_zone: Australia/Darwin
   nearest_town: Titjikala
-  park_name: Chamber's Pillar Historical Reserve
+  park_name: Chambers Pillar Historical Reserve
   osm_reference: way/226848192
   facilities: {has_toilets: true, is_free: false, requires_four_wheel_drive: true}
 
@@ -354,7 +341,7 @@ old-ghan-track:
   nearest_town: Titjikala
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 141.7
+    length_km: 133.8
     points:
       - {lat: -25.5822, lng: 134.5778}
       - {lat: -25.3275, lng: 134.4931}
@@ -540,7 +527,7 @@ reynolds-river-track:
   park_name: Litchfield National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 46.7
+    length_km: 42.9
     points:
       - {lat: -13.2112, lng: 130.6955}
       - {lat: -13.405, lng: 130.7818}
@@ -704,7 +691,7 @@ bitter-springs:
   nearest_town: Mataranka
   park_name: Elsey National Park
   osm_reference: node/292430233
-  facilities: {has_drinking_water: true, has_toilets: true}
+  facilities: {has_toilets: true}
 
 mataranka:
   name: Mataranka

@@ -11,12 +11,12 @@ qaa-line:
   nearest_town: Birdsville
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 126.3
+    length_km: 112.3
     points:
       - {lat: -25.8505, lng: 137.9392}
       - {lat: -25.8891, lng: 138.3986}
       - {lat: -25.8982, lng: 138.8528}
-      - {lat: -25.8799, lng: 139.0537}
+      - {lat: -25.8798, lng: 139.0537}
 
 cairns:
   name: Cairns
@@ -102,7 +102,7 @@ bloomfield-track:
   osm_name: Bloomfield Road
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 29.3
+    length_km: 31.3
     points:
       - {lat: -16.079, lng: 145.469}
       - {lat: -15.9819, lng: 145.419}
@@ -245,12 +245,12 @@ lakefield-road:
   time_zone: Australia/Brisbane
   nearest_town: Laura
   track:
-    length_km: 160.1
+    length_km: 165.9
     points:
       - {lat: -15.3482, lng: 144.4485}
       - {lat: -14.9257, lng: 144.1982}
       - {lat: -14.654, lng: 143.987}
-      - {lat: -14.7811, lng: 143.5038}
+      - {lat: -14.7812, lng: 143.504}
 
 hann-river-roadhouse:
   name: Hann River Roadhouse
@@ -348,18 +348,23 @@ old-telegraph-track-southern-section:
     Cape York's famous track, with steep, deep creek crossings such as Palm Creek and Gunshot. Dry
     season only. Travel in company, with recovery gear.
   importance: 100
-  lat: -11.7255
-  lng: 142.479
+  lat: -11.7927
+  lng: 142.4956
   time_zone: Australia/Brisbane
   nearest_town: Injinoo
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 80
+    length_km: 70.2
     points:
-      - {lat: -12.0928, lng: 142.5589}
+      - {lat: -12.093, lng: 142.5587}
+      - {lat: -12.0594, lng: 142.5513}
+      - {lat: -11.957, lng: 142.5295}
+      - {lat: -11.8984, lng: 142.517}
       - {lat: -11.8344, lng: 142.5026}
+      - {lat: -11.7927, lng: 142.4956}
       - {lat: -11.7255, lng: 142.479}
       - {lat: -11.651, lng: 142.4575}
+      - {lat: -11.5692, lng: 142.448}
       - {lat: -11.526, lng: 142.442}
 
 fruit-bat-falls:
@@ -427,9 +432,9 @@ pajinka-road:
   time_zone: Australia/Brisbane
   nearest_town: Seisia
   track:
-    length_km: 33.6
+    length_km: 34
     points:
-      - {lat: -10.8895, lng: 142.3891}
+      - {lat: -10.8894, lng: 142.3888}
       - {lat: -10.7877, lng: 142.4626}
       - {lat: -10.693, lng: 142.533}
 
@@ -481,7 +486,7 @@ charlie-moreland-campground:
   time_zone: Australia/Brisbane
   nearest_town: Cambroon
   osm_reference: way/30914330
-  facilities: {has_toilets: true, has_drinking_water: true, is_free: false}
+  facilities: {has_toilets: true, is_free: false}
 
 gympie:
   name: Gympie
@@ -550,11 +555,11 @@ freshwater-road:
   park_name: Great Sandy National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 12.9
+    length_km: 14.4
     points:
       - {lat: -25.9418, lng: 153.0805}
       - {lat: -25.9506, lng: 153.1143}
-      - {lat: -26.0032, lng: 153.1493}
+      - {lat: -26.0034, lng: 153.1487}
 
 townsville:
   name: Townsville
@@ -1054,3 +1059,15 @@ greenvale:
   lng: 144.979
   time_zone: Australia/Brisbane
   facilities: {has_fuel: true}
+
+dalby:
+  name: Dalby
+  category: town
+  description: >-
+    Grain and cotton town on the Darling Downs.
+  importance: 60
+  lat: -27.18226
+  lng: 151.26342
+  time_zone: Australia/Brisbane
+  osm_reference: node/21292397
+  facilities: {has_fuel: true, has_diesel: true}

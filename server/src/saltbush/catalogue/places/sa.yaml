@@ -169,15 +169,15 @@ bunyeroo-road:
   description: >-
     Gravel scenic drive over the Razorback and along the creek bed of Bunyeroo Gorge to Brachina.
   importance: 90
-  lat: -31.4109
-  lng: 138.5834
+  lat: -31.4108
+  lng: 138.5832
   time_zone: Australia/Adelaide
   nearest_town: Blinman
   track:
-    length_km: 23.9
+    length_km: 29.5
     points:
       - {lat: -31.4869, lng: 138.65}
-      - {lat: -31.4109, lng: 138.5834}
+      - {lat: -31.4108, lng: 138.5832}
       - {lat: -31.3341, lng: 138.5864}
 
 brachina-east-campground:
@@ -204,7 +204,7 @@ moralana-scenic-drive:
   time_zone: Australia/Adelaide
   nearest_town: Hawker
   track:
-    length_km: 30.4
+    length_km: 28.8
     points:
       - {lat: -31.7189, lng: 138.5299}
       - {lat: -31.606, lng: 138.5129}
@@ -299,19 +299,19 @@ oodnadatta-track-marree-to-william-creek:
     Wide, stony road beside the Old Ghan railway, past Lake Eyre South and a line of mound springs.
     Closes after rain.
   importance: 100
-  lat: -29.4002
-  lng: 136.812
+  lat: -29.3998
+  lng: 136.8123
   time_zone: Australia/Adelaide
   nearest_town: William Creek
   track:
-    length_km: 226.4
+    length_km: 205.4
     points:
-      - {lat: -29.6475, lng: 138.0636}
+      - {lat: -29.6474, lng: 138.0636}
       - {lat: -29.5934, lng: 137.3807}
-      - {lat: -29.4864, lng: 137.1799}
-      - {lat: -29.4002, lng: 136.812}
+      - {lat: -29.4866, lng: 137.1798}
+      - {lat: -29.3998, lng: 136.8123}
       - {lat: -29.1499, lng: 136.5706}
-      - {lat: -28.908, lng: 136.34}
+      - {lat: -28.9075, lng: 136.3392}
 
 oodnadatta-track-william-creek-to-oodnadatta:
   name: 'Oodnadatta Track: William Creek to Oodnadatta'
@@ -319,17 +319,17 @@ oodnadatta-track-william-creek-to-oodnadatta:
   description: >-
     Gibber plains, red dunes and ruined railway sidings, with no fuel on the way. Closes after rain.
   importance: 90
-  lat: -27.9022
+  lat: -27.902
   lng: 135.8084
   time_zone: Australia/Adelaide
   nearest_town: Oodnadatta
   track:
-    length_km: 199
+    length_km: 202.1
     points:
-      - {lat: -28.908, lng: 136.34}
+      - {lat: -28.9075, lng: 136.3392}
       - {lat: -28.3307, lng: 135.8461}
-      - {lat: -27.9022, lng: 135.8084}
-      - {lat: -27.5465, lng: 135.4471}
+      - {lat: -27.902, lng: 135.8084}
+      - {lat: -27.5465, lng: 135.447}
 
 lake-eyre-south-lookout:
   name: Lake Eyre South Lookout
@@ -550,6 +550,19 @@ dalhousie-springs:
   park_name: Witjira National Park
   facilities: {has_toilets: true, requires_four_wheel_drive: true}
 
+mount-dare-campground:
+  name: Mount Dare Campground
+  category: campsite
+  description: >-
+    Camp beside the hotel, on the edge of Witjira National Park.
+  importance: 70
+  lat: -26.07068
+  lng: 135.24784
+  time_zone: Australia/Adelaide
+  nearest_town: Aputula
+  park_name: Witjira National Park
+  osm_reference: node/1811187617
+
 mount-dare-hotel:
   name: Mount Dare Hotel
   category: fuel
@@ -576,12 +589,12 @@ french-line-western-section:
   lat: -26.1583
   lng: 136.7459
   time_zone: Australia/Adelaide
-  park_name: Munga-Thirri--Simpson Desert Regional Reserve
+  park_name: Munga-Thirri-Simpson Desert National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 104.7
+    length_km: 91.8
     points:
-      - {lat: -26.229, lng: 136.383}
+      - {lat: -26.2293, lng: 136.3831}
       - {lat: -26.1959, lng: 136.5492}
       - {lat: -26.1583, lng: 136.7459}
       - {lat: -26.0658, lng: 137.2655}
@@ -596,10 +609,10 @@ french-line-eastern-section:
   lat: -26.036
   lng: 137.5981
   time_zone: Australia/Adelaide
-  park_name: Munga-Thirri--Simpson Desert Conservation Park
+  park_name: Munga-Thirri-Simpson Desert National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 81.4
+    length_km: 75.5
     points:
       - {lat: -26.0658, lng: 137.2655}
       - {lat: -26.036, lng: 137.5981}
@@ -629,9 +642,9 @@ birdsville-track-marree-to-mungerannie:
   time_zone: Australia/Adelaide
   nearest_town: Marree
   track:
-    length_km: 217.2
+    length_km: 204.5
     points:
-      - {lat: -29.6475, lng: 138.0636}
+      - {lat: -29.6474, lng: 138.0636}
       - {lat: -29.2749, lng: 138.3742}
       - {lat: -28.6004, lng: 138.7138}
       - {lat: -28.0192, lng: 138.6633}
@@ -648,12 +661,12 @@ birdsville-track-mungerannie-to-birdsville:
   time_zone: Australia/Adelaide
   nearest_town: Birdsville
   track:
-    length_km: 278.4
+    length_km: 314.3
     points:
       - {lat: -28.0192, lng: 138.6633}
       - {lat: -27.0344, lng: 138.9057}
       - {lat: -26.123, lng: 139.4026}
-      - {lat: -25.8981, lng: 139.3523}
+      - {lat: -25.8976, lng: 139.352}
 
 ceduna:
   name: Ceduna

@@ -132,7 +132,7 @@ western-explorer:
   park_name: Donaldson River Nature Recreation Area
   osm_name: Norfolk Road
   track:
-    length_km: 65.2
+    length_km: 77.4
     points:
       - {lat: -41.1924, lng: 144.8621}
       - {lat: -41.4689, lng: 145.0935}
@@ -176,10 +176,12 @@ climies-track:
   park_name: Mount Heemskirk Regional Reserve
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 18
+    length_km: 18.8
     points:
       - {lat: -41.8221, lng: 145.0654}
+      - {lat: -41.8591, lng: 145.0865}
       - {lat: -41.879, lng: 145.1188}
+      - {lat: -41.8877, lng: 145.1514}
       - {lat: -41.9151, lng: 145.182}
 
 trial-harbour:
@@ -219,7 +221,6 @@ macquarie-heads-campground:
   is_coastal: true
   nearest_town: Strahan
   osm_reference: node/8511997634
-  facilities: {is_free: true}
 
 queenstown:
   name: Queenstown
@@ -571,7 +572,7 @@ ben-lomond-road:
   nearest_town: Rossarden
   park_name: Ben Lomond National Park
   track:
-    length_km: 17
+    length_km: 17.6
     points:
       - {lat: -41.4782, lng: 147.535}
       - {lat: -41.5111, lng: 147.6593}

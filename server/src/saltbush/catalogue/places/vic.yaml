@@ -101,7 +101,7 @@ mount-stirling-circuit-road:
   nearest_town: Sawmill Settlement
   osm_name: Circuit Road
   track:
-    length_km: 14
+    length_km: 28.3
     points:
       - {lat: -37.1133, lng: 146.464}
       - {lat: -37.0968, lng: 146.4975}
@@ -224,7 +224,7 @@ blue-rag-range-track:
   park_name: Alpine National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 6.8
+    length_km: 6.1
     points:
       - {lat: -37.0842, lng: 147.122}
       - {lat: -37.0901, lng: 147.0864}
@@ -242,13 +242,13 @@ dargo-high-plains-road:
   time_zone: Australia/Melbourne
   nearest_town: Dinner Plain
   track:
-    length_km: 67.1
+    length_km: 69.3
     points:
       - {lat: -37.0089, lng: 147.0809}
       - {lat: -37.0842, lng: 147.122}
       - {lat: -37.2139, lng: 147.1905}
       - {lat: -37.3736, lng: 147.1866}
-      - {lat: -37.4607, lng: 147.2511}
+      - {lat: -37.4607, lng: 147.2509}
 
 dargo:
   name: Dargo
@@ -290,7 +290,7 @@ billy-goat-bluff-track:
   nearest_town: Dargo
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 9.6
+    length_km: 9.4
     points:
       - {lat: -37.4044, lng: 147.0841}
       - {lat: -37.417, lng: 147.0664}

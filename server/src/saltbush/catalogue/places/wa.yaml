@@ -38,44 +38,92 @@ derby:
   osm_reference: node/316203762
   facilities: {has_fuel: true}
 
-gibb-river-road-derby-to-mount-barnett:
-  name: 'Gibb River Road: Derby to Mount Barnett'
+gibb-river-road-derby-to-windjana:
+  name: 'Gibb River Road: Derby to Windjana'
   category: track
   description: >-
-    The western Gibb crosses boab plains and winds through the Napier and Wunaamin Miliwundi ranges.
-    Dry season only.
-  importance: 90
-  lat: -17.1502
-  lng: 125.3861
+    The easy western end of the Gibb, across plains of boabs and termite mounds. Floods in the wet
+    season.
+  importance: 70
+  lat: -17.4176
+  lng: 124.1029
   time_zone: Australia/Perth
-  nearest_town: Imintji
-  park_name: King Leopold Ranges Conservation Park
+  nearest_town: Mowanjum
   track:
-    length_km: 301.1
+    length_km: 119.3
     points:
       - {lat: -17.3441, lng: 123.6646}
+      - {lat: -17.4176, lng: 124.1029}
       - {lat: -17.3954, lng: 124.7544}
-      - {lat: -17.1502, lng: 125.3861}
-      - {lat: -16.7997, lng: 125.8439}
-      - {lat: -16.7167, lng: 125.9275}
 
-gibb-river-road-mount-barnett-to-el-questro:
-  name: 'Gibb River Road: Mount Barnett to El Questro'
+gibb-river-road-windjana-to-bell-gorge:
+  name: 'Gibb River Road: Windjana to Bell Gorge'
   category: track
   description: >-
-    The long, corrugated eastern Gibb, which fords the Pentecost River under the Cockburn Range. Dry
-    season only.
-  importance: 100
-  lat: -16.0014
-  lng: 127.0562
+    Winds through the Napier Range and climbs into the Wunaamin Miliwundi Ranges. Dry season only.
+  importance: 90
+  lat: -17.1161
+  lng: 125.1702
+  time_zone: Australia/Perth
+  nearest_town: Imintji
+  track:
+    length_km: 94.3
+    points:
+      - {lat: -17.3954, lng: 124.7544}
+      - {lat: -17.1161, lng: 125.1702}
+      - {lat: -17.1502, lng: 125.3861}
+
+gibb-river-road-bell-gorge-to-galvans-gorge:
+  name: 'Gibb River Road: Bell Gorge to Galvans Gorge'
+  category: track
+  description: >-
+    Past Imintji and over the Phillips Range, in the heart of the gorge country. Dry season only.
+  importance: 90
+  lat: -17.0295
+  lng: 125.6362
+  time_zone: Australia/Perth
+  nearest_town: Imintji
+  track:
+    length_km: 72.8
+    points:
+      - {lat: -17.1502, lng: 125.3861}
+      - {lat: -17.0295, lng: 125.6362}
+      - {lat: -16.7986, lng: 125.8442}
+
+gibb-river-road-mount-barnett-to-ellenbrae:
+  name: 'Gibb River Road: Mount Barnett to Ellenbrae'
+  category: track
+  description: >-
+    The long, corrugated middle of the Gibb, through cattle country and past the Kalumburu turn-off.
+    Dry season only.
+  importance: 90
+  lat: -16.119
+  lng: 126.52
   time_zone: Australia/Perth
   nearest_town: Ngallagunda
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 306
+    length_km: 177.3
     points:
       - {lat: -16.7167, lng: 125.9275}
       - {lat: -16.119, lng: 126.52}
+      - {lat: -16.0014, lng: 127.0562}
+
+gibb-river-road-ellenbrae-to-el-questro:
+  name: 'Gibb River Road: Ellenbrae to El Questro'
+  category: track
+  description: >-
+    Fords the Durack, then the Pentecost River under the Cockburn Range. Crocodiles live here, so
+    never wade a crossing. Dry season only.
+  importance: 100
+  lat: -15.797
+  lng: 127.882
+  time_zone: Australia/Perth
+  nearest_town: Wyndham
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 136.5
+    points:
       - {lat: -16.0014, lng: 127.0562}
       - {lat: -15.797, lng: 127.882}
       - {lat: -15.9193, lng: 128.035}
@@ -117,7 +165,7 @@ silent-grove-campground:
   lng: 125.24826
   time_zone: Australia/Perth
   nearest_town: Imintji
-  park_name: King Leopold Ranges Conservation Park
+  park_name: Wunaamin Conservation Park
   osm_reference: node/1811194802
   facilities: {has_toilets: true, has_drinking_water: false, has_showers: true}
 
@@ -132,7 +180,7 @@ bell-gorge:
   lng: 125.207
   time_zone: Australia/Perth
   nearest_town: Imintji
-  park_name: King Leopold Ranges Conservation Park
+  park_name: Wunaamin Conservation Park
   osm_reference: node/4287965792
   facilities: {has_toilets: true}
 
@@ -187,6 +235,18 @@ drysdale-river-station:
   osm_reference: node/311943544
   facilities: {has_fuel: true}
 
+drysdale-river-station-campground:
+  name: Drysdale River Station Campground
+  category: campsite
+  description: >-
+    Homestead camp that breaks the drive to the Mitchell Plateau.
+  importance: 70
+  lat: -15.70204
+  lng: 126.3809
+  time_zone: Australia/Perth
+  nearest_town: Ngallagunda
+  osm_reference: node/316594339
+
 mitchell-falls-campground:
   name: Mitchell Falls Campground
   category: campsite
@@ -232,15 +292,15 @@ el-questro-campground:
   name: El Questro Campground
   category: campsite
   description: >-
-    Riverside camp on a huge property of gorges, thermal springs and 4WD tracks. A visitor permit is
-    needed.
+    Riverside camp on a huge property of gorges, thermal springs and 4WD tracks, with a store and
+    fuel in the dry season. A visitor permit is needed.
   importance: 90
   lat: -16.01
   lng: 127.98
   time_zone: Australia/Perth
   nearest_town: Wyndham
   osm_reference: node/316594343
-  facilities: {has_drinking_water: true, has_showers: true}
+  facilities: {has_drinking_water: true, has_showers: true, has_fuel: true}
 
 emma-gorge:
   name: Emma Gorge
@@ -330,7 +390,7 @@ purnululu-national-park-road:
   nearest_town: Warmun
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 41.8
+    length_km: 49.7
     points:
       - {lat: -17.43, lng: 127.993}
       - {lat: -17.388, lng: 128.1491}
@@ -769,12 +829,7 @@ conto-campground:
   nearest_town: Gnarabup
   park_name: Leeuwin-Naturaliste National Park
   osm_reference: way/310199076
-  facilities:
-    has_toilets: true
-    has_drinking_water: true
-    has_showers: false
-    allows_dogs: false
-    is_free: false
+  facilities: {has_toilets: true, has_showers: false, allows_dogs: false, is_free: false}
 
 pemberton:
   name: Pemberton
@@ -1007,3 +1062,52 @@ roebuck-plains-roadhouse:
   nearest_town: Broome
   osm_reference: way/542662323
   facilities: {has_fuel: true}
+
+kojonup:
+  name: Kojonup
+  category: town
+  description: >-
+    Sheep-farming town on the Albany Highway.
+  importance: 60
+  lat: -33.83426
+  lng: 117.15926
+  time_zone: Australia/Perth
+  osm_reference: node/226383304
+  facilities: {has_fuel: true}
+
+corrigin:
+  name: Corrigin
+  category: town
+  description: >-
+    Wheatbelt town on the inland road from Perth to Esperance.
+  importance: 60
+  lat: -32.33303
+  lng: 117.87606
+  time_zone: Australia/Perth
+  osm_reference: node/243391836
+  facilities: {has_fuel: true, has_diesel: true}
+
+leonora:
+  name: Leonora
+  category: town
+  description: >-
+    Gold town on the highway north of Kalgoorlie.
+  importance: 60
+  lat: -28.8845
+  lng: 121.33081
+  time_zone: Australia/Perth
+  osm_reference: node/109556735
+  facilities: {has_fuel: true, has_diesel: true}
+
+dongara:
+  name: Dongara
+  category: town
+  description: >-
+    Crayfishing town at the mouth of the Irwin River.
+  importance: 60
+  lat: -29.25081
+  lng: 114.9314
+  time_zone: Australia/Perth
+  is_coastal: true
+  osm_reference: node/35565081
+  facilities: {has_fuel: true, has_diesel: true}
