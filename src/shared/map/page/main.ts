@@ -11,7 +11,10 @@ import { createMap, type MapController } from './create-map';
 let controller: MapController | undefined;
 
 window.addEventListener('error', () => sendMessage({ type: 'failed' }));
-window.addEventListener('unhandledrejection', () => sendMessage({ type: 'failed' }));
+window.addEventListener('unhandledrejection', (event) => {
+  event.preventDefault();
+  sendMessage({ type: 'failed' });
+});
 
 subscribeToMessages((message) => {
   if (message.type === 'showBounds') controller?.showBounds(message.bounds);

@@ -44,7 +44,7 @@ const darkColors: MapColors = {
   dryLake: '#2B3A41',
   road: '#514C45',
   casing: '#1C1A18',
-  unrecordedRoad: '#4A443B',
+  unrecordedRoad: '#574F42',
   track: '#7D674B',
   border: '#6B6475',
   label: '#D3CBC0',
