@@ -1,5 +1,4 @@
 import {
-  buildMapOverlay,
   formatClockTime,
   formatDayDate,
   formatSurface,
@@ -20,15 +19,22 @@ import {
   joinDetails,
   type Units,
 } from '@/shared/lib';
-import type { MapOverlay } from '@/shared/map';
 
+import { buildDayOverlay } from './build-overlays';
 import { buildTotals } from './build-totals';
 import type { ExportDay, ExportLeg, ExportOptions, ExportStop } from './export-model';
 import { shortenPlaceName, summariseNames } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
-// A day's map draws this many stops of other days on each side, so its cost does not grow with the trip.
-const CONTEXT_STOP_COUNT = 3;
+const CATEGORIES_BY_SCENERY: Cover['category'][] = [
+  'track',
+  'swimming',
+  'lookout',
+  'campsite',
+  'town',
+  'other',
+  'fuel',
+];
 
 function buildLeg(leg: TimelineLeg, units: Units): ExportLeg {
   return {
@@ -86,41 +92,27 @@ function describeDay({ day, origin }: TimelineDay): Pick<ExportDay, 'title' | 's
   };
 }
 
-function buildDayOverlay(
-  { day, stops, origin }: TimelineDay,
-  timeline: Timeline,
-): MapOverlay | null {
-  const [firstStop] = stops;
-  if (!firstStop) {
-    const originStops = timeline.stops.filter((entry) => entry.stop === origin);
-    return (
-      origin &&
-      buildMapOverlay({ ...timeline, stops: originStops.map((entry) => ({ ...entry, leg: null })) })
-    );
-  }
-  const startIndex = firstStop.number - 1;
-  const nearbyStops = timeline.stops.slice(
-    Math.max(0, startIndex - CONTEXT_STOP_COUNT),
-    startIndex + stops.length + CONTEXT_STOP_COUNT,
+/** Pictures the day's most scenic stop whose category differs from that of the previous day. */
+function chooseDayCover({ day, origin }: TimelineDay, previousCover: Cover): Cover {
+  const candidates = CATEGORIES_BY_SCENERY.flatMap((category) =>
+    day.stops.filter((stop) => stop.category === category),
   );
-  return buildMapOverlay({ ...timeline, stops: nearbyStops }, { dayIndex: day.index });
-}
-
-/** Prefers a track, lookout or swimming spot, so that the days do not all show a campsite. */
-function chooseDayCover({ day, origin }: TimelineDay, defaultCover: Cover): Cover {
-  const highlight = day.stops.find((stop) =>
-    ['track', 'lookout', 'swimming'].includes(stop.category),
-  );
-  const { landscape, category } = highlight ?? day.stops.at(-1) ?? origin ?? defaultCover;
+  const { landscape, category } =
+    candidates.find((stop) => stop.category !== previousCover.category) ??
+    candidates[0] ??
+    origin ??
+    previousCover;
   return { landscape, category };
 }
 
 export function buildDays(
   timeline: Timeline,
-  defaultCover: Cover,
+  itineraryCover: Cover,
   options: ExportOptions,
 ): ExportDay[] {
+  let cover = itineraryCover;
   return timeline.days.map((timelineDay) => {
+    cover = chooseDayCover(timelineDay, cover);
     const { day, date, origin, departure, sunset, stops } = timelineDay;
     const arrival = stops.at(-1)?.arrival ?? null;
     return {
@@ -128,7 +120,7 @@ export function buildDays(
       label: `Day ${day.index + 1}`,
       shortDateText: date && formatDayDate(date, 'short'),
       longDateText: date && formatDayDate(date, 'long'),
-      cover: chooseDayCover(timelineDay, defaultCover),
+      cover,
       totals: stops.some((entry) => entry.leg)
         ? buildTotals(timelineDay.totals, options.units)
         : null,

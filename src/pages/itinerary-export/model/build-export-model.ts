@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
 import {
-  buildMapOverlay,
   chooseCoverArt,
   formatDateRange,
   formatDayDate,
@@ -14,6 +13,7 @@ import { formatCount, joinDetails } from '@/shared/lib';
 import { buildDays } from './build-days';
 import { buildFuelPlan } from './build-fuel-plan';
 import { buildIntentions } from './build-intentions';
+import { buildOverviewOverlay } from './build-overlays';
 import { buildTotals } from './build-totals';
 import { buildWarnings } from './build-warnings';
 import type { ExportModel, ExportOptions } from './export-model';
@@ -67,7 +67,7 @@ export function buildExportModel(timeline: Timeline, options: ExportOptions): Ex
     overnightNamesText: summariseNames([...overnightNames]),
     notes: options.includesNotes ? itinerary.notes : '',
     days: buildDays(timeline, cover, options),
-    mapOverlay: buildMapOverlay(timeline),
+    mapOverlay: buildOverviewOverlay(timeline),
     fuelPlan: buildFuelPlan(timeline, options.units),
     warnings: buildWarnings(timeline, options.units),
     intentions: options.includesIntentions ? buildIntentions(timeline) : null,

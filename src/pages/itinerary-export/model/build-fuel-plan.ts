@@ -12,6 +12,9 @@ import type { ExportFuelGap, ExportFuelPlan, FuelMarker } from './export-model';
 import { shortenPlaceName } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
+// A town and its roadhouse are drawn as one fill.
+const MIN_DRAWN_GAP_KM = 1;
+
 function formatRoutePosition(distanceKm: number, units: Units): string {
   return units === 'metric'
     ? `km ${Math.round(distanceKm)}`
@@ -78,6 +81,8 @@ export function buildFuelPlan({ fuelPlan, stops }: Timeline, units: Units): Expo
     ...describeFuelPlan(fuelPlan, units),
     isWithinRange: fuelPlan.status === 'withinRange',
     longestGapText: formatRouteDistance({ ...fuelPlan.longestGap, isApproximate }, units),
-    gaps,
+    gaps: gaps.filter(
+      ({ start, end }) => end.distanceFromStartKm - start.distanceFromStartKm >= MIN_DRAWN_GAP_KM,
+    ),
   };
 }

@@ -85,7 +85,14 @@ export function buildPageHeading(
   titleWidthPt = CONTENT_WIDTH_PT,
 ): Block {
   const titleLines = layOutFittedText(title, ['title', 'figure'], titleWidthPt);
-  return stackBlocks([buildLineBlock(eyebrow, 'eyebrow'), ...titleLines], 10);
+  // A title in the smaller style keeps the baseline of the larger one.
+  const paddingPt = Math.max(0, TEXT_STYLES.title.lineHeightPt - sumHeightsPt(titleLines));
+  const eyebrowLine = markup`<div style="padding-bottom:${paddingPt}pt">${renderLine(eyebrow, 'eyebrow')}</div>`;
+  const eyebrowBlock = {
+    heightPt: TEXT_STYLES.eyebrow.lineHeightPt + paddingPt,
+    content: eyebrowLine,
+  };
+  return stackBlocks([eyebrowBlock, ...titleLines], 10);
 }
 
 export function buildSectionHeading(title: string, aside?: Markup): Block {

@@ -14,7 +14,7 @@ import { renderSurfaceBar } from '../surface-bar';
 const TIME_WIDTH_PT = 56;
 const TEXT_LEFT_PT = 90;
 const TEXT_WIDTH_PT = 352;
-const SURFACE_TEXT_WIDTH_PT = 232;
+const SURFACE_TEXT_WIDTH_PT = 240;
 const QR_CODE_SIZE_PT = 58;
 const STOP_PADDING_PT = 9.5;
 const MIN_STOP_HEIGHT_PT = QR_CODE_SIZE_PT + STOP_PADDING_PT;
@@ -41,7 +41,7 @@ export const STOP_LIST_CSS = `
 .indented { padding-left: ${TEXT_LEFT_PT}pt; }
 .leg { gap: 6pt; }
 .leg .icon { color: ${textSecondary}; }
-.leg > .label { min-width: 72pt; }
+.leg > .label { min-width: 94pt; }
 .leg .grow { border-top: 0.75pt solid ${outline}; }
 .stop-name { display: flex; gap: 6pt; }
 .overnight-badge {
