@@ -57,9 +57,7 @@ def upgrade() -> None:
     )
     op.create_index("ix_places_importance", "places", ["importance", "id"])
     op.create_index("ix_places_rating", "places", ["rating_avg", "importance", "id"])
-    op.create_index(
-        "ix_places_position", "places", [sa.text("point(lng, lat)")], postgresql_using="gist"
-    )
+    op.create_index("ix_places_position", "places", ["lat", "lng"])
     op.create_index("ix_places_name_keywords", "places", ["name_keywords"], postgresql_using="gin")
     op.create_index("ix_places_keywords", "places", ["keywords"], postgresql_using="gin")
 

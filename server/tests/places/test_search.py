@@ -95,7 +95,7 @@ async def test_words_combine_name_town_and_category(create_place, search_names):
     await create_place("Ampol", category="fuel", nearest_town="Scone")
     await create_place("BP", category="fuel", nearest_town="Dungog")
 
-    assert await search_names(q="fuel scone") == ["Ampol"]
+    assert await search_names(q="fuel near Scone") == ["Ampol"]
 
 
 async def test_ranks_exact_then_curated_then_other_names(create_place, search_names):

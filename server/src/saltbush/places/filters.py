@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, cast, false
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from saltbush.places.models import Place
-from saltbush.places.names import ABBREVIATIONS, normalise_name, split_words
+from saltbush.places.names import ABBREVIATIONS, STOP_WORDS, normalise_name, split_words
 from saltbush.places.regions import find_region
 from saltbush.places.schemas import (
     Category,
@@ -49,17 +49,23 @@ def build_query_filters(query: PlaceQuery) -> dict[FilterName, Filter]:
 
 def format_tsquery(phrase: str) -> str:
     """Requires each word of `phrase` as a prefix or, if it is an abbreviation, written out."""
+    words = split_words(phrase)
     return " & ".join(
         f"({word}:* | {ABBREVIATIONS[word].replace(' ', ' & ')})"
         if word in ABBREVIATIONS
         else f"{word}:*"
-        for word in split_words(phrase)
+        for word in words
+        # The last word may be unfinished: "in" starts Innamincka.
+        if word not in STOP_WORDS or word == words[-1]
     )
 
 
 def build_rank_filters(phrases: Sequence[str]) -> list[Filter]:
     """Returns the ways in which a place can match one of `phrases`, best first."""
-    tsquery_text = " | ".join(format_tsquery(phrase) for phrase in phrases)
+    # A phrase that extends another adds no match, only cost.
+    tsquery_text = " | ".join(
+        format_tsquery(phrase) for phrase in phrases if phrase[:-1] not in phrases
+    )
     if not tsquery_text:
         return [false()]
     tsquery = cast(tsquery_text, TSQUERY)

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import Dialect, ForeignKey, Index, Text, TypeDecorator, func, text
+from sqlalchemy import Dialect, ForeignKey, Index, Text, TypeDecorator, func
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -46,7 +46,7 @@ class Place(Base):
     __table_args__ = (
         Index("ix_places_importance", "importance", "id"),
         Index("ix_places_rating", "rating_avg", "importance", "id"),
-        Index("ix_places_position", text("point(lng, lat)"), postgresql_using="gist"),
+        Index("ix_places_position", "lat", "lng"),
         Index("ix_places_name_keywords", "name_keywords", postgresql_using="gin"),
         Index("ix_places_keywords", "keywords", postgresql_using="gin"),
     )

@@ -16,6 +16,7 @@ ABBREVIATIONS = {
     "stn": "station",
     "trk": "track",
 }
+STOP_WORDS = {"and", "around", "at", "in", "near", "of", "the"}
 APOSTROPHES_AND_ACCENTS = re.compile("['`\u2018\u2019\u02bc\u0300-\u036f]")
 
 

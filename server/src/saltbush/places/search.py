@@ -1,6 +1,6 @@
 """Finds, ranks and pages places."""
 
-from collections.abc import Collection
+from collections.abc import Awaitable, Callable, Collection
 from itertools import combinations
 from typing import NamedTuple, Self
 from uuid import UUID
@@ -20,7 +20,7 @@ from saltbush.places.schemas import (
     PlaceQuery,
     PlaceRead,
 )
-from saltbush.places.typos import find_corrections
+from saltbush.places.typos import find_corrections, find_unknown_word
 from saltbush.places.visibility import build_visibility_filter
 
 MAX_PIN_COUNT = 1000
@@ -60,23 +60,24 @@ class PlaceSearch:
         return [self.visibility_filter, *(self.query_filters[name] for name in kept_names)]
 
     async def has_match(self, omitted_names: Collection[FilterName]) -> bool:
-        statement = select(Place.id).where(
-            *self.get_filters(omitted_names), or_(*self.rank_filters)
-        )
-        # Without an order, PostgreSQL would scan the table in the hope of an early match.
-        return (
-            await self.session.scalar(statement.order_by(*map(desc, IMPORTANCE_COLUMNS)).limit(1))
-            is not None
-        )
+        matches = select(Place.id).where(*self.get_filters(omitted_names), or_(*self.rank_filters))
+        # Without MATERIALIZED, PostgreSQL expects an early match and scans the whole table.
+        statement = select(matches.cte().prefix_with("MATERIALIZED")).limit(1)
+        return await self.session.scalar(statement) is not None
 
-    async def correct_typo(self) -> bool:
-        """Switches to the corrections of text that matches no place even without filters."""
-        if not self.text or await self.has_match(omitted_names=self.query_filters):
-            return False
-        corrections = await find_corrections(self.session, normalise_name(self.text))
-        if corrections:
-            self.rank_filters = build_rank_filters(corrections)
-        return bool(corrections)
+    async def fetch_with_correction[Item](
+        self, fetch_items: Callable[[], Awaitable[list[Item]]]
+    ) -> list[Item]:
+        """Corrects one typo if the text matches no place even without the other filters."""
+        phrase = normalise_name(self.text)
+        unknown_word = await find_unknown_word(self.session, phrase) if phrase else None
+        if unknown_word is None:
+            items = await fetch_items()
+            if items or await self.has_match(omitted_names=self.query_filters):
+                return items
+        corrections = await find_corrections(self.session, phrase, unknown_word)
+        self.rank_filters = build_rank_filters(corrections)
+        return await fetch_items()
 
     async def find_blocking_filters(self) -> list[FilterName]:
         """Returns the fewest filters whose removal gives a match."""
@@ -122,9 +123,7 @@ async def search_places(
     session: AsyncSession, query: PagedPlaceQuery, *, is_premium: bool
 ) -> PlacePage:
     search = PlaceSearch(session, query, is_premium=is_premium)
-    results = await search.fetch_places(query)
-    if not results and await search.correct_typo():
-        results = await search.fetch_places(query)
+    results = await search.fetch_with_correction(lambda: search.fetch_places(query))
     return PlacePage(
         items=[PlaceRead.model_validate(place) for _, place in results[: query.limit]],
         next_cursor=str(results[query.limit - 1][0]) if len(results) > query.limit else None,
@@ -135,7 +134,5 @@ async def search_places(
 async def search_pins(session: AsyncSession, query: PlaceQuery, *, is_premium: bool) -> PlacePins:
     """Returns the positions of the `MAX_PIN_COUNT` most important matches."""
     search = PlaceSearch(session, query, is_premium=is_premium)
-    pins = await search.fetch_pins(MAX_PIN_COUNT + 1)
-    if not pins and await search.correct_typo():
-        pins = await search.fetch_pins(MAX_PIN_COUNT + 1)
+    pins = await search.fetch_with_correction(lambda: search.fetch_pins(MAX_PIN_COUNT + 1))
     return PlacePins(items=pins[:MAX_PIN_COUNT], is_truncated=len(pins) > MAX_PIN_COUNT)

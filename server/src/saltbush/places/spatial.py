@@ -1,4 +1,4 @@
-"""SQL expressions over the GiST index of place positions."""
+"""SQL expressions over the index of place positions."""
 
 import math
 from collections.abc import Sequence
@@ -15,7 +15,6 @@ from saltbush.places.schemas import Region
 
 EARTH_RADIUS_KM = 6371.0
 MAX_CORRIDOR_BOX_COUNT = 40
-PLACE_POINT = func.point(Place.lng, Place.lat)
 
 
 def build_bounds_filter(
@@ -25,11 +24,9 @@ def build_bounds_filter(
     lat_margin = margin_km / KM_PER_DEGREE
     polemost_lat = min(max(abs(south), abs(north)) + lat_margin, 89)
     lng_margin = lat_margin / math.cos(math.radians(polemost_lat))
-    box = func.box(
-        func.point(west - lng_margin, south - lat_margin),
-        func.point(east + lng_margin, north + lat_margin),
-    )
-    return PLACE_POINT.bool_op("<@")(box)
+    # PostgreSQL estimates ranges from statistics, but assumes that any GiST box is small.
+    is_within_lat = Place.lat.between(south - lat_margin, north + lat_margin)
+    return is_within_lat & Place.lng.between(west - lng_margin, east + lng_margin)
 
 
 def build_distance_km(centre: Position) -> ColumnElement[float]:
