@@ -21,14 +21,12 @@ export {
   countCalendarDaysBetween,
   getCalendarDate,
   getMinuteOfDay,
-  resolveLocalTime,
   toZonedTime,
   type ZonedTime,
 } from './lib/zoned-time';
 export type { Day, Itinerary, ItineraryEdit, PlaceSnapshot, Stop } from './model/itinerary';
 export { buildStraightLeg, listLegRequests, type LegRequest } from './model/legs/leg-requests';
 export {
-  ItineraryLimitError,
   MAX_NOTE_LENGTH,
   MAX_STAY_DURATION_MIN,
   MAX_STOP_NAME_LENGTH,

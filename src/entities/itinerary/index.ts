@@ -19,7 +19,6 @@ export {
   createItinerary,
   createItineraryFromPlan,
   createStop,
-  type PlanContent,
 } from './model/factories';
 export { EMPTY_HISTORY, ItineraryStore } from './model/store/itinerary-store';
 export { confirmAndAddItinerary, runWithinLimits } from './model/confirm-and-add';

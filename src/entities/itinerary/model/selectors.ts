@@ -24,10 +24,6 @@ export function findPreviousStop(itinerary: Itinerary, stopId: string): Stop | n
   return stops[stops.findIndex(({ id }) => id === stopId) - 1] ?? null;
 }
 
-export function findDaysWithPlace(itinerary: Itinerary, placeId: string): Day[] {
-  return itinerary.days.filter((day) => day.stops.some((stop) => stop.placeId === placeId));
-}
-
 /** Returns the states that the stops lie in, in the order first visited. */
 export function listStates(itinerary: Itinerary): State[] {
   return [...new Set(listStops(itinerary).flatMap((stop) => stop.state ?? []))];
