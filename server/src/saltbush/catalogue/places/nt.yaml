@@ -339,6 +339,7 @@ old-ghan-track:
   lng: 134.2581
   time_zone: Australia/Darwin
   nearest_town: Titjikala
+  osm_name: Old Ghan
   facilities: {requires_four_wheel_drive: true}
   track:
     length_km: 133.8
