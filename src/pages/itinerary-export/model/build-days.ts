@@ -92,7 +92,7 @@ function describeDay({ day, origin }: TimelineDay): Pick<ExportDay, 'title' | 's
   };
 }
 
-/** Pictures the day's most scenic stop whose category differs from that of the previous day. */
+/** Returns the cover of the day's most scenic stop whose category differs from that of the previous day. */
 function chooseDayCover({ day, origin }: TimelineDay, previousCover: Cover): Cover {
   const candidates = CATEGORIES_BY_SCENERY.flatMap((category) =>
     day.stops.filter((stop) => stop.category === category),

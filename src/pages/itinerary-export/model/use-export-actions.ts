@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 
-import { useCapabilityGuard } from '@/entities/entitlement';
+import { useCapabilityGuard, useHasCapability } from '@/entities/entitlement';
 import { useDevice, type ExportFile } from '@/shared/device';
 import { formatCount } from '@/shared/lib';
 import { showDialog, showToast } from '@/shared/ui';
@@ -15,7 +15,11 @@ import type { PdfState } from './use-pdf-html';
 
 export type ExportAction = 'sharePdf' | 'shareGpx' | 'saveImages' | 'shareImages';
 
+// iOS cannot present the share sheet while the paywall is still closing.
+const PAYWALL_DISMISSAL_MS = 700;
+
 type ExportActions = {
+  isLocked: boolean;
   runAction: (action: ExportAction) => void;
   runningAction: ExportAction | null;
   failedAction: ExportAction | null;
@@ -28,6 +32,7 @@ export function useExportActions(
   pdf: PdfState,
 ): ExportActions {
   const { fileExporter, photoLibrary, shareFile } = useDevice();
+  const isLocked = !useHasCapability('export');
   const guardExport = useCapabilityGuard('export');
   const { captureRequest, captureImage } = useImageCapture();
   const baseName = buildFileBaseName(model.title);
@@ -94,12 +99,21 @@ export function useExportActions(
 
   // The task is bound at the press, so that one deferred by the paywall exports what was previewed.
   const mutation = useMutation({
-    mutationFn: (task: { action: ExportAction; run: () => Promise<void> }) => task.run(),
+    mutationFn: (task: { action: ExportAction; runTask: () => Promise<void> }) => task.runTask(),
     networkMode: 'always',
   });
+
+  function runAction(action: ExportAction): void {
+    async function runTask(): Promise<void> {
+      if (isLocked) await new Promise((resolve) => setTimeout(resolve, PAYWALL_DISMISSAL_MS));
+      await performAction(action);
+    }
+    guardExport(() => mutation.mutate({ action, runTask }));
+  }
+
   return {
-    runAction: (action) =>
-      guardExport(() => mutation.mutate({ action, run: () => performAction(action) })),
+    isLocked,
+    runAction,
     runningAction: mutation.isPending ? mutation.variables.action : null,
     failedAction: mutation.isError ? mutation.variables.action : null,
     captureRequest,

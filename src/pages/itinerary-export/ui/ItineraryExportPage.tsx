@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHasCapability } from '@/entities/entitlement';
 import { useItinerary, useTimeline, type Timeline } from '@/entities/itinerary';
 import { useIsOffline } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
@@ -26,7 +25,6 @@ function TimelineExport({
 }): ReactNode {
   const units = useUnits();
   const isOffline = useIsOffline();
-  const canExport = useHasCapability('export');
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [options, setOptions] = useState({ includesNotes: true, includesIntentions: true });
 
@@ -36,7 +34,7 @@ function TimelineExport({
   );
   const images = useMemo(() => layOutImages(model), [model]);
   const { pdf, retryBuild } = usePdfHtml(timeline.isRouting ? null : model);
-  const { runAction, runningAction, failedAction, captureRequest } = useExportActions(
+  const { isLocked, runAction, runningAction, failedAction, captureRequest } = useExportActions(
     model,
     images,
     pdf,
@@ -54,7 +52,7 @@ function TimelineExport({
         isRouting={timeline.isRouting}
         unroutedLegCount={timeline.unroutedLegCount}
         isOffline={isOffline}
-        isLocked={!canExport}
+        isLocked={isLocked}
         runningAction={runningAction}
         failedAction={failedAction}
         onFormatChange={setFormat}

@@ -4,6 +4,7 @@ import { joinDetails } from '@/shared/lib';
 import type { ExportDay, ExportModel, ExportTotals } from '../../../model/export-model';
 import { markup, trustMarkup, type Markup } from '../../markup';
 import { attachHeader } from '../../paginate';
+import { measureTextWidthPt } from '../../text-layout';
 import type { Block } from '../block';
 import {
   buildSpacer,
@@ -13,27 +14,57 @@ import {
   renderTruncatedLine,
   stackBlocks,
 } from '../elements';
-import type { TextStyleName } from '../metrics';
+import { CONTENT_WIDTH_PT, TEXT_STYLES, type TextStyleName } from '../metrics';
 
-const COLUMNS = [
+type Column = { title: string; widthPt: number };
+type CellValue = string | null;
+
+const MIN_COLUMNS: Column[] = [
   { title: 'Distance', widthPt: 54 },
   { title: 'Unsealed', widthPt: 56 },
   { title: 'Drive time', widthPt: 68 },
   { title: 'Arrive', widthPt: 56 },
   { title: 'Sunset', widthPt: 52 },
 ];
-const TITLE_WIDTH_PT = 178;
+const COLUMN_SPACING_PT = 9;
+const THUMBNAIL_SIZE_PT = 43.5;
 
 export const DAY_TABLE_CSS = `
-.day-thumbnail { width: 43.5pt; height: 43.5pt; margin-right: 9pt; border-radius: 7pt; }
+.day-thumbnail {
+  width: ${THUMBNAIL_SIZE_PT}pt; height: ${THUMBNAIL_SIZE_PT}pt;
+  margin-right: ${COLUMN_SPACING_PT}pt; border-radius: 7pt;
+}
 .day-cell { text-align: right; }
 `;
 
-function layOutCells(values: (string | null)[], style: TextStyleName): Block {
-  const cells = COLUMNS.map(({ widthPt }, index) => {
-    // A no-break space keeps each number on the line of its unit.
-    const value = values[index]?.replace(/(\d) /g, '$1\u00A0') ?? MISSING_VALUE;
-    const text = stackBlocks(layOutText(value, style, widthPt));
+/** Joins each number to its unit with a no-break space. */
+function formatCell(value: CellValue | undefined): string {
+  return value?.replace(/(\d) /g, '$1\u00A0') ?? MISSING_VALUE;
+}
+
+function listTotalValues(totals: ExportTotals | null): CellValue[] {
+  if (!totals) return [null, null, null];
+  const { distanceText, unsealedText, unrecordedText, durationText } = totals;
+  return [
+    distanceText,
+    unrecordedText ? `${unsealedText}\n+${unrecordedText}*` : unsealedText,
+    durationText && durationText.replaceAll(' ', '\u00A0'),
+  ];
+}
+
+/** Widens each column to fit its total, which is its largest value. */
+function fitColumns(totalValues: CellValue[]): Column[] {
+  return MIN_COLUMNS.map(({ title, widthPt }, index) => {
+    const wordWidthsPt = formatCell(totalValues[index])
+      .split(/[ \n]/)
+      .map((word) => measureTextWidthPt(word, TEXT_STYLES.strong) + COLUMN_SPACING_PT);
+    return { title, widthPt: Math.max(widthPt, ...wordWidthsPt) };
+  });
+}
+
+function layOutCells(columns: Column[], values: CellValue[], style: TextStyleName): Block {
+  const cells = columns.map(({ widthPt }, index) => {
+    const text = stackBlocks(layOutText(formatCell(values[index]), style, widthPt));
     return {
       ...text,
       content: markup`<div class="day-cell" style="width:${widthPt}pt">${text.content}</div>`,
@@ -42,33 +73,27 @@ function layOutCells(values: (string | null)[], style: TextStyleName): Block {
   return { ...stackBlocks(cells), heightPt: Math.max(...cells.map((cell) => cell.heightPt)) };
 }
 
-function listTotalValues(totals: ExportTotals): (string | null)[] {
-  const { distanceText, unsealedText, unrecordedText, durationText } = totals;
-  return [
-    distanceText,
-    unrecordedText ? `${unsealedText}\n+${unrecordedText}*` : unsealedText,
-    durationText,
-  ];
-}
-
 function renderRow(className: string, firstCell: Markup, cells: Block): Markup {
   return markup`<div class="row ${className}"><div class="row grow">${firstCell}</div>${cells.content}</div>`;
 }
 
-function buildDayRow(day: ExportDay, dayIndex: number): Block {
+function buildDayRow(day: ExportDay, dayIndex: number, columns: Column[]): Block {
   const artSvg = buildCoverSvg({ ...day.cover, crop: 'thumbnail', idPrefix: `day-${dayIndex}` });
-  const title = stackBlocks(layOutText(day.title, 'entry', TITLE_WIDTH_PT));
+  const titleWidthPt = columns.reduce(
+    (remainingPt, column) => remainingPt - column.widthPt,
+    CONTENT_WIDTH_PT - THUMBNAIL_SIZE_PT - COLUMN_SPACING_PT,
+  );
+  const title = stackBlocks(layOutText(day.title, 'entry', titleWidthPt));
   const firstCell = markup`<div class="picture day-thumbnail">${trustMarkup(artSvg)}</div>
     <div>
       ${renderLine(joinDetails(day.label, day.shortDateText), 'caption')}
       ${title.content}
-      ${day.subtitle && renderTruncatedLine(day.subtitle, 'caption', TITLE_WIDTH_PT)}
+      ${day.subtitle && renderTruncatedLine(day.subtitle, 'caption', titleWidthPt)}
     </div>`;
-  const totalValues = day.totals ? listTotalValues(day.totals) : [null, null, null];
-  const cells = layOutCells([...totalValues, day.arrivalText, day.sunsetText], 'body');
+  const values = [...listTotalValues(day.totals), day.arrivalText, day.sunsetText];
   return {
     heightPt: Math.max(title.heightPt + 38, 59),
-    content: renderRow('ruled', firstCell, cells),
+    content: renderRow('ruled', firstCell, layOutCells(columns, values, 'body')),
   };
 }
 
@@ -83,23 +108,29 @@ function buildFootnoteBlock({ totals, roadDataText }: ExportModel): Block {
 }
 
 export function layOutDayTable(model: ExportModel): Block[] {
-  const { days, totals } = model;
-  const headerCells = layOutCells(
-    COLUMNS.map((column) => column.title),
-    'label',
-  );
+  const totalValues = [...listTotalValues(model.totals), '', ''];
+  const columns = fitColumns(totalValues);
+  const titles = columns.map((column) => column.title);
   const header = {
     heightPt: 23,
-    content: renderRow('table-header', renderLine('Day', 'label'), headerCells),
+    content: renderRow(
+      'table-header',
+      renderLine('Day', 'label'),
+      layOutCells(columns, titles, 'label'),
+    ),
   };
-  const totalCells = layOutCells([...listTotalValues(totals), '', ''], 'strong');
+  const dayRows = model.days.map((day, dayIndex, days) => ({
+    ...buildDayRow(day, dayIndex, columns),
+    keepsWithNext: dayIndex === days.length - 1,
+  }));
+  const totalCells = layOutCells(columns, totalValues, 'strong');
   const totalRow = {
     heightPt: totalCells.heightPt + 15,
     content: renderRow('ruled', renderLine('Whole trip', 'strong'), totalCells),
     keepsWithNext: true,
   };
   return [
-    ...attachHeader(header, [...days.map(buildDayRow), totalRow]),
+    ...attachHeader(header, [...dayRows, totalRow]),
     buildSpacer(4),
     buildFootnoteBlock(model),
   ];

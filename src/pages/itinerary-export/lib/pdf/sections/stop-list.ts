@@ -35,7 +35,7 @@ export const STOP_LIST_CSS = `
   position: relative; display: flex; justify-content: center;
   width: 18pt; padding: 2.5pt 0; background: ${surface};
 }
-.timeline-marker .marker { flex: none; width: auto; min-width: 18pt; padding: 0 2pt; }
+.timeline-marker .marker { flex: none; width: auto; min-width: 18pt; padding: 0.75pt 2pt 0; }
 .timeline-time { width: ${TEXT_LEFT_PT - 18}pt; padding-left: 10.5pt; }
 .timeline-time, .timeline-row .grow { position: relative; }
 .indented { padding-left: ${TEXT_LEFT_PT}pt; }
