@@ -63,3 +63,14 @@ export async function openApp(
   await page.goto(options.path ?? '/');
   return account;
 }
+
+/** Requests a link for a new address from the sign-in screen, and returns the received e-mail. */
+export async function requestSignInLink(page: Page) {
+  const address = `${randomUUID().slice(0, 8)}@saltbush.test`;
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).tap();
+  await page.getByRole('textbox', { name: 'Email address' }).fill(address);
+  await page.getByRole('button', { name: 'Send link' }).tap();
+  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+  const emails = await (await page.request.get(`${API_URL}/dev/mailbox`)).json();
+  return emails.find(({ recipient }) => recipient === address);
+}

@@ -24,8 +24,9 @@ export async function handleRefusedRequest(
   const requiredTier = REQUIRED_TIERS[error.code];
 
   if (error.status === 401) {
-    const shouldOpenSignIn = getSession().user ? !isSyncRequest : isUserAction;
-    await expireSession(tokenStorage);
+    const wasSignedIn = getSession().user !== null;
+    const shouldOpenSignIn = wasSignedIn ? !isSyncRequest : isUserAction;
+    if (wasSignedIn) await expireSession(tokenStorage);
     if (shouldOpenSignIn) runWhenNavigationReady(() => navigationRef.navigate('SignIn'));
   } else if (requiredTier) {
     await checkEntitlement(billing).catch(() => undefined);

@@ -1,5 +1,4 @@
 export { openStoreSubscriptions, STORE_NAME } from './lib/store-subscriptions';
-export type { CachedEntitlement } from './model/cached-entitlement';
 export {
   FREE_DAY_LIMIT,
   getMinimumTier,

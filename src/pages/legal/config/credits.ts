@@ -10,12 +10,12 @@ export const CREDITS: Record<string, Credit[]> = {
     },
     {
       name: 'Open-Meteo',
-      description: 'Weather and sea conditions. CC BY 4.0.',
+      description: 'Weather and sea conditions. CC\u00a0BY\u00a04.0.',
       url: 'https://open-meteo.com/',
     },
     {
       name: 'GeoNames',
-      description: 'Town names on the overview map. CC BY 4.0.',
+      description: 'Town names on the overview map. CC\u00a0BY\u00a04.0.',
       url: 'https://www.geonames.org/',
     },
     {
