@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import {
   expectOutline,
   getButton,
+  getMapPin,
   getStopCard,
   openEditor,
   pickPlace,
@@ -65,4 +66,22 @@ test('reversing a track reroutes its leg', async ({ page }) => {
   await tapSheetButton(page, /^Drive it the other way/);
 
   await expect.poll(() => readRoutedKm(page)).toBeGreaterThan(forwardKm);
+});
+
+test('a map link pasted into the search field adds a custom location', async ({ page }) => {
+  await getButton(page, 'Add stop').tap();
+  await page.getByRole('searchbox').fill('https://maps.google.com/?q=-32.05,150.87');
+  await tapSheetButton(page, 'Drop a pin at -32.05000, 150.87000');
+  await tapSheetButton(page, 'Add to Day 1');
+
+  await expectOutline(page, ['Day 1', 'Gloucester', 'Moonan Flat', 'Dropped pin']);
+});
+
+test('a fuel pin on the map is added to its leg', async ({ page }) => {
+  await getButton(page, 'Show more map').tap();
+  await page.getByRole('checkbox', { name: 'Fuel' }).tap();
+  await getMapPin(page, 'EG Ampol Gloucester').dispatchEvent('click');
+  await tapSheetButton(page, 'Add to Day 1');
+
+  await expectOutline(page, ['Day 1', 'Gloucester', 'EG Ampol Gloucester', 'Moonan Flat']);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getRouteSummary, openEditor } from './support/editor';
+import { getButton, getMapPin, getRouteSummary, openEditor } from './support/editor';
 
 test.beforeEach(async ({ page }) => {
   await openEditor(page, { days: [['Gloucester', 'Polblue Campground'], ['Lake Glenbawn']] });
@@ -20,4 +20,14 @@ test('a listed stop is selected on the map and opens its place', async ({ page }
   await getButton(page, /^Stop 2 · Day 1.*About this place/).tap();
 
   await expect(page).toHaveURL(/\/places\//);
+});
+
+test('the map numbers the stops', async ({ page }) => {
+  await expect(getMapPin(page, 'Stop 3: Lake Glenbawn')).toBeVisible();
+});
+
+test('the fuel toggle shows the fuel stops beside the route', async ({ page }) => {
+  await page.getByRole('checkbox', { name: 'Fuel' }).tap();
+
+  await expect(getMapPin(page, 'EG Ampol Gloucester')).toBeVisible();
 });

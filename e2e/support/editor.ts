@@ -23,6 +23,10 @@ export function getRouteSummary(page: Page) {
   return getButton(page, /^Route summary:/);
 }
 
+export function getMapPin(page: Page, name: string) {
+  return page.frameLocator('iframe[title="Map"]:visible').getByRole('button', { name });
+}
+
 /** Returns the name of each rendered day heading and stop, in list order. */
 export async function readOutline(page: Page) {
   const labels = await getButton(getStopList(page), /^(Day \d+:|Stop \d+,)/).evaluateAll(

@@ -1,3 +1,4 @@
+export { findFuelStop } from './lib/find-fuel-stop';
 export { summariseSurface } from './lib/summarise-surface';
 export { useRouteOverlay } from './model/use-route-overlay';
 export { DayPills } from './ui/DayPills';

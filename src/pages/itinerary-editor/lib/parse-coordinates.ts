@@ -153,3 +153,8 @@ export function parseCoordinates(input: string): CoordinatesParseResult {
   const errorMessage = angles.map(findAngleError).find(Boolean);
   return errorMessage ? { errorMessage } : resolveAngles(angles);
 }
+
+/** Returns true when `input` is a link or has a degree sign or decimals, unlike any place name. */
+export function resemblesCoordinates(input: string): boolean {
+  return /https?:\/\/|°|\d\.\d{2}/.test(input);
+}

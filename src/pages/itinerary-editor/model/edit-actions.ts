@@ -87,7 +87,7 @@ export function createEditActions(itineraryId: string): EditActions {
     applyEdit,
     applyFix: (fix) =>
       applyEdit((itinerary) => applyWarningFix(itinerary, fix), { message: describeFix(fix) }),
-    addDay: () => applyEdit(addDay),
+    addDay: () => applyEdit(addDay, { message: 'Day added', icon: 'calendar-plus' }),
     addStop: (place, destination) =>
       applyEdit((itinerary) => addStop(itinerary, createStop(place), destination), {
         message: `${place.name} added`,

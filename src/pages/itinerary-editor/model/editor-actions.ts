@@ -17,6 +17,7 @@ export type EditorSheet =
   | { kind: ItinerarySheetKind }
   | { kind: DaySheetKind; dayId: string }
   | { kind: StopSheetKind; stopId: string }
+  | { kind: 'fuelStop'; placeId: string; dayIndex: number | null }
   | { kind: 'addStop' | 'customLocation'; destination: StopDestination; position?: Coordinates };
 
 /** The toast that confirms an edit and offers to undo it. */

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { StopDestination } from '@/entities/itinerary';
+import { hideToast } from '@/shared/ui';
 
 import type { EditorActions, EditorSheet, PageActions } from './editor-actions';
 
@@ -23,7 +24,11 @@ export function useEditorState(pageActions: PageActions, dayCount: number): Edit
   const actions = useMemo<EditorActions>(
     () => ({
       ...pageActions,
-      openSheet: setSheet,
+      openSheet: (newSheet) => {
+        // A toast's Undo button would cover the sheet's last button.
+        hideToast();
+        setSheet(newSheet);
+      },
       closeSheet: () => setSheet(null),
       selectDay: setDayIndex,
       startPinDrop: (destination) => {

@@ -62,9 +62,8 @@ export function useStopDrag(
     [isDraggingCell, touchTranslation],
   );
 
-  // The list abandons a drag, without calling onDragEnd, when its keys change or it unmounts.
-  const rowKeys = rows.map(({ key }) => key).join();
-  useEffect(() => clearDrag, [rowKeys]);
+  // The list does not call onDragEnd when it unmounts during a drag.
+  useEffect(() => clearDrag, []);
 
   const setTouchOrigin = useCallback(
     (pageY: number) => {

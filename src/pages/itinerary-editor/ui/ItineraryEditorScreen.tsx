@@ -53,11 +53,10 @@ export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactN
   }
 
   function openPinSheet(pinId: string): void {
-    const legEnd = timeline.stops.find(({ leg }) =>
-      leg?.fuelStops.some(({ placeId }) => placeId === pinId),
-    );
+    const isStop = timeline.stops.some(({ stop }) => stop.id === pinId);
+    actions.endPinDrop();
     actions.openSheet(
-      legEnd ? { kind: 'leg', stopId: legEnd.stop.id } : { kind: 'stop', stopId: pinId },
+      isStop ? { kind: 'stop', stopId: pinId } : { kind: 'fuelStop', placeId: pinId, dayIndex },
     );
   }
 

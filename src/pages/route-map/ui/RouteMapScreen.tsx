@@ -46,7 +46,7 @@ export function RouteMapScreen({
     () => ({ ...routeOverlay, selectedPinId }),
     [routeOverlay, selectedPinId],
   );
-  const selectedPin = describePin(timeline, selectedPinId, units);
+  const selectedPin = selectedPinId && describePin(timeline, selectedPinId, dayIndex, units);
   const title = day
     ? joinDetails(`Day ${day.day.index + 1}`, day.date && formatDayDate(day.date))
     : timeline.itinerary.title;

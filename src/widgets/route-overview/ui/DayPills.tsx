@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Chip, IconButton } from '@/shared/ui';
@@ -13,7 +13,7 @@ type DayPillsProps = {
 };
 
 /** The back button and day tabs that float above a route's map. */
-export const DayPills = memo(function DayPills({
+export function DayPills({
   dayCount,
   selectedDayIndex,
   onSelectDay,
@@ -58,4 +58,4 @@ export const DayPills = memo(function DayPills({
       )}
     </View>
   );
-});
+}

@@ -14,7 +14,9 @@ function describeSurface(leg: TimelineLeg, units: Units): string {
   if (leg.isApproximate) return 'Straight line';
   if (leg.distanceKm === 0) return 'Same spot';
   const surface = summariseSurface(leg, units);
-  return leg.trackKm >= 1 ? `${surface}\n${formatDistance(leg.trackKm, units)} 4WD track` : surface;
+  if (leg.trackKm < 1) return surface;
+  const track = `${formatDistance(leg.trackKm, units)} 4WD track`;
+  return leg.distanceKm - leg.unsealedKm < 1 ? track : `${surface}\n${track}`;
 }
 
 /** One line with a leg's distance, drive time and surfaces. */
@@ -22,7 +24,7 @@ export function LegSummary({ leg }: { leg: TimelineLeg }): ReactNode {
   const units = useUnits();
   const shares = listSurfaceShares(leg);
   return (
-    <View className="min-h-[34px] flex-row items-center gap-1.5 py-1 pl-2">
+    <View className="min-h-[34px] flex-row items-center gap-1.5 py-1.5 pl-2">
       <Icon name={leg.ferryKm > 0 ? 'ferry' : 'car-estate'} size={17} color="textSecondary" />
       <Text variant="caption" weight="medium" className="max-w-[55%]">
         {formatTotals(leg, units)}

@@ -65,7 +65,16 @@ export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingP
           )}
         </View>
         {note !== '' && <DetailLine icon="note-text-outline" text={note} />}
-        {departure && <DetailLine icon="clock-outline" text={departure} />}
+        {departure && (
+          <View className="flex-row items-center gap-2.5 pt-0.5">
+            <View className="h-6 w-6 items-center justify-center rounded-full bg-surfaceVariant">
+              <Icon name="clock-outline" size={15} color="textSecondary" />
+            </View>
+            <Text variant="caption" weight="medium" color="textSecondary" className="flex-1">
+              {departure}
+            </Text>
+          </View>
+        )}
       </Touchable>
       {warnings.map((warning) => (
         <WarningStrip

@@ -75,6 +75,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
 
   return (
     <View
+      collapsable={false}
       className={`flex-1 rounded-card border bg-surface ${isDragged ? 'border-accent' : 'border-border'}`}
       style={isDragged ? DRAGGED_STYLE : SHADOWS.card}
     >

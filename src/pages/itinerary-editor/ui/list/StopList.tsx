@@ -5,6 +5,8 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import type { Timeline } from '@/entities/itinerary';
 
+import { useFrozenValue } from '../../lib/use-frozen-value';
+import { useIsDragging } from '../../model/drag-store';
 import type { EditorActions } from '../../model/editor-actions';
 import { createRowBuilder, type EditorRow } from '../../model/rows';
 import { useScrollToAddedRow } from '../../model/use-scroll-to-added-row';
@@ -35,13 +37,9 @@ function renderPlaceholder(): ReactElement {
   return <DropPlaceholder />;
 }
 
-export function StopList({
-  timeline,
-  dayIndex,
-  actions,
-  header,
-  footer,
-}: StopListProps): ReactNode {
+export function StopList(props: StopListProps): ReactNode {
+  // A route or a sync that arrived during a drag would move the rows under the finger.
+  const { timeline, dayIndex, actions, header, footer } = useFrozenValue(props, useIsDragging());
   const containerRef = useRef<View>(null);
   const listRef = useRef<FlatList<EditorRow>>(null);
   const [buildRows] = useState(createRowBuilder);
@@ -68,6 +66,7 @@ export function StopList({
   return (
     <View
       ref={containerRef}
+      collapsable={false}
       role="list"
       aria-label="Days and stops"
       className="flex-1 overflow-hidden"

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useFrozenValue } from '../../lib/use-frozen-value';
 import type { EditorSheet } from '../../model/editor-actions';
 import { AddStopBeforeSheet, AddStopSheet } from './add-stop/AddStopSheet';
 import { CustomLocationSheet } from './add-stop/CustomLocationSheet';
@@ -14,6 +15,7 @@ import { RoadPreferenceSheet } from './itinerary/RoadPreferenceSheet';
 import { StartDateSheet } from './itinerary/StartDateSheet';
 import { WarningsSheet } from './itinerary/WarningsSheet';
 import type { ItinerarySheetProps } from './sheet-props';
+import { FuelStopSheet } from './stop/FuelStopSheet';
 import { LegSheet } from './stop/LegSheet';
 import { MoveStopSheet } from './stop/MoveStopSheet';
 import { ReplaceStopSheet } from './stop/ReplaceStopSheet';
@@ -56,8 +58,7 @@ function SheetSwitch({
   ...liveProps
 }: ItinerarySheetProps & { sheet: EditorSheet }): ReactNode {
   // A closing sheet keeps its last timeline, because the edit that closed it may remove its subject.
-  const [timeline, setTimeline] = useState(liveProps.timeline);
-  if (liveProps.isOpen && liveProps.timeline !== timeline) setTimeline(liveProps.timeline);
+  const timeline = useFrozenValue(liveProps.timeline, !liveProps.isOpen);
   const props = { ...liveProps, timeline };
 
   if ('stopId' in sheet) {
@@ -77,6 +78,8 @@ function SheetSwitch({
     const Component = DESTINATION_SHEETS[sheet.kind];
     return <Component {...props} destination={sheet.destination} position={sheet.position} />;
   }
+  if ('placeId' in sheet)
+    return <FuelStopSheet {...props} placeId={sheet.placeId} dayIndex={sheet.dayIndex} />;
   const Component = ITINERARY_SHEETS[sheet.kind];
   return <Component {...props} />;
 }

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { snapshotPlace } from '@/entities/itinerary';
 import { PlacePickerSheet } from '@/entities/place';
 import type { PlaceRead } from '@/shared/api';
-import { Button } from '@/shared/ui';
+import { formatCoordinates } from '@/shared/lib';
+import { Button, Notice } from '@/shared/ui';
 
+import { parseCoordinates, resemblesCoordinates } from '../../../lib/parse-coordinates';
 import { describeDestination, getSuggestionArea } from '../../../model/suggestion-area';
 import { DayChips } from '../DayChips';
 import type { DestinationSheetProps, StopSheetProps } from '../sheet-props';
@@ -25,6 +27,28 @@ export function AddStopSheet({
   function addPlace(place: PlaceRead): void {
     actions.closeSheet();
     actions.addStop(snapshotPlace(place), destination);
+  }
+
+  function renderCoordinatesResult(text: string): ReactNode {
+    const result = parseCoordinates(text);
+    if ('errorMessage' in result) {
+      return resemblesCoordinates(text) ? (
+        <View className="px-4">
+          <Notice message={result.errorMessage} />
+        </View>
+      ) : null;
+    }
+    const position = result.coordinates;
+    return (
+      <Button
+        label={`Drop a pin at ${formatCoordinates(position)}`}
+        icon="map-marker-plus-outline"
+        variant="tonal"
+        size="medium"
+        className="mx-4"
+        onPress={() => actions.openSheet({ kind: 'customLocation', destination, position })}
+      />
+    );
   }
 
   const header = (
@@ -64,6 +88,7 @@ export function AddStopSheet({
       subtitle={describeDestination(itinerary, destination)}
       onClose={actions.closeSheet}
       onSelect={addPlace}
+      renderTextContent={renderCoordinatesResult}
       idleContent={
         <SuggestionList
           itinerary={itinerary}

@@ -74,7 +74,7 @@ function CustomLocationForm({
         placeholder="Dropped pin"
         returnKeyType="done"
         characterLimit={MAX_STOP_NAME_LENGTH}
-        hint="Only you see this pin. We haven’t checked the spot."
+        hint="Pins are private, and not verified."
         value={name}
         onChangeText={(newName) => {
           setName(newName);

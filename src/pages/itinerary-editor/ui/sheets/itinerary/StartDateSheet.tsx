@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { setStartDate } from '@/entities/itinerary';
@@ -13,6 +14,7 @@ const LOCALE = 'en-AU';
 registerTranslation(LOCALE, enGB);
 
 export function StartDateSheet({ isOpen, timeline, actions }: ItinerarySheetProps): ReactNode {
+  const paperTheme = useTheme();
   const { startDate } = timeline.itinerary;
   // The calendar reads and returns dates in the device's time zone, as dayjs does.
   const selectedDate = useMemo(
@@ -31,19 +33,27 @@ export function StartDateSheet({ isOpen, timeline, actions }: ItinerarySheetProp
     <Sheet
       isOpen={isOpen}
       title="When do you leave?"
-      subtitle="Dates give you sunset times and seasonal closures."
+      subtitle="For sunset times and seasonal closures"
       onClose={actions.closeSheet}
     >
       <View className="-mx-2 -mt-4 h-[420px]">
-        <Calendar
-          mode="single"
-          locale={LOCALE}
-          startWeekOnMonday
-          startYear={2000}
-          endYear={2099}
-          date={selectedDate}
-          onChange={({ date }) => saveStartDate(date)}
-        />
+        {/* The calendar dims its month label, which leaves secondary text short of contrast. */}
+        <ThemeProvider
+          theme={{
+            ...paperTheme,
+            colors: { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface },
+          }}
+        >
+          <Calendar
+            mode="single"
+            locale={LOCALE}
+            startWeekOnMonday
+            startYear={2000}
+            endYear={2099}
+            date={selectedDate}
+            onChange={({ date }) => saveStartDate(date)}
+          />
+        </ThemeProvider>
       </View>
       {startDate && (
         <Button

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { formatTotals, snapshotFuelStop } from '@/entities/itinerary';
+import {
+  formatTotals,
+  suggestFuelStop,
+  type TimelineStop,
+  type WarningFix,
+} from '@/entities/itinerary';
+import type { LegFuelStop } from '@/shared/api';
 import { formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Button, IconButton, ListGroup, ListRow, Notice, Sheet } from '@/shared/ui';
@@ -9,20 +15,56 @@ import { SurfaceBreakdown } from '@/widgets/route-overview';
 import { WarningStrip } from '../../WarningStrip';
 import type { StopSheetProps } from '../sheet-props';
 
-export function LegSheet({
-  isOpen,
-  timeline,
-  timelineDay,
-  timelineStop,
-  actions,
-}: StopSheetProps): ReactNode {
+type FuelStopRowProps = {
+  fuelStop: LegFuelStop;
+  legEnd: TimelineStop;
+  onAdd: (fix: WarningFix) => void;
+};
+
+function FuelStopRow({ fuelStop, legEnd, onAdd }: FuelStopRowProps): ReactNode {
+  const units = useUnits();
+  const { name, fromStart, hasDiesel } = fuelStop;
+  const fix = suggestFuelStop(fuelStop, legEnd);
+  return (
+    <ListRow
+      icon="gas-station-outline"
+      title={name}
+      subtitle={joinDetails(
+        fromStart.distanceKm < 1
+          ? 'At the start'
+          : `After ${formatDistance(fromStart.distanceKm, units)}`,
+        hasDiesel !== null && (hasDiesel ? 'Diesel' : 'No diesel'),
+      )}
+      trailing={
+        fix && (
+          <IconButton
+            icon="plus"
+            label={`Add ${name}`}
+            variant="outline"
+            size={36}
+            onPress={() => onAdd(fix)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function LegSheet({ isOpen, timeline, timelineStop, actions }: StopSheetProps): ReactNode {
   const units = useUnits();
   const { stop, leg, number, warnings } = timelineStop;
   if (!leg) return null;
   const origin = timeline.stops[number - 2]?.stop;
-  const destination = { dayId: timelineDay.day.id, index: stop.order };
   const legWarnings = warnings.filter(({ target }) => target === 'leg');
   const isAwaitingRoute = leg.isApproximate && !warnings.some(({ kind }) => kind === 'noRoute');
+  const fuelStops = leg.fuelStops.filter(
+    ({ placeId }) => placeId !== origin?.placeId && placeId !== stop.placeId,
+  );
+
+  function applyFix(fix: WarningFix): void {
+    actions.closeSheet();
+    actions.applyFix(fix);
+  }
 
   return (
     <Sheet
@@ -43,10 +85,7 @@ export function LegSheet({
           key={warning.id}
           warning={warning}
           className="rounded-button"
-          onFix={(fix) => {
-            actions.closeSheet();
-            actions.applyFix(fix);
-          }}
+          onFix={applyFix}
         />
       ))}
       {leg.roadNames.length > 0 && (
@@ -62,32 +101,12 @@ export function LegSheet({
         label="Add a stop along the way"
         icon="plus"
         variant="tonal"
-        onPress={() => actions.openSheet({ kind: 'addStop', destination })}
+        onPress={() => actions.openSheet({ kind: 'addStopBefore', stopId: stop.id })}
       />
-      {leg.fuelStops.length > 0 && (
+      {fuelStops.length > 0 && (
         <ListGroup title="Fuel on this drive">
-          {leg.fuelStops.map((fuelStop, index) => (
-            <ListRow
-              key={index}
-              icon="gas-station-outline"
-              title={fuelStop.name}
-              subtitle={joinDetails(
-                `After ${formatDistance(fuelStop.fromStart.distanceKm, units)}`,
-                fuelStop.hasDiesel !== null && (fuelStop.hasDiesel ? 'Diesel' : 'No diesel'),
-              )}
-              trailing={
-                <IconButton
-                  icon="plus"
-                  label={`Add ${fuelStop.name}`}
-                  variant="outline"
-                  size={36}
-                  onPress={() => {
-                    actions.closeSheet();
-                    actions.addStop(snapshotFuelStop(fuelStop), destination);
-                  }}
-                />
-              }
-            />
+          {fuelStops.map((fuelStop, index) => (
+            <FuelStopRow key={index} fuelStop={fuelStop} legEnd={timelineStop} onAdd={applyFix} />
           ))}
         </ListGroup>
       )}
