@@ -6,7 +6,7 @@ from saltbush.places.models import Place
 from saltbush.places.visibility import select_visible_places
 from tests.fixtures.places import build_attributes
 
-IMPORTED = build_attributes("Polblue camping area", osm_reference="node/1", lat=-31.96)
+IMPORTED = build_attributes("The Polblue camping area", osm_reference="node/1", lat=-31.96)
 ENTRY = build_attributes("Polblue Campground", description="Snow gums.", importance=70)
 REFERENCING_ENTRY = build_attributes("Polblue Swamp", osm_reference="node/1")
 

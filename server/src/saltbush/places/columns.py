@@ -54,6 +54,8 @@ def build_place_columns(attributes: PlaceAttributes) -> dict[str, Any]:
                 attributes.state,
                 STATE_NAMES[attributes.state],
                 CATEGORY_KEYWORDS[attributes.category],
+                "free" if attributes.facilities.is_free else None,
+                "diesel" if attributes.facilities.has_diesel else None,
                 *region_names,
             ]
         ),

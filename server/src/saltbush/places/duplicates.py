@@ -16,7 +16,7 @@ type PlaceRecord = Place | PlaceAttributes
 type MatchKey = tuple[Category, str]
 
 MATCH_RADIUS_KM = 2
-TRACK_MATCH_RADIUS_KM = 10
+TRACK_MATCH_RADIUS_KM = 20
 # A gorge is a lookout to one source and a swimming hole to another; a camp is never its town.
 SIGHT_CATEGORIES = {Category.LOOKOUT, Category.SWIMMING, Category.OTHER}
 CAMPSITE_SUFFIX = re.compile(r" (bush )?camp(ing)? ?(grounds?|sites?|area)?( and picnic area)?$")
@@ -24,11 +24,11 @@ CAMPSITE_SUFFIX = re.compile(r" (bush )?camp(ing)? ?(grounds?|sites?|area)?( and
 
 def get_match_key(category: Category, name: str) -> MatchKey:
     """Returns `category` and `name`, less what sources commonly disagree on."""
-    if category is Category.TRACK:
-        return category, normalise_name(name.partition(":")[0])
+    base_name = name.partition(":")[0] if category is Category.TRACK else name
+    match_name = normalise_name(base_name).removeprefix("the ")
     if category is Category.CAMPSITE:
-        return category, CAMPSITE_SUFFIX.sub("", normalise_name(name))
-    return Category.OTHER if category in SIGHT_CATEGORIES else category, normalise_name(name)
+        match_name = CAMPSITE_SUFFIX.sub("", match_name)
+    return Category.OTHER if category in SIGHT_CATEGORIES else category, match_name
 
 
 def is_within_match_radius(place: PlaceRecord, candidate: PlaceRecord) -> bool:

@@ -12,9 +12,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.places.columns import build_place_columns
-from saltbush.places.duplicates import DuplicateIndex
+from saltbush.places.duplicates import DuplicateIndex, get_match_key
 from saltbush.places.models import Place
-from saltbush.places.names import normalise_name
 from saltbush.places.schemas import PlaceAttributes, PlaceSource
 
 
@@ -45,7 +44,8 @@ async def find_catalogue_candidates(
     session: AsyncSession, entries: Mapping[str, PlaceAttributes]
 ) -> Sequence[Place]:
     """Returns the catalogue's rows, and the imported rows that could be one of `entries`."""
-    first_words = {normalise_name(entry.name).partition(" ")[0] for entry in entries.values()}
+    match_names = (get_match_key(entry.category, entry.name)[1] for entry in entries.values())
+    first_words = {"the", *(name.partition(" ")[0] for name in match_names)}
     references = {entry.osm_reference for entry in entries.values() if entry.osm_reference}
     places = await session.scalars(
         select(Place)

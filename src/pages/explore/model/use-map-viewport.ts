@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import type { PlacePins } from '@/shared/api';
-import { getBounds, getStateBounds, type MapBounds, type MapViewProps } from '@/shared/map';
+import { getStateBounds, type MapBounds, type MapViewProps } from '@/shared/map';
 
+import { getMainBounds } from '../lib/get-main-bounds';
 import type { Filters } from './filters';
 
 type MapViewport = {
@@ -11,15 +12,19 @@ type MapViewport = {
   unsearchedBounds: MapBounds | null;
 };
 
-/** Fits the map to new text or states. Other filters leave it where the user moved it. */
+/** Refits the map on new text or states or a cleared area. Other filters keep the user's view. */
 export function useMapViewport(filters: Filters, pins: PlacePins | undefined): MapViewport {
   const [movedBounds, setMovedBounds] = useState<MapBounds | null>(null);
-  const pinBounds = useMemo(() => getBounds(pins?.items ?? []), [pins]);
+  const pinBounds = useMemo(() => getMainBounds(pins?.items ?? []), [pins]);
+  const [area, setArea] = useState({ bbox: filters.bbox, clearCount: 0 });
+  if (area.bbox !== filters.bbox) {
+    setArea({ bbox: filters.bbox, clearCount: area.clearCount + (filters.bbox ? 0 : 1) });
+  }
   const text = filters.q.trim();
   return {
     mapProps: {
       focus: filters.bbox ?? ((text && pinBounds) || getStateBounds(filters.state)),
-      focusKey: JSON.stringify([text, filters.state]),
+      focusKey: JSON.stringify([text, filters.state, area.clearCount]),
       locationButton: { fallbackStates: filters.state },
       onViewportChange: ({ bounds, isUserInitiated }) =>
         setMovedBounds(isUserInitiated ? bounds : null),

@@ -3,7 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 
 import type { ListPlacesSort, PlacePins } from '@/shared/api';
 import { Chip, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
-import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
+import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
 
 import { useMapViewport } from '../model/use-map-viewport';
 import { FilterBar } from './FilterBar';
@@ -15,6 +15,7 @@ export type ExploreScreenProps = ResultListProps & {
   pins: PlacePins | undefined;
   selectedPinId: string | null;
   sort: ListPlacesSort;
+  initialSnapPoint?: SheetSnapPoint;
   searchFieldRef?: Ref<TextInput>;
   onSelectPin: (placeId: string | null) => void;
   onSortChange: (sort: ListPlacesSort) => void;
@@ -24,6 +25,7 @@ export function ExploreScreen({
   pins,
   selectedPinId,
   sort,
+  initialSnapPoint,
   searchFieldRef,
   onSelectPin,
   onSortChange,
@@ -50,6 +52,7 @@ export function ExploreScreen({
     <>
       <MapSheet
         ref={sheetRef}
+        initialSnapPoint={initialSnapPoint}
         bottomInset={tabBarInset}
         map={{
           ...viewport.mapProps,

@@ -3,7 +3,11 @@ import type { Category, Facilities } from '@/shared/api';
 type FacilityName = keyof Facilities;
 
 const LABELS: Record<FacilityName, { yes: string; no: string; subject: string }> = {
-  requiresFourWheelDrive: { yes: '4WD only', no: '4WD not needed', subject: '4WD access' },
+  requiresFourWheelDrive: {
+    yes: '4WD only',
+    no: '4WD not needed',
+    subject: 'whether 4WD is needed',
+  },
   hasFuel: { yes: 'Fuel', no: 'No fuel', subject: 'fuel' },
   hasDiesel: { yes: 'Diesel', no: 'No diesel', subject: 'diesel' },
   hasToilets: { yes: 'Toilets', no: 'No toilets', subject: 'toilets' },

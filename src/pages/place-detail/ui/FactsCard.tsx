@@ -90,7 +90,7 @@ export function FactsCard({ place, details, nearestFuel, onOpenPlace }: FactsCar
       )}
       {details && <FacilitiesRow {...details} />}
       <FactRow
-        label="Location"
+        label={place.track ? 'Midpoint' : 'Location'}
         value={formatCoordinates(place)}
         action={{
           icon: 'content-copy',
@@ -103,7 +103,7 @@ export function FactsCard({ place, details, nearestFuel, onOpenPlace }: FactsCar
           label={details?.facilities.hasFuel ? 'Next fuel' : 'Fuel'}
           value={nearestFuel.place.name}
           detail={joinDetails(
-            `${formatDistance(nearestFuel.distanceKm, units)} in a straight line`,
+            `Nearest, ${formatDistance(nearestFuel.distanceKm, units)} in a straight line`,
             nearestFuel.place.facilities.hasDiesel && 'diesel',
           )}
           action={{

@@ -1,4 +1,4 @@
-"""Cuts named 4WD tracks into sections of at most a day's drive."""
+"""Splits named 4WD tracks into sections of at most a day's drive."""
 
 import math
 from collections import defaultdict
@@ -27,7 +27,9 @@ TOWN_RADIUS_KM = 8
 POINT_SPACING_KM = 15
 MIN_POINT_COUNT = 5
 MAX_POINT_COUNT = 10
-NAMED_ROUTE_KIND = Kind("highway", "track", Category.TRACK, "Touring route", 44)
+LONG_ROUTE_LENGTH_KM = 40
+LONG_ROUTE_KIND = Kind("highway", "track", Category.TRACK, "Touring route", 44)
+SHORT_ROUTE_KIND = Kind("highway", "track", Category.TRACK, "Touring route", 29)
 TRACK_KIND = Kind("highway", "track", Category.TRACK, "Bush track", 18)
 
 
@@ -48,7 +50,7 @@ class TrackLine:
         is_near = town and measure_distance_km(town, self.vertices[index]) <= TOWN_RADIUS_KM
         return town if is_near else None
 
-    def choose_cut_index(self, start: int, end: int, max_length_km: float) -> int:
+    def choose_split_index(self, start: int, end: int, max_length_km: float) -> int:
         """Returns the vertex that divides a range into equal days, or a town not far from it."""
         length_km = self.offsets_km[end] - self.offsets_km[start]
         day_count = math.ceil(length_km / max_length_km)
@@ -67,9 +69,9 @@ class TrackLine:
     def split_range(self, start: int, end: int, max_length_km: float) -> list[tuple[int, int]]:
         if end - start < 2 or self.offsets_km[end] - self.offsets_km[start] <= max_length_km:
             return [(start, end)]
-        cut = self.choose_cut_index(start, end, max_length_km)
-        return self.split_range(start, cut, max_length_km) + self.split_range(
-            cut, end, max_length_km
+        middle = self.choose_split_index(start, end, max_length_km)
+        return self.split_range(start, middle, max_length_km) + self.split_range(
+            middle, end, max_length_km
         )
 
     def build_section(self, start: int, end: int) -> TrackSection:
@@ -93,7 +95,8 @@ def build_track_features(
     """Yields the sections of `line`, or none if it is too short or an ordinary road."""
     route = track_tags.find_named_route(namesakes[0].tags["name"], line)
     min_length_km = MIN_NAMED_ROUTE_LENGTH_KM if route else MIN_TRACK_LENGTH_KM
-    if WGS84.geometry_length(line) / 1000 < min_length_km:
+    length_km = WGS84.geometry_length(line) / 1000
+    if length_km < min_length_km:
         return
     roads = [road for road in namesakes if line.intersects(road.line)]
     is_marked = any(track_tags.is_marked_four_wheel_drive(road.tags) for road in roads)
@@ -108,6 +111,7 @@ def build_track_features(
     name = track_tags.clean_track_name(mode(road.tags["name"] for road in roads))
     tags = {"4wd_only": "yes"} if is_marked or (route and route.requires_four_wheel_drive) else {}
     max_length_km = MAX_SECTION_DURATION_H * (route.speed_kmh if route else TRACK_SPEED_KMH)
+    route_kind = LONG_ROUTE_KIND if length_km >= LONG_ROUTE_LENGTH_KM else SHORT_ROUTE_KIND
     track_line = TrackLine(line, surroundings)
     ranges = track_line.split_range(0, len(track_line.vertices) - 1, max_length_km)
     for number, (start, end) in enumerate(ranges, start=1):
@@ -116,7 +120,7 @@ def build_track_features(
         midpoint = section.points[len(section.points) // 2]
         yield Feature(
             reference=f"way/{min(road.way_id for road in roads)}#{number}",
-            kind=NAMED_ROUTE_KIND if route else TRACK_KIND,
+            kind=route_kind if route else TRACK_KIND,
             tags=tags | {"name": f"{name}: {label}" if len(ranges) > 1 else name},
             lat=midpoint.lat,
             lng=midpoint.lng,

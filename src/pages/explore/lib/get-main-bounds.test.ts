@@ -1,0 +1,17 @@
+import { getMainBounds } from './get-main-bounds';
+
+const KIMBERLEY = { lat: -17, lng: 126 };
+const TASMANIA = { lat: -41, lng: 146 };
+
+it('ignores one distant position among many', () => {
+  expect(getMainBounds([...Array(30).fill(KIMBERLEY), TASMANIA])?.south).toBe(-17);
+});
+
+it('includes every one of a few positions', () => {
+  expect(getMainBounds([KIMBERLEY, TASMANIA])).toEqual({
+    south: -41,
+    west: 126,
+    north: -17,
+    east: 146,
+  });
+});
