@@ -22,7 +22,7 @@ export function BrandHero(): ReactNode {
         crop="onboarding"
         className="absolute inset-x-0 -bottom-7 top-0"
       />
-      <View className="grow items-center justify-center pt-3">
+      <View className="grow items-center justify-center">
         <Text variant="display" allowFontScaling={false} style={WORDMARK_STYLE}>
           Saltbush
         </Text>
@@ -33,7 +33,7 @@ export function BrandHero(): ReactNode {
         )}
       </View>
       {/* Keeps the wordmark above the sun and the vehicle. */}
-      <View className="aspect-[3/2] w-full" />
+      <View className="aspect-[10/7] w-full" />
     </View>
   );
 }

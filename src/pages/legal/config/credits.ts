@@ -4,8 +4,7 @@ export const CREDITS: Record<string, Credit[]> = {
   Data: [
     {
       name: 'OpenStreetMap',
-      description:
-        'Roads, tracks, places and the detailed map. © OpenStreetMap contributors, ODbL.',
+      description: 'Roads, tracks, places and maps. © OpenStreetMap contributors, ODbL.',
       url: 'https://www.openstreetmap.org/copyright',
     },
     {
@@ -24,8 +23,13 @@ export const CREDITS: Record<string, Credit[]> = {
       url: 'https://www.naturalearthdata.com/',
     },
     {
+      name: 'NASA MODIS',
+      description: 'Land cover on the overview map.',
+      url: 'https://modis.gsfc.nasa.gov/',
+    },
+    {
       name: 'Timezone Boundary Builder',
-      description: 'Time zones. ODbL.',
+      description: 'Time zones and state borders. ODbL.',
       url: 'https://github.com/evansiroky/timezone-boundary-builder',
     },
   ],
