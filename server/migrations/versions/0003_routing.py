@@ -17,7 +17,15 @@ def upgrade() -> None:
         ),
     )
     op.create_index("ix_cached_legs_created_at", "cached_legs", ["created_at"])
+    op.create_index(
+        "ix_places_fuel",
+        "places",
+        ["id"],
+        postgresql_include=["lat", "lng", "status", "source", "is_retired"],
+        postgresql_where=sa.text("""category = 'fuel' OR facilities @> '{"has_fuel": true}'"""),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_places_fuel")
     op.drop_table("cached_legs")

@@ -10,6 +10,7 @@ CENTRAL_QUEENSLAND = {"lat": -22.0, "lng": 146.2}
 SIMPSON_DESERT = {"lat": -26.1, "lng": 137.0}
 GREAT_VICTORIA_DESERT = {"lat": -27.0, "lng": 125.0}
 APY_LANDS = {"lat": -26.06, "lng": 131.0}
+BARRINGTON_TOPS = {"lat": -32.1, "lng": 151.2}
 HIGHWAY = {"highway": "trunk"}
 ROAD = {"highway": "secondary"}
 FERRY = {"route": "ferry", "motor_vehicle": "yes"}
@@ -62,6 +63,7 @@ RESPELT_LINE = add_road(ROAD | {"name": "Q.A.A. LINE"}, offset_point(SIMPSON_DES
 NAMESAKE_ROAD = add_road(ROAD | {"name": "French Line"})
 GREAT_CENTRAL_ROAD = add_road(HIGHWAY | {"name": "Great Central Road"}, GREAT_VICTORIA_DESERT)
 APY_ROAD = add_road(ROAD, APY_LANDS)
+WALKING_TRAIL = add_road({"highway": "track", "name": "The Corker Trail"}, BARRINGTON_TOPS)
 VEHICLE_FERRY = add_road(FERRY)
 TIMETABLED_FERRY = add_road(FERRY | {"duration": "03:00"})
 FERRY_SHORTCUT = add_shortcut(FERRY, bypass_km=250)
@@ -160,8 +162,9 @@ async def test_only_a_locked_or_private_gate_blocks_a_road(fetch_legs, ends, is_
     assert leg["isApproximate"] == is_blocked
 
 
-async def test_road_in_a_closed_area_is_never_routed(fetch_legs):
-    [leg] = await fetch_legs(*APY_ROAD)
+@pytest.mark.parametrize("ends", [APY_ROAD, WALKING_TRAIL], ids=["area", "name"])
+async def test_road_closed_by_the_table_is_never_routed(fetch_legs, ends):
+    [leg] = await fetch_legs(*ends)
 
     assert leg["isApproximate"]
 

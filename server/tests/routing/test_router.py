@@ -41,11 +41,15 @@ class OsrmSpy:
 
     route_query_count = 0
     failing_text = None
+    disconnect_count = 0
 
     async def inspect_request(self, request):
         self.route_query_count += request.url.path.startswith("/route")
         if self.failing_text and self.failing_text in request.url.path:
             raise httpx.ReadTimeout("simulated timeout")
+        if self.disconnect_count:
+            self.disconnect_count -= 1
+            raise httpx.RemoteProtocolError("simulated disconnection")
 
 
 @pytest.fixture
@@ -153,6 +157,14 @@ async def test_failed_query_spoils_no_other_leg(fetch_legs, osrm_spy):
     legs = await fetch_legs(FREMANTLE, get_point(20), get_point(90))
 
     assert [leg["isApproximate"] for leg in legs] == [False, True]
+
+
+async def test_dropped_connection_is_retried(fetch_legs, osrm_spy):
+    osrm_spy.disconnect_count = 1
+
+    [leg] = await fetch_legs(FREMANTLE, get_point(20))
+
+    assert not leg["isApproximate"]
 
 
 async def test_failed_query_is_not_cached(fetch_legs, osrm_spy):

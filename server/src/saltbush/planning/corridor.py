@@ -13,12 +13,11 @@ from saltbush.places.models import Place
 from saltbush.places.spatial import build_corridor_filter
 from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, Visit, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix, fetch_legs_between
+from saltbush.planning.errors import UnreachablePlaceError
+from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
 from saltbush.planning.scoring import score_overnight, score_sight
-from saltbush.routing.legs import decode_points
-from saltbush.routing.osrm import FloatArray
+from saltbush.routing.osrm import MAX_ROUTE_POINT_COUNT, FloatArray, OsrmClient
 from saltbush.routing.projection import LineMatch, match_to_line
-from saltbush.routing.schemas import Leg
 from saltbush.routing.sections import measure_cumulative_km
 
 type Match = LineMatch[Candidate]
@@ -27,7 +26,7 @@ type Match = LineMatch[Candidate]
 SIMPLIFY_TOLERANCE_DEGREES = 0.005
 CORRIDOR_RADIUS_KM = 30
 DETOUR_MIN_PER_OFFSET_KM = 3
-MIN_WAYSIDE_IMPORTANCE = 25
+MIN_WAYSIDE_IMPORTANCE = 32
 OVERNIGHT_INTERVALS_PER_DAY = 5
 WAYSIDE_INTERVALS_PER_DAY = 2
 MAX_INTERVAL_DAY_COUNT = 30
@@ -43,18 +42,20 @@ class Corridor:
     matrix: DriveMatrix
 
 
-def build_timed_line(legs: Sequence[Leg]) -> tuple[FloatArray, FloatArray]:
-    """Returns the simplified line of `legs`, and the estimated driving minutes to each point."""
-    lines, minutes = [], []
-    start_min = 0
-    for leg in legs:
-        line = shapely.LineString(decode_points(leg)).simplify(SIMPLIFY_TOLERANCE_DEGREES)
-        lines.append(shapely.get_coordinates(line))
-        cumulative_km = measure_cumulative_km(lines[-1])
-        drive_min = (leg.duration_min or 0) - leg.ferry_min
-        minutes.append(start_min + drive_min * cumulative_km / (cumulative_km[-1] or 1))
-        start_min += drive_min
-    return np.concatenate(lines), np.concatenate(minutes)
+async def fetch_timed_line(osrm: OsrmClient, tour: Sequence[Visit]) -> tuple[FloatArray, FloatArray]:
+    """Returns the simplified line of `tour`, and the estimated minutes to each of its points."""
+    points = [point for visit in tour for point in visit.points]
+    step = len(points) // MAX_ROUTE_POINT_COUNT + 1
+    overview = await osrm.fetch_overview([*points[:-step:step], points[-1]])
+    if overview is None:
+        raise UnreachablePlaceError(tour[-1].place.name)
+    line = shapely.LineString(overview.lng_lat_points)
+    line_points = shapely.get_coordinates(
+        line.simplify(SIMPLIFY_TOLERANCE_DEGREES, preserve_topology=False)
+    )
+    simplified_km = measure_cumulative_km(line_points)
+    road_km = simplified_km * overview.cumulative_km[-1] / (simplified_km[-1] or 1)
+    return line_points, np.interp(road_km, overview.cumulative_km, overview.cumulative_min)
 
 
 async def fetch_matches(
@@ -92,8 +93,8 @@ async def build_corridor(
     context: AppContext, constraints: PlanConstraints, tour: list[Visit], rejected: Set[Candidate]
 ) -> Corridor:
     request = constraints.request
-    legs = await fetch_legs_between(context, tour, request.road_preference)
-    points, minutes = await asyncio.to_thread(build_timed_line, legs)
+    osrm = context.clients.routing.osrm[request.road_preference]
+    points, minutes = await fetch_timed_line(osrm, tour)
     is_overnight = Place.category.in_(constraints.overnight_categories)
     is_wayside = Place.category.in_(constraints.sight_categories - OVERNIGHT_CATEGORIES) & (
         Place.importance >= MIN_WAYSIDE_IMPORTANCE

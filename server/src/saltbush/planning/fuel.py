@@ -7,6 +7,7 @@ from uuid import UUID
 
 from saltbush.geo import measure_distance_km
 from saltbush.planning.candidates import Visit
+from saltbush.routing.fuel_stops import MAX_OFFSET_KM
 from saltbush.routing.schemas import Leg, LegFuelStop, RoadDistances
 
 UNSEALED_FUEL_FACTOR = 1.25
@@ -51,6 +52,12 @@ def is_along_track(fuel_stop: LegFuelStop, leg: Leg, visit: Visit) -> bool:
     return leg.distance_km - fuel_stop.from_start.distance_km < track.length_km
 
 
+def is_at_track_exit(fuel_stop: LegFuelStop, visit: Visit) -> bool:
+    """The next leg lists such a station too, and there it can become a stop."""
+    exit_distance_km = measure_distance_km(fuel_stop, visit.points[-1])
+    return visit.place.track is not None and exit_distance_km < MAX_OFFSET_KM
+
+
 def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelPoint]:
     points = [FuelPoint(visits[0].place.name, 0, 0)]
     distance_km = equivalent_km = 0.0
@@ -66,6 +73,7 @@ def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelP
             )
             for stop in leg.fuel_stops
             if stop.place_id not in (origin.place.id, visit.place.id)
+            and not is_at_track_exit(stop, visit)
         ]
         distance_km += leg.distance_km
         equivalent_km += compute_equivalent_km(leg)

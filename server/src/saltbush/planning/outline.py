@@ -26,11 +26,11 @@ CLUSTER_RADIUS_KM = 40
 
 
 def compute_drive_budget_min(request: PlanRequest) -> float:
-    """Returns the driving that a tour may use: 90% of one day's limit, falling towards 68%.
+    """Returns the driving that a tour may use: 90% of one day's limit, falling towards 65%.
 
     The rest is left for detours to camps and fuel, and for days that cannot be split evenly.
     """
-    return request.max_daily_drive_min * (0.68 * request.day_count + 0.22)
+    return request.max_daily_drive_min * (0.65 * request.day_count + 0.25)
 
 
 def measure_pairwise_km(rows: Sequence[Candidate], columns: Sequence[Candidate]) -> FloatArray:
@@ -81,7 +81,8 @@ def choose_focus(outline: Outline, sights: Sequence[Candidate], random: Random) 
     radius_km = CLUSTER_RADIUS_KM * request.day_count**0.5
     weights = scores * (np.exp(-((measure_pairwise_km(sights, sights) / radius_km) ** 2)) @ scores)
     added_km = outline.measure_insertions_km(sights).min(axis=1)
-    reachable_indexes = np.flatnonzero(added_km <= MAX_FOCUS_SLACK_SHARE * outline.slack_km)
+    is_in_reach = added_km <= MAX_FOCUS_SLACK_SHARE * outline.slack_km
+    reachable_indexes = np.flatnonzero(is_in_reach & (weights > 0))
     shortlist = sorted(reachable_indexes.tolist(), key=lambda x: -weights[x])[:FOCUS_SHORTLIST_SIZE]
     if not shortlist:
         return None

@@ -88,10 +88,17 @@ def find_least_valuable_visit(
     return max(optional, key=measure_detour_per_score)
 
 
+def is_common(category: Category, schedule: Schedule) -> bool:
+    categories = [visit.place.category for day in schedule.days for visit in day[:-1]]
+    return categories.count(category) >= max(len(categories) / 2, MAX_DAILY_CATEGORY_COUNT)
+
+
 def add_wayside_stops(schedule: Schedule, corridor: Corridor, limit_min: float) -> None:
     """Inserts minor sights into the days that have room, where they are worth the detour."""
     matrix = corridor.matrix
     for visit, score in sorted(corridor.wayside_scores.items(), key=lambda item: -item[1]):
+        if is_common(visit.place.category, schedule):
+            continue
         insertions = []
         origin = schedule.start
         for day in filter(None, schedule.days):

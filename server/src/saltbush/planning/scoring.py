@@ -1,9 +1,10 @@
 """What a place is worth to a trip, in minutes of extra driving."""
 
+import math
 from random import Random
 
 from saltbush.places.schemas import Category
-from saltbush.planning.candidates import Candidate
+from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate
 from saltbush.planning.schemas import PlanRequest
 
 # Importance already reflects curation, parks and distance from cities.
@@ -20,9 +21,24 @@ OVERNIGHT_INTEREST_FACTOR = 1.4
 MIN_OVERNIGHT_IMPORTANCE = 18
 POOR_OVERNIGHT_PENALTY_MIN = 60
 
+# Sydney, Melbourne, Brisbane, Perth and Adelaide: curated as places to start from, not to visit.
+METROPOLITAN_CENTRES = [
+    (-33.85, 151.05),
+    (-37.85, 145.0),
+    (-27.5, 153.03),
+    (-31.97, 115.86),
+    (-34.9, 138.55),
+]
+METROPOLITAN_RADIUS_DEGREES = 0.3
+
 PRIOR_RATING = 3.5
 PRIOR_RATING_COUNT = 4
 MAX_RANDOM_FACTOR = 1.4
+
+
+def is_metropolitan(place: Candidate) -> bool:
+    position = (place.lat, place.lng)
+    return any(math.dist(position, x) < METROPOLITAN_RADIUS_DEGREES for x in METROPOLITAN_CENTRES)
 
 
 def compute_rating_factor(place: Candidate) -> float:
@@ -38,6 +54,8 @@ def compute_random_factor(place: Candidate, seed: int) -> float:
 
 
 def score_sight(place: Candidate, request: PlanRequest) -> float:
+    if place.category in OVERNIGHT_CATEGORIES and is_metropolitan(place):
+        return 0
     doubling_count = (place.importance - REFERENCE_IMPORTANCE) / IMPORTANCE_PER_DOUBLING
     score: float = REFERENCE_SCORE_MIN * 2**doubling_count * SIGHT_FACTORS.get(place.category, 1)
     if request.categories:
@@ -50,5 +68,5 @@ def score_overnight(place: Candidate, request: PlanRequest) -> float:
     if place.category in request.categories:
         score *= OVERNIGHT_INTEREST_FACTOR
     score *= compute_rating_factor(place) * compute_random_factor(place, request.seed)
-    is_poor = place.importance < MIN_OVERNIGHT_IMPORTANCE
+    is_poor = place.importance < MIN_OVERNIGHT_IMPORTANCE or is_metropolitan(place)
     return score - POOR_OVERNIGHT_PENALTY_MIN if is_poor else score

@@ -26,13 +26,28 @@ from saltbush.planning.solver import (
 from saltbush.routing.osrm import FloatArray
 
 FIRST_VISIT_NODE = 2
+END_COST_MIN_PER_IMPORTANCE = 2
 SIGHTS_PER_DAY = 2.5
 MAX_CATEGORY_SHARE = 0.4
 MAX_INTEREST_SHARE = 0.7
 # The share of the time left by the required places that sights may use, on a tight trip.
 SPARE_TIME_SHARE = 0.35
+# A tour that uses less of its budget than this is solved again with higher prizes.
+MIN_BUDGET_SHARE = 0.6
+IDLE_PRIZE_FACTOR = 3
 # A track must leave part of the day for reaching it and the next camp.
-MAX_TRACK_DAILY_LIMIT_SHARE = 0.97
+MAX_TRACK_DAILY_LIMIT_SHARE = 0.95
+
+
+def compute_end_cost_min(visit: Visit) -> float:
+    """A trip should start and end in a well-known town, not the nearest hamlet."""
+    return END_COST_MIN_PER_IMPORTANCE * (100 - visit.place.importance)
+
+
+def select_end_minutes(minutes: FloatArray, ends: list[Visit], has_end_costs: bool) -> FloatArray:
+    """Returns each row's value for its cheapest column; the columns correspond to `ends`."""
+    costs = minutes + [compute_end_cost_min(end) for end in ends]
+    return (costs if has_end_costs else minutes)[np.arange(len(costs)), costs.argmin(axis=1)]
 
 
 @dataclass(frozen=True)
@@ -44,12 +59,15 @@ class TourGraph:
     ends: list[Visit]
     visits: list[Visit]
 
-    def build_node_matrix(self, minutes: FloatArray) -> FloatArray:
+    def build_node_matrix(self, minutes: FloatArray, *, has_end_costs: bool) -> FloatArray:
+        """The start and end nodes stand for whichever of `starts` and `ends` costs least."""
         starts, ends = self.matrix.list_indexes(self.starts), self.matrix.list_indexes(self.ends)
         indexes = [starts[0], ends[0], *self.matrix.list_indexes(self.visits)]
         node_minutes = minutes[np.ix_(indexes, indexes)]
-        node_minutes[START_NODE] = minutes[np.ix_(starts, indexes)].min(axis=0)
-        node_minutes[:, END_NODE] = minutes[np.ix_(indexes, ends)].min(axis=1)
+        outbound_min = minutes[np.ix_(starts, indexes)].T
+        inbound_min = minutes[np.ix_(indexes, ends)]
+        node_minutes[START_NODE] = select_end_minutes(outbound_min, self.starts, has_end_costs)
+        node_minutes[:, END_NODE] = select_end_minutes(inbound_min, self.ends, has_end_costs)
         node_minutes[START_NODE, END_NODE] = minutes[np.ix_(starts, ends)].min()
         return node_minutes
 
@@ -60,8 +78,8 @@ class TourGraph:
     def build_problem(self, prizes: Mapping[Candidate, float]) -> PathProblem:
         groups = [NodeGroup(self.list_nodes(place), prize) for place, prize in prizes.items()]
         return PathProblem(
-            cost_min=self.build_node_matrix(self.matrix.elapsed_min),
-            drive_min=self.build_node_matrix(self.matrix.drive_min),
+            cost_min=self.build_node_matrix(self.matrix.elapsed_min, has_end_costs=True),
+            drive_min=self.build_node_matrix(self.matrix.drive_min, has_end_costs=False),
             groups=[group for group in groups if group.nodes],
         )
 
@@ -69,7 +87,7 @@ class TourGraph:
         visits = [self.visits[node - FIRST_VISIT_NODE] for node in nodes]
         start, end = min(
             ((start, end) for start in self.starts for end in self.ends),
-            key=lambda pair: self.matrix.sum_drive_min(pair[0], *visits, pair[1]),
+            key=lambda pair: self.matrix.sum_drive_min(pair[0], *visits, pair[1]) + sum(map(compute_end_cost_min, pair)),
         )
         return [start, *(visit for visit in visits if visit not in (start, end)), end]
 
@@ -152,4 +170,8 @@ def choose_tour(
             compute_drive_budget_min(request), required_min + 1 + SPARE_TIME_SHARE * spare_min
         ),
     )
+    tour = graph.build_tour(solve_path(problem, required_nodes))
+    if matrix.sum_drive_min(*tour) >= MIN_BUDGET_SHARE * problem.budget_min:
+        return tour
+    problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
     return graph.build_tour(solve_path(problem, required_nodes))

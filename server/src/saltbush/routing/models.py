@@ -2,10 +2,19 @@
 
 from datetime import datetime
 
-from sqlalchemy import func
+from sqlalchemy import Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saltbush.database import Base
+from saltbush.places.models import Place
+
+# Lets the fuel checksum of every route request be an index-only scan.
+Index(
+    "ix_places_fuel",
+    Place.id,
+    postgresql_include=["lat", "lng", "status", "source", "is_retired"],
+    postgresql_where=text("""category = 'fuel' OR facilities @> '{"has_fuel": true}'"""),
+)
 
 
 class CachedLeg(Base):

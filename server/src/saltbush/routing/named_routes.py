@@ -18,7 +18,8 @@ class RouteArea(BaseModel):
     bounds: tuple[float, float, float, float]
     tracks: dict[int, list[str]] = {}
     unsealed: list[str] = []
-    closed: bool = False
+    closed: list[str] = []
+    is_area_closed: bool = False
 
 
 def load_route_areas() -> list[RouteArea]:
@@ -34,8 +35,9 @@ def build_location_tags(area: RouteArea) -> dict[str, int | bool]:
     tags: dict[str, int | bool] = {build_tag_key("unsealed", name): True for name in area.unsealed}
     for speed_kmh, names in area.tracks.items():
         tags |= {build_tag_key("track", name): speed_kmh for name in names}
-    if area.closed:
-        tags["closed"] = True
+    tags |= {build_tag_key("closed", name): True for name in area.closed}
+    if area.is_area_closed:
+        tags["is_area_closed"] = True
     return tags
 
 

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
 
@@ -19,8 +20,11 @@ type OsrmStep = dict[str, Any]
 
 # osrm-routed must be started with at least this --max-table-size.
 MAX_TABLE_SIZE = 400
+# The default of --max-viaroute-size.
+MAX_ROUTE_POINT_COUNT = 500
 VERSION_TIMEOUT_S = 3
 QUERY_TIMEOUT_S = 20
+DISCONNECT_RETRY_COUNT = 2
 NO_ROUTE_CODES = {"NoRoute", "NoSegment"}
 VERSION_PROBE_POSITION = Coordinates(lat=-32.0, lng=151.96)
 
@@ -35,6 +39,15 @@ class RoutingUnavailableError(ApiError):
 class OsrmRoute:
     steps: list[OsrmStep]
     snapped_points: list[Coordinates]
+
+
+@dataclass(frozen=True)
+class OsrmOverview:
+    """A route's line, and the distance and duration from its start to each requested point."""
+
+    lng_lat_points: FloatArray
+    cumulative_km: FloatArray
+    cumulative_min: FloatArray
 
 
 @dataclass(frozen=True)
@@ -75,6 +88,19 @@ class OsrmClient:
         steps = [step for leg in reply["routes"][0]["legs"] for step in leg["steps"]]
         return OsrmRoute(steps, parse_snapped_points(reply["waypoints"]))
 
+    async def fetch_overview(self, points: Sequence[Position]) -> OsrmOverview | None:
+        """A cheaper `fetch_route`, for callers that need no surfaces or road names."""
+        options = {"overview": "full", "geometries": "geojson"}
+        reply = await self._send_query("route", points, options, QUERY_TIMEOUT_S)
+        if reply["code"] in NO_ROUTE_CODES:
+            return None
+        [route] = reply["routes"]
+        return OsrmOverview(
+            lng_lat_points=np.array(route["geometry"]["coordinates"], dtype=float),
+            cumulative_km=np.cumsum([0, *(leg["distance"] / 1000 for leg in route["legs"])]),
+            cumulative_min=np.cumsum([0, *(leg["duration"] / 60 for leg in route["legs"])]),
+        )
+
     async def fetch_table(
         self, sources: Sequence[Position], destinations: Sequence[Position]
     ) -> OsrmTable:
@@ -92,16 +118,25 @@ class OsrmClient:
             snapped_sources=parse_snapped_points(reply["sources"]),
         )
 
+    async def _send_request(self, request: httpx.Request) -> httpx.Response:
+        # osrm-routed drops a keep-alive connection without notice after a number of requests.
+        for _ in range(DISCONNECT_RETRY_COUNT):
+            with suppress(httpx.RemoteProtocolError, httpx.ReadError):
+                return await self.http_client.send(request)
+        return await self.http_client.send(request)
+
     async def _send_query(
         self, service: str, points: Sequence[Position], options: dict[str, str], timeout_s: float
     ) -> dict[str, Any]:
         coordinates = ";".join(f"{point.lng:.6f},{point.lat:.6f}" for point in points)
+        request = self.http_client.build_request(
+            "GET",
+            f"{self.base_url.rstrip('/')}/{service}/v1/driving/{coordinates}",
+            params=options | {"generate_hints": "false"},
+            timeout=timeout_s,
+        )
         try:
-            response = await self.http_client.get(
-                f"{self.base_url.rstrip('/')}/{service}/v1/driving/{coordinates}",
-                params=options | {"generate_hints": "false"},
-                timeout=timeout_s,
-            )
+            response = await self._send_request(request)
             reply: dict[str, Any] = response.json()
             if reply.get("code") not in {"Ok", *NO_ROUTE_CODES}:
                 raise ValueError(f"status_code={response.status_code}, body={response.text[:200]}")

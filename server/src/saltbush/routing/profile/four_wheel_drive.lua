@@ -92,16 +92,19 @@ local function carries_vehicles(profile, way)
   return profile.access_tag_whitelist[access] or profile.restricted_access_tag_list[access]
 end
 
+-- Reads named_routes.yaml, whose keys omit spaces and punctuation.
+local function get_named_route_tag(way, kind, name)
+  if name == '' then return nil end
+  return way:get_location_tag(kind .. ':' .. name:gsub('[^a-z0-9]', ''))
+end
+
 local function is_closed(way, name)
   for _, pattern in ipairs(CLOSED_NAME_PATTERNS) do
     if name:find(pattern) then return true end
   end
-  return way:get_value_by_key('smoothness') == 'impassable' or way:get_location_tag('closed')
-end
-
--- Reads named_routes.yaml, whose keys omit spaces and punctuation.
-local function get_named_route_tag(way, kind, name)
-  return way:get_location_tag(kind .. ':' .. name:gsub('[^a-z0-9]', ''))
+  return way:get_value_by_key('smoothness') == 'impassable'
+    or way:get_location_tag('is_area_closed')
+    or get_named_route_tag(way, 'closed', name)
 end
 
 local function get_surface(way, highway, name)

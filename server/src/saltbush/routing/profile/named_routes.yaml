@@ -3,7 +3,8 @@
 #
 #   tracks:   4WD routes, keyed by a cautious average speed in km/h.
 #   unsealed: formed dirt roads, which count as unsealed where they have no surface tag.
-#   closed:   no road in the area is routed.
+#   closed:   walking and management trails that may lack an access tag.
+#   is_area_closed: no road in the area is routed.
 #
 # A way that is tagged as sealed stays sealed. The classes and speeds are model-labelled estimates.
 
@@ -100,7 +101,7 @@
 # South Australia
 - area: Anangu Pitjantjatjara Yankunytjatjara Lands, which issue no tourist transit permits
   bounds: [129.02, -27.9, 133.0, -26.03]
-  closed: true
+  is_area_closed: true
 - area: Eyre Peninsula and Flinders Ranges
   bounds: [133.0, -35.1, 140.0, -29.8]
   tracks:
@@ -136,8 +137,10 @@
 - area: Northern tablelands and Barrington Tops
   bounds: [149.9, -33.0, 153.0, -29.0]
   tracks:
-    12: [Barrington Trail, Careys Peak Trail]
+    12: [Barrington Trail]
     20: [Barraba Track, Tugalow Trail, Bullock Brush Trail, Point Plomer Beach, Stockton Beach]
+  closed: [The Corker Trail, Corker Trail, Careys Peak Trail, Edwards Swamp Trail, Link Trail,
+           Big Hole Trail, Bobs Crossing Trail, Aeroplane Hill Trail]
 - area: Blue Mountains and Central Tablelands
   bounds: [149.2, -34.5, 150.7, -32.7]
   tracks:
