@@ -42,7 +42,9 @@ class Corridor:
     matrix: DriveMatrix
 
 
-async def fetch_timed_line(osrm: OsrmClient, tour: Sequence[Visit]) -> tuple[FloatArray, FloatArray]:
+async def fetch_timed_line(
+    osrm: OsrmClient, tour: Sequence[Visit]
+) -> tuple[FloatArray, FloatArray]:
     """Returns the simplified line of `tour`, and the estimated minutes to each of its points."""
     points = [point for visit in tour for point in visit.points]
     step = len(points) // MAX_ROUTE_POINT_COUNT + 1

@@ -1,7 +1,7 @@
 """Plans a trip. No database connection is held while OSRM or the solver runs."""
 
 import asyncio
-from collections.abc import Set
+from collections.abc import Container
 from dataclasses import replace
 
 from saltbush.context import AppContext
@@ -29,10 +29,11 @@ IMPROVING_ATTEMPT_COUNT = 3
 INITIAL_MARGIN_MIN = 3
 
 
-def remove_places(shortlist: Shortlist, places: Set[Candidate]) -> Shortlist:
-    scores = {place: x for place, x in shortlist.sight_scores.items() if place not in places}
-    gateways = [place for place in shortlist.gateways if place not in places]
-    return Shortlist(scores, gateways or shortlist.gateways)
+def remove_sights(shortlist: Shortlist, places: Container[Candidate]) -> Shortlist:
+    scores = {
+        place: score for place, score in shortlist.sight_scores.items() if place not in places
+    }
+    return replace(shortlist, sight_scores=scores)
 
 
 def find_area_entry(
@@ -56,7 +57,6 @@ async def search_draft(context: AppContext, constraints: PlanConstraints) -> Dra
 
     for attempt_index in range(MAX_ATTEMPT_COUNT):
         may_improve = attempt_index < IMPROVING_ATTEMPT_COUNT
-        shortlist = remove_places(shortlist, rejected)
         tour = await asyncio.to_thread(choose_tour, constraints, shortlist, matrix)
         corridor = await build_corridor(context, constraints, tour, rejected)
         try:
@@ -68,24 +68,23 @@ async def search_draft(context: AppContext, constraints: PlanConstraints) -> Dra
             sights = {visit.place for visit in tour[1:-1]} & shortlist.sight_scores.keys()
             if not sights:
                 raise
-            rejected |= sights
-            if not may_improve:
-                shortlist = replace(shortlist, sight_scores={})
+            shortlist = remove_sights(shortlist, sights if may_improve else shortlist.sight_scores)
             continue
 
         if schedule.isolated_places and may_improve:
-            rejected.update(schedule.isolated_places)
+            shortlist = remove_sights(shortlist, schedule.isolated_places)
             continue
         if not any(constraints.is_in_area(visit.place) for visit in schedule.visits):
             entry = find_area_entry(constraints, shortlist, matrix, tour)
             constraints = replace(constraints, vias=[*constraints.vias, entry])
-            rejected.add(entry)
+            shortlist = remove_sights(shortlist, [entry])
             continue
 
         draft = await build_draft(context, constraints, schedule)
         unsuitable_places = draft.list_unsuitable_places()
         if any(leg.is_approximate for leg in draft.legs) or (unsuitable_places and may_improve):
             rejected.update(unsuitable_places)
+            shortlist = remove_sights(shortlist, unsuitable_places)
         elif excess_min := draft.measure_excess_min():
             margin_min += excess_min + INITIAL_MARGIN_MIN
         elif len(set(schedule.visits)) > 1:

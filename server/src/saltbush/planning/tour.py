@@ -87,7 +87,10 @@ class TourGraph:
         visits = [self.visits[node - FIRST_VISIT_NODE] for node in nodes]
         start, end = min(
             ((start, end) for start in self.starts for end in self.ends),
-            key=lambda pair: self.matrix.sum_drive_min(pair[0], *visits, pair[1]) + sum(map(compute_end_cost_min, pair)),
+            key=lambda pair: (
+                self.matrix.sum_drive_min(pair[0], *visits, pair[1])
+                + sum(map(compute_end_cost_min, pair))
+            ),
         )
         return [start, *(visit for visit in visits if visit not in (start, end)), end]
 
