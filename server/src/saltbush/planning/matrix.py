@@ -20,6 +20,7 @@ from saltbush.routing.snapping import find_snap_failure
 MAX_CURATED_SNAP_KM = 2.0
 MAX_IMPORTED_SNAP_KM = 0.5
 TRACK_LENGTH_TOLERANCE = 0.35
+MID_TRACK_TOLERANCE_MIN = 8
 # The Bass Strait ferry is not driving, but it leaves only part of a day for driving.
 BASS_STRAIT_DAILY_LIMIT_SHARE = 0.5
 
@@ -49,6 +50,16 @@ class DriveMatrix:
         nodes, node = self.list_indexes(path), self.indexes[visit]
         indirect_min = self.drive_min[nodes[:-1], node] + self.drive_min[node, nodes[1:]]
         return np.asarray(indirect_min - self.drive_min[nodes[:-1], nodes[1:]])
+
+    def is_mid_track(self, visit: Visit, tour: Iterable[Visit]) -> bool:
+        """Returns whether a track of `tour` passes `visit`, so that a stop would double back."""
+        for track in (each.place for each in tour if each.place.track and not visit.place.track):
+            directions = self.list_reachable_visits([track])
+            from_ends_min = [self.sum_drive_min(direction, visit) for direction in directions]
+            detour_min = sum(from_ends_min) - self.sum_drive_min(*directions)
+            if abs(detour_min) < MID_TRACK_TOLERANCE_MIN < min(from_ends_min):
+                return True
+        return False
 
 
 async def fetch_legs(

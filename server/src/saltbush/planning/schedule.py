@@ -97,7 +97,7 @@ def add_wayside_stops(schedule: Schedule, corridor: Corridor, limit_min: float) 
     """Inserts minor sights into the days that have room, where they are worth the detour."""
     matrix = corridor.matrix
     for visit, score in sorted(corridor.wayside_scores.items(), key=lambda item: -item[1]):
-        if is_common(visit.place.category, schedule):
+        if is_common(visit.place.category, schedule) or matrix.is_mid_track(visit, schedule.visits):
             continue
         insertions = []
         origin = schedule.start

@@ -17,7 +17,7 @@ from saltbush.planning.errors import (
 )
 from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
 from saltbush.planning.outline import build_outline
-from saltbush.planning.schedule import build_schedule
+from saltbush.planning.schedule import Schedule, build_schedule
 from saltbush.planning.schemas import MAX_DAILY_DRIVE_MIN, MAX_NOTE_COUNT, Plan, PlanRequest
 from saltbush.planning.shortlist import Shortlist, build_shortlist
 from saltbush.planning.tour import choose_tour
@@ -27,6 +27,7 @@ MAX_ATTEMPT_COUNT = 7
 IMPROVING_ATTEMPT_COUNT = 3
 # Covers the rounding of leg durations and a short detour for fuel.
 INITIAL_MARGIN_MIN = 3
+PROMOTED_SCORE_MIN = 1500.0
 
 
 def remove_sights(shortlist: Shortlist, places: Container[Candidate]) -> Shortlist:
@@ -44,6 +45,22 @@ def find_area_entry(
     if not visits:
         raise NoPlacesError
     return min(visits, key=lambda visit: matrix.measure_detours_min(tour, visit).min()).place
+
+
+def promote_overnight_stops(
+    constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix, schedule: Schedule
+) -> Shortlist:
+    """Draws the next tour through one more camp or town for each rest day of `schedule`."""
+    places = [
+        place
+        for place in dict.fromkeys([*shortlist.sight_scores, *shortlist.gateways])
+        if place.category in constraints.overnight_categories
+    ]
+    path = [visit for visit in schedule.visits if visit in matrix.indexes]
+    unused = [visit for visit in matrix.list_reachable_visits(places) if visit not in path]
+    unused.sort(key=lambda visit: matrix.measure_detours_min(path, visit).min())
+    promoted = {visit.place: PROMOTED_SCORE_MIN for visit in unused[: schedule.days.count([])]}
+    return replace(shortlist, sight_scores=shortlist.sight_scores | promoted)
 
 
 async def search_draft(context: AppContext, constraints: PlanConstraints) -> Draft:
@@ -73,6 +90,9 @@ async def search_draft(context: AppContext, constraints: PlanConstraints) -> Dra
 
         if schedule.isolated_places and may_improve:
             shortlist = remove_sights(shortlist, schedule.isolated_places)
+            continue
+        if [] in schedule.days and may_improve:
+            shortlist = promote_overnight_stops(constraints, shortlist, matrix, schedule)
             continue
         if not any(constraints.is_in_area(visit.place) for visit in schedule.visits):
             entry = find_area_entry(constraints, shortlist, matrix, tour)

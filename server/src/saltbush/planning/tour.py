@@ -174,7 +174,8 @@ def choose_tour(
         ),
     )
     tour = graph.build_tour(solve_path(problem, required_nodes))
-    if matrix.sum_drive_min(*tour) >= MIN_BUDGET_SHARE * problem.budget_min:
-        return tour
-    problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
-    return graph.build_tour(solve_path(problem, required_nodes))
+    if matrix.sum_drive_min(*tour) < MIN_BUDGET_SHARE * problem.budget_min:
+        problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
+        tour = graph.build_tour(solve_path(problem, required_nodes))
+    sights = [x for x in tour[1:-1] if x.place not in prizes or not matrix.is_mid_track(x, tour)]
+    return [tour[0], *sights, tour[-1]]
