@@ -2,6 +2,7 @@ import axios from 'axios';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -80,6 +81,7 @@ function useServerArchive(): DetailedArchive | undefined {
       refetchInterval: ({ state }) => state.dataUpdatedAt <= failedAt && SERVER_RETRY_INTERVAL_MS,
     },
   });
+  const recordFailure = useCallback(() => setFailedAt(Date.now()), []);
   const path = !isOffline && dataUpdatedAt > failedAt ? data?.archive?.path : undefined;
 
   return useMemo(() => {
@@ -87,9 +89,9 @@ function useServerArchive(): DetailedArchive | undefined {
     return createArchive(
       `server:${path}`,
       (offset, length) => fetchRange(path, offset, length),
-      () => setFailedAt(Date.now()),
+      recordFailure,
     );
-  }, [path]);
+  }, [path, recordFailure]);
 }
 
 /** Chooses the downloaded archive, else the server's while it answers, else none. */

@@ -9,7 +9,7 @@ import { sendMessage } from './bridge';
 
 // Room for pin heads above the route, and for the controls below it.
 const MARGIN = { top: 52, side: 36, bottom: 60 };
-const MAX_MARGIN_FRACTION = 0.45;
+const MAX_MARGIN_FRACTION = { withPins: 0.45, withoutPins: 0.2 };
 // A single position is shown with its surroundings, at a scale that the archive can fill.
 const POINT_ZOOM = { overview: 9, detailed: 11.6 };
 const MAX_FIT_ZOOM = { overview: 11, detailed: 13 };
@@ -105,12 +105,14 @@ export class Camera {
   }
 
   private getFitOptions(isAnimated: boolean): FitBoundsOptions {
-    const { isInteractive, isMotionReduced } = this.getState();
+    const { isInteractive, isMotionReduced, stopPins, selectedPinId } = this.getState();
+    const fraction =
+      MAX_MARGIN_FRACTION[stopPins.length > 0 || selectedPinId ? 'withPins' : 'withoutPins'];
     const [left, top, right, bottom] = this.getUncoveredBox();
     const bottomMargin = isInteractive ? MARGIN.bottom : MARGIN.bottom / 2;
     const scale = Math.min(
       1,
-      (MAX_MARGIN_FRACTION * Math.min(bottom - top, right - left)) / (MARGIN.top + bottomMargin),
+      (fraction * Math.min(bottom - top, right - left)) / (MARGIN.top + bottomMargin),
     );
     return {
       paddingTopLeft: point(MARGIN.side, MARGIN.top).multiplyBy(scale).add([left, top]),

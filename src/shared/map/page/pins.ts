@@ -30,8 +30,18 @@ import type { MarkerDescription } from './marker-set';
 /** Pins this far outside the view are drawn too, so that panning reveals them at once. */
 export const OFFSCREEN_MARGIN = 250;
 
-const RADII = { ring: 4, fuel: 11, place: 13.5, stop: 14.5, cluster: 16, selected: 18 };
+const RADII = {
+  ring: 4,
+  fuel: 11,
+  compactStop: 11.5,
+  place: 13.5,
+  stop: 14.5,
+  cluster: 16,
+  selected: 18,
+};
 const Z_INDEXES = { ring: 0, place: 1, userLocation: 2, stop: 3, selected: 4 };
+// Beyond this many, full-size pins would hide the route.
+const MAX_FULL_SIZE_PIN_COUNT = 8;
 const NAME_SIZE = 13;
 const MAX_NAME_LENGTH = 30;
 
@@ -78,12 +88,13 @@ function drawTeardrop(
   };
 }
 
-function buildStopNumber({ label }: MapStopPin): string {
-  return buildNumberMarkup(label, label.length > 2 ? 11 : 14.5);
+function buildStopNumber({ label }: MapStopPin, radius: number): string {
+  return buildNumberMarkup(label, label.length > 2 ? 0.85 * radius : radius);
 }
 
 function drawSelectedPin(pin: MapStopPin | MapPlacePin, context: PinContext): DrawnPin {
-  const content = 'label' in pin ? buildStopNumber(pin) : buildIconMarkup(pin.category, 21);
+  const content =
+    'label' in pin ? buildStopNumber(pin, RADII.selected) : buildIconMarkup(pin.category, 21);
   const teardrop = drawTeardrop(
     pin,
     { content, pose: UPRIGHT_POSE, radius: RADII.selected },
@@ -120,7 +131,9 @@ function drawStops(stopPins: MapStopPin[], visibleBox: Box, context: PinContext)
     ...stopPins.filter((pin) => !pin.isDimmed && !isSelected(pin)),
   ];
   const tips = numberedPins.map((pin) => projectPosition(pin, view));
-  const poses = layOutPins(tips, { radius: RADII.stop, leaderLengths: [0], visibleBox });
+  const pinCount = state.stopPins.filter((pin) => !pin.isDimmed).length;
+  const radius = pinCount > MAX_FULL_SIZE_PIN_COUNT ? RADII.compactStop : RADII.stop;
+  const poses = layOutPins(tips, { radius, leaderLengths: [0], visibleBox });
   const posesByPin = new Map(numberedPins.map((pin, index) => [pin, poses[index]]));
 
   return stopPins
@@ -129,8 +142,8 @@ function drawStops(stopPins: MapStopPin[], visibleBox: Box, context: PinContext)
       const pose = posesByPin.get(pin);
       const button = describeButton(pin);
       if (pose) {
-        const content = buildStopNumber(pin);
-        return { ...drawTeardrop(pin, { content, pose, radius: RADII.stop }, context), button };
+        const content = buildStopNumber(pin, radius);
+        return { ...drawTeardrop(pin, { content, pose, radius }, context), button };
       }
       const ring = buildStopRingMarkup(
         RADII.ring,
