@@ -48,7 +48,7 @@ def trace_raster(raster: Raster, threshold: float) -> Geometries:
     lngs = WEST + (np.arange(size[0]) + 0.5) / TRACE_CELLS_PER_DEGREE
     lats = NORTH - (np.arange(size[1]) + 0.5) / TRACE_CELLS_PER_DEGREE
     generator = contour_generator(lngs, lats, values, fill_type="ChunkCombinedOffsetOffset")
-    vertices, *offsets = (chunks[0] for chunks in generator.filled(threshold, np.inf))
+    vertices, *offsets = (np.asarray(chunks[0]) for chunks in generator.filled(threshold, np.inf))
     polygons = shapely.from_ragged_array(shapely.GeometryType.POLYGON, vertices, offsets)
     return extract_polygons(polygons[shapely.area(polygons) >= MIN_POLYGON_AREA])
 

@@ -36,7 +36,7 @@ def read_land() -> BaseGeometry:
     return shapely.set_precision(land.intersection(shapely.box(*AUSTRALIA_BOUNDS)), 0.0001)
 
 
-def round_corners(ring: BaseGeometry) -> BaseGeometry:
+def round_corners(ring: shapely.LinearRing) -> shapely.LinearRing:
     """Applies Chaikin's corner cutting, because the source's lakes have few vertices."""
     vertices = shapely.get_coordinates(ring)[:-1]
     for _ in range(2):

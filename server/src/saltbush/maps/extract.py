@@ -14,7 +14,7 @@ from osmium.osm import Area, Node, Way
 
 from saltbush.maps.geometry import AUSTRALIA_BOUNDS, Bounds, Geometries
 from saltbush.maps.labels import Label
-from saltbush.maps.tags import build_node_label, classify_area, classify_way
+from saltbush.maps.tags import build_node_label, classify_area, classify_way, get_tag
 
 AREA_KEYS = ("natural", "boundary", "leisure")
 FEATURE_KEYS = (*AREA_KEYS, "highway", "waterway", "route", "place")
@@ -43,10 +43,10 @@ def read_bounds(source: Path, features: dict[str, Features]) -> Bounds:
     else:
         geometries = [value.geometries for name, value in features.items() if name != "state"]
         area = shapely.box(*shapely.total_bounds(np.concatenate(geometries)))
-    area = area.intersection(shapely.box(*AUSTRALIA_BOUNDS))
-    if area.is_empty:
+    overlap = area.intersection(shapely.box(*AUSTRALIA_BOUNDS))
+    if overlap.is_empty:
         raise ValueError(f"source={source} lies outside bounds={AUSTRALIA_BOUNDS}")
-    return area.bounds
+    return overlap.bounds
 
 
 def read_extract(source: Path) -> Extract:
@@ -76,7 +76,7 @@ def read_extract(source: Path) -> Extract:
                 # The extract's edge cut off this feature's nodes, or its geometry is degenerate.
                 continue
             shapes[layer].append(bytes.fromhex(shape))
-            names[layer].append(entity.tags.get("name", ""))
+            names[layer].append(get_tag(entity.tags, "name"))
 
     if not names:
         raise ValueError(f"source={source} holds no roads, water or parks")

@@ -63,7 +63,7 @@ def merge_named_lines(
 def build_area_label(name: str, kind: LabelKind, area: BaseGeometry) -> Label:
     """Returns a label inside `area`, from the zoom at which `area` is wide enough to hold it."""
     width = area.area**0.5
-    lng, lat = shapely.maximum_inscribed_circle(area, width / 20).coords[0]
+    lng, lat = shapely.get_coordinates(shapely.maximum_inscribed_circle(area, width / 20))[0]
     min_zoom = np.log2(MIN_LABELLED_AREA_WIDTH_PX * get_pixel_degrees(0) / width)
     return Label(name, kind, lng, lat, max(5, round(min_zoom)), width)
 

@@ -33,13 +33,17 @@ SETTLEMENT_KINDS_AND_ZOOMS = {
 }
 
 
+def get_tag(tags: TagList, key: str) -> str:
+    return tags.get(key) or ""
+
+
 def classify_road(tags: TagList) -> str | None:
-    road_class = ROAD_CLASSES.get(tags.get("highway", "").removesuffix("_link"))
+    road_class = ROAD_CLASSES.get(get_tag(tags, "highway").removesuffix("_link"))
     if road_class is None or tags.get("access") in ("private", "no"):
         return None
     if road_class in ("street", "track"):
         return road_class
-    surface = tags.get("surface", "").partition(":")[0]
+    surface = get_tag(tags, "surface").partition(":")[0]
     if road_class == "highway":
         return "highway" if surface in ("", *SEALED_SURFACES) else "major_unsealed"
     if not surface:
@@ -64,14 +68,15 @@ def classify_area(tags: TagList) -> str | None:
     if tags.get("natural") == "water":
         return "dry_lake" if tags.get("intermittent") == "yes" else "lake"
     if boundary == "administrative":
-        return "state" if tags.get("admin_level") == "4" else None
+        # The closed ways around a state's islands carry its admin_level but no name.
+        return "state" if tags.get("admin_level") == "4" and "name" in tags else None
     if boundary in ("national_park", "protected_area") or tags.get("leisure") == "nature_reserve":
-        return None if NON_PARK_NAME.search(tags.get("name", "")) else "park"
+        return None if NON_PARK_NAME.search(get_tag(tags, "name")) else "park"
     return None
 
 
 def parse_integer_tag(tags: TagList, key: str) -> int:
-    digits = re.match(r"\d+", tags.get(key, "").replace(",", ""))
+    digits = re.match(r"\d+", get_tag(tags, key).replace(",", ""))
     return int(digits[0]) if digits else 0
 
 

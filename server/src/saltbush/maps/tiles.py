@@ -102,7 +102,7 @@ def build_tiles(frames: dict[str, GeoDataFrame], zoom: int) -> list[tuple[int, b
     with TemporaryDirectory() as directory:
         path = Path(directory, "zoom.pmtiles")
         freestile(frames, path, min_zoom=zoom, max_zoom=zoom, generate_ids=False, quiet=True)
-        tiles = all_tiles(MemorySource(path.read_bytes()))
+        tiles = all_tiles(MemorySource(path.read_bytes()))  # type: ignore[no-untyped-call]
     return [(zxy_to_tileid(*address), tile) for address, tile in tiles]
 
 
