@@ -4,7 +4,8 @@ import { estimateTextWidth } from '../drawing/label-layout';
 import { MAP_COLORS } from '../style/colors';
 import { getWorldSize, type Box, type View } from '../tiles/projection';
 
-export const MIN_FONT_SIZE_PT = 9.5;
+// Print engines round sizes down, so exactly 9.5 would print below the 9.5 pt minimum.
+export const MIN_FONT_SIZE_PT = 9.55;
 
 const EQUATOR_KM = 40_075;
 const MAX_SCALE_BAR_PT = 70;
