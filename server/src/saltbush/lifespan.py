@@ -8,13 +8,14 @@ from fastapi import FastAPI
 
 from saltbush.auth.jobs import JOBS as AUTH_JOBS
 from saltbush.billing.jobs import JOBS as BILLING_JOBS
+from saltbush.community.jobs import JOBS as COMMUNITY_JOBS
 from saltbush.context import AppContext
 from saltbush.jobs import start_scheduler
 from saltbush.live.hub import LiveHub
 from saltbush.media.jobs import JOBS as MEDIA_JOBS
 from saltbush.routing.jobs import JOBS as ROUTING_JOBS
 
-JOBS = [*AUTH_JOBS, *BILLING_JOBS, *MEDIA_JOBS, *ROUTING_JOBS]
+JOBS = [*AUTH_JOBS, *BILLING_JOBS, *COMMUNITY_JOBS, *MEDIA_JOBS, *ROUTING_JOBS]
 
 
 @asynccontextmanager

@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.auth.models import User
 from saltbush.auth.users import revoke_apple_tokens
+from saltbush.community.removal import delete_contributions
 from saltbush.context import AppContext
 
 type DeletionStep = Callable[[AsyncSession, AppContext, User], Awaitable[None]]
 
 # Clean-up that a foreign key cascade cannot do. The steps run in order, before the row is deleted.
-DELETION_STEPS: list[DeletionStep] = [revoke_apple_tokens]
+DELETION_STEPS: list[DeletionStep] = [revoke_apple_tokens, delete_contributions]
 
 
 async def delete_user(session: AsyncSession, context: AppContext, user: User) -> None:
