@@ -3,6 +3,7 @@ import type { Device } from '@/shared/device';
 import { browserAccountAdapters } from './account';
 import { browserExportAdapters } from './export';
 import { browserMapAdapters } from './map';
+import { browserPhotoPickerAdapters } from './photo-picker';
 import { browserStorageAdapters } from './storage';
 import { browserVoiceAdapters } from './voice';
 
@@ -10,6 +11,7 @@ export const device: Device = {
   ...browserAccountAdapters,
   ...browserExportAdapters,
   ...browserMapAdapters,
+  ...browserPhotoPickerAdapters,
   ...browserStorageAdapters,
   ...browserVoiceAdapters,
 };

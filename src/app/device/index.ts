@@ -4,6 +4,7 @@ import type { Device } from '@/shared/device';
 import { createAccountAdapters } from './account';
 import { exportAdapters } from './export';
 import { mapAdapters } from './map';
+import { photoPickerAdapters } from './photo-picker';
 import { storageAdapters } from './storage';
 import { voiceAdapters } from './voice';
 
@@ -12,6 +13,7 @@ export function createDevice(config: AppConfig): Device {
     ...createAccountAdapters(config),
     ...exportAdapters,
     ...mapAdapters,
+    ...photoPickerAdapters,
     ...storageAdapters,
     ...voiceAdapters,
   };

@@ -4,11 +4,12 @@ import { create, isCancel, type AxiosRequestConfig } from 'axios';
 import { createOfflineError, toApiError, type ApiError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 type ApiErrorListener = (error: ApiError, request: AxiosRequestConfig) => void;
 
 // `indexes: null` writes arrays as repeated parameters, which is the form that FastAPI reads.
-const httpClient = create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: { indexes: null } });
+const httpClient = create({ paramsSerializer: { indexes: null } });
 const errorListeners = new Set<ApiErrorListener>();
 let sessionToken: string | null = null;
 
@@ -42,8 +43,9 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
     ...config.headers,
     ...(requestToken && { Authorization: `Bearer ${requestToken}` }),
   };
+  const timeout = config.data instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   try {
-    return (await httpClient.request<Body>({ ...config, headers })).data;
+    return (await httpClient.request<Body>({ timeout, ...config, headers })).data;
   } catch (error) {
     if (isCancel(error)) throw error;
     const apiError = toApiError(error);

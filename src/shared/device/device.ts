@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import type { AccountAdapters } from './account-adapters';
 import type { ExportAdapters } from './export-adapters';
 import type { MapAdapters } from './map-adapters';
+import type { PhotoPickerAdapters } from './photo-picker-adapters';
 import type { StorageAdapters } from './storage-adapters';
 import type { VoiceAdapters } from './voice-adapters';
 
@@ -10,6 +11,7 @@ import type { VoiceAdapters } from './voice-adapters';
 export type Device = AccountAdapters &
   ExportAdapters &
   MapAdapters &
+  PhotoPickerAdapters &
   StorageAdapters &
   VoiceAdapters;
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
+from saltbush.errors import ApiError
 from saltbush.schemas import ApiModel
 
 
@@ -13,6 +14,9 @@ def normalise_display_name(name: str) -> str:
         raise ValueError("the name contains a control character")
     if not any(character.isalnum() for character in normalised_name):
         raise ValueError("the name contains no letter or digit")
+    if "@" in normalised_name:
+        message = "Other travellers see your name, so it can't hold an @ or an email address."
+        raise ApiError(422, "contains_email_address", message)
     return normalised_name
 
 

@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ErrorState, SkeletonRows } from '@/shared/ui';
+
+import type { PagedList } from '../api/use-paged-list';
+import { LoadErrorNotice } from './PagedSection';
+
+type PagedFlatListProps<Item> = {
+  list: PagedList<Item>;
+  pluralNoun: string;
+  header?: ReactNode;
+  emptyState: ReactElement;
+  /** Default: the bottom safe area and a margin. */
+  bottomInset?: number;
+  renderItem: (item: Item) => ReactElement;
+};
+
+/** A screen's list, with pull to refresh, infinite scrolling and its loading and failed states. */
+export function PagedFlatList<Item extends { id: string }>({
+  list,
+  pluralNoun,
+  header,
+  emptyState,
+  bottomInset,
+  renderItem,
+}: PagedFlatListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { items, error, refetchItems } = list;
+
+  async function refreshItems(): Promise<void> {
+    setIsRefreshing(true);
+    await refetchItems();
+    setIsRefreshing(false);
+  }
+
+  const placeholder = error ? (
+    <ErrorState error={error} onRetry={refetchItems} />
+  ) : (
+    <SkeletonRows />
+  );
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={4}
+      windowSize={5}
+      refreshing={isRefreshing}
+      onRefresh={refreshItems}
+      onEndReached={error ? undefined : list.loadNextPage}
+      ListHeaderComponent={
+        <View className="gap-3">
+          {header}
+          {items && error && (
+            <LoadErrorNotice error={error} pluralNoun={pluralNoun} onRetry={refetchItems} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={items ? emptyState : placeholder}
+      ListFooterComponent={list.isLoadingNextPage ? <SkeletonRows count={1} /> : null}
+      contentContainerStyle={{
+        gap: 10,
+        paddingHorizontal: 16,
+        paddingBottom: bottomInset ?? insets.bottom + 16,
+      }}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { ContentMenu } from './ui/ContentMenu';
+export { ReportSheet } from './ui/ReportSheet';

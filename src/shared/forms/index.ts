@@ -1,0 +1,2 @@
+export { useDiscardGuard, useLeaveGuard } from './discard-guards';
+export { TextFormSheet } from './TextFormSheet';
