@@ -14,6 +14,14 @@ function downloadFile({ uri, name }: ExportFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
+// In a browser view-shot uses html2canvas, which finds the text baseline with an inline image that
+// it appends to the body. Tailwind's reset makes every image a block, which shifts all text down.
+document.head.append(
+  Object.assign(document.createElement('style'), {
+    textContent: 'body > div > img { display: inline; }',
+  }),
+);
+
 let hasPhotoPermission = false;
 
 export const browserExportAdapters: ExportAdapters = {
