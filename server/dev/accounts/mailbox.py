@@ -1,7 +1,6 @@
 """A local SMTP server that keeps the messages it receives in memory."""
 
 import re
-import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
@@ -10,6 +9,7 @@ from email import message_from_bytes, policy
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
+from dev.ports import LOOPBACK_ADDRESS, find_free_port
 from saltbush.schemas import ApiModel
 
 
@@ -45,16 +45,11 @@ class Mailbox:
         return self.emails[:20]
 
 
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as probe_socket:
-        return int(probe_socket.getsockname()[1])
-
-
 @contextmanager
 def run_mailbox() -> Iterator[Mailbox]:
     mailbox = Mailbox(find_free_port())
     controller = Controller(
-        mailbox, "127.0.0.1", mailbox.port, server_hostname="localhost", ready_timeout=30
+        mailbox, LOOPBACK_ADDRESS, mailbox.port, server_hostname="localhost", ready_timeout=30
     )
     controller.start()
     try:

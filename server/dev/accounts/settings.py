@@ -1,14 +1,12 @@
 """Development and test values for the settings of the auth and billing domains."""
 
-import atexit
-import socket
-from functools import cache
 from typing import Any
 
 import email_validator
 
 from dev.accounts.keys import EC_KEY, ROOT_CERTIFICATE_PEM, RSA_KEY, encode_private_key
 from dev.options import DevOptions
+from dev.ports import LOOPBACK_ADDRESS, get_unreachable_url, reserve_closed_port
 
 GOOGLE_CLIENT_ID = "saltbush-dev"
 
@@ -16,25 +14,16 @@ GOOGLE_CLIENT_ID = "saltbush-dev"
 email_validator.TEST_ENVIRONMENT = True
 
 
-@cache
-def reserve_closed_port() -> int:
-    """Holds a loopback port without listening, so that connections to it are refused."""
-    reserved_socket = socket.socket()
-    reserved_socket.bind(("127.0.0.1", 0))
-    atexit.register(reserved_socket.close)
-    return int(reserved_socket.getsockname()[1])
-
-
 def get_account_settings(options: DevOptions) -> dict[str, Any]:
     """Every external service is unreachable with these values, until a stand-in replaces it."""
-    closed_url = f"http://127.0.0.1:{reserve_closed_port()}"
+    closed_url = get_unreachable_url()
     return {
         "session_secret": "5f0c1b7e9a2d4863b1e7c90d3a6f48e2-saltbush-dev",
         "public_url": options.api_url,
         "app_sign_in_url": f"{options.app_origins[0]}/sign-in",
         "support_email": "support@saltbush.test",
         "mail_from": "Saltbush <hello@saltbush.test>",
-        "smtp_host": "127.0.0.1",
+        "smtp_host": LOOPBACK_ADDRESS,
         "smtp_port": reserve_closed_port(),
         "smtp_security": "none",
         "apple_team_id": "DEVTEAM001",

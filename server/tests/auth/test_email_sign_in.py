@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, update
 
-from dev.accounts.settings import reserve_closed_port
+from dev.ports import reserve_closed_port
 from saltbush.auth.email_codes import hash_code
 from saltbush.auth.models import EmailCode
 
@@ -120,6 +120,11 @@ async def test_sixth_link_to_one_address_is_refused(client):
 @pytest.mark.parametrize("email", ["", "camper", f"{EMAIL}\r\nBcc: other@saltbush.test"])
 async def test_refuses_a_malformed_address(client, email):
     assert (await request_link(client, email)).status_code == 422
+
+
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?a=0Ab?=", "=?x?q??=", "=?utf-8?q?camper?="])
+async def test_refuses_an_address_with_an_encoded_word(client, local_part):
+    assert (await request_link(client, f"{local_part}@saltbush.test")).status_code == 422
 
 
 async def test_reports_an_unreachable_mail_server(client, settings):

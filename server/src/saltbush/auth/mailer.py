@@ -15,11 +15,20 @@ logger = logging.getLogger(__name__)
 SMTP_TIMEOUT_S = 8
 
 
+class UndeliverableEmailError(ApiError):
+    def __init__(self) -> None:
+        message = "We couldn't deliver to that address. Check it and try again."
+        super().__init__(422, "undeliverable_email", message)
+
+
 @dataclass(frozen=True)
 class Mailer:
     settings: AuthSettings
 
     async def send_email(self, recipient: str, subject: str, text: str, html: str) -> None:
+        # The header parser would decode an RFC 2047 encoded word into a different address.
+        if "=?" in recipient:
+            raise UndeliverableEmailError
         settings = self.settings
         message = EmailMessage()
         message["From"] = settings.mail_from
@@ -43,9 +52,9 @@ class Mailer:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_S,
             )
-        except aiosmtplib.SMTPRecipientsRefused:
-            refusal = "We couldn't deliver to that address. Check it and try again."
-            raise ApiError(422, "undeliverable_email", refusal) from None
+        # SMTPNotSupported means a non-ASCII address and a mail server without SMTPUTF8.
+        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported):
+            raise UndeliverableEmailError from None
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.error("Sending through smtp_host=%s failed: %s", settings.smtp_host, error)
             refusal = "We couldn't send the email just now. Try again in a moment."
