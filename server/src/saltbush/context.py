@@ -29,8 +29,9 @@ Context = Annotated[AppContext, Depends(get_context)]
 
 
 async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.session_factory.begin() as session:
+    async with context.session_factory() as session:
         yield session
+        await session.commit()
 
 
 # scope="function" commits before the response is sent, so an acknowledged write is durable.

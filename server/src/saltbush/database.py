@@ -1,11 +1,23 @@
-"""The declarative base and the engine factory."""
+"""The declarative base and the connection pool."""
 
 from datetime import datetime
 from enum import Enum
 
 import sqlalchemy as sa
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
+
+POOL_SIZE = 15
+# Below the app's request timeout of 10 s, so that an overloaded server still answers with a 503.
+POOL_TIMEOUT_S = 8
+# These libpq parameters detect a database host that fails without closing its connections.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": "5",
+    "keepalives_idle": "10",
+    "keepalives_interval": "5",
+    "keepalives_count": "3",
+    "tcp_user_timeout": "25000",
+}
 
 
 class Base(DeclarativeBase):
@@ -35,9 +47,24 @@ class Base(DeclarativeBase):
 
 
 def parse_database_url(database_url: str) -> sa.URL:
-    """Returns `database_url` with the psycopg driver, whichever scheme it was written with."""
-    return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+    """Returns `database_url` with the psycopg driver, and `CONNECTION_PARAMETERS` as defaults."""
+    url = sa.make_url(database_url)
+    return url.set(drivername="postgresql+psycopg", query={**CONNECTION_PARAMETERS, **url.query})
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(parse_database_url(database_url), pool_pre_ping=True)
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after use, which costs a PostgreSQL process each time.
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
+        pool_pre_ping=True,
+        # Keeps users' notes, addresses and tokens out of logged errors.
+        hide_parameters=True,
+    )
+
+
+async def release_connection(session: AsyncSession) -> None:
+    """Commits `session`, so that a slow call after this occupies no connection of the pool."""
+    await session.commit()

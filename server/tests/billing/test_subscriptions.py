@@ -70,6 +70,22 @@ async def test_verified_trial_grants_its_tier_until_it_ends(client, store, trial
     assert entitlement == {"tier": "premium", "trialEndsAt": end, "expiresAt": end}
 
 
+async def test_holds_no_database_connection_during_a_store_request(
+    client, context, store, free_account
+):
+    connection_counts = []
+
+    async def count_connections(proof):
+        connection_counts.append(context.engine.pool.checkedout())
+        raise StoreUnavailableError
+
+    store.verify_proof = count_connections
+
+    await submit_proof(client, free_account)
+
+    assert connection_counts == [0]
+
+
 async def test_refuses_a_proof_that_the_store_does_not_know(client, free_account):
     assert (await submit_proof(client, free_account)).json()["code"] == "invalid_proof"
 

@@ -56,8 +56,9 @@ async def sign_in_with_apple(
 ) -> SessionRead:
     clients = context.clients.auth
     identity = await clients.apple_verifier.verify_token(body.identity_token)
-    await redeem_nonce(session, identity.nonce)
+    # Apple is called before the first query, so that a slow reply occupies no database connection.
     refresh_token = await clients.apple_tokens.fetch_refresh_token(body.authorization_code)
+    await redeem_nonce(session, identity.nonce)
     user = await link_identity(session, identity, refresh_token)
     return await start_session(session, context.settings, user)
 

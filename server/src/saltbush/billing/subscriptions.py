@@ -13,6 +13,7 @@ from saltbush.billing.clients import BillingClients
 from saltbush.billing.models import Store, Subscription
 from saltbush.billing.verification import InvalidProofError, StoreUnavailableError
 from saltbush.context import AppContext
+from saltbush.database import release_connection
 
 # Both stores retry a failed renewal payment for up to this long.
 BILLING_RETRY_PERIOD = timedelta(days=60)
@@ -27,8 +28,9 @@ async def record_purchase(
     """Verifies `proof`, stores its purchase and returns the id of the purchase's owner.
 
     The owner is the buyer. If the store names none, or that account was deleted, the owner is the
-    first claimant.
+    first claimant. Commits `session` first, so that no lock or connection waits for the store.
     """
+    await release_connection(session)
     purchase = await clients.verify_proof(store, proof)
     buyer_id = await session.scalar(select(User.id).where(User.id == purchase.buyer_id))
     if purchase.replaced_purchase_id:
@@ -97,7 +99,8 @@ async def refresh_due_subscriptions(session: AsyncSession, context: AppContext) 
         .limit(REFRESH_BATCH_SIZE)
     )
     for subscription in subscriptions.all():
-        # One transaction each, so that no row stays locked during the other store requests.
+        # A separate session, because a commit of `session` would release the job's lock.
         with suppress(StoreUnavailableError):
-            async with context.session_factory.begin() as row_session:
+            async with context.session_factory() as row_session:
                 await refresh_subscription(row_session, context.clients.billing, subscription)
+                await row_session.commit()

@@ -71,15 +71,8 @@ class LiveHub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def relay_notifications(self, connection_url: str) -> None:
-        # TCP keepalives detect a database host that fails without closing the connection.
         async with await psycopg.AsyncConnection.connect(
-            connection_url,
-            autocommit=True,
-            application_name=CHANNEL,
-            connect_timeout=5,
-            keepalives_idle=30,
-            keepalives_interval=10,
-            keepalives_count=3,
+            connection_url, autocommit=True, application_name=CHANNEL
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # PostgreSQL does not replay the notifications sent while this process was disconnected.
