@@ -1,6 +1,12 @@
+import httpx
 import pytest
+from sqlalchemy import delete
 
 from saltbush.api import MAX_REQUEST_BYTES
+from saltbush.auth.dependencies import SignedInUser
+from saltbush.auth.models import User
+from saltbush.auth.sessions import start_session
+from saltbush.context import DatabaseSession
 
 
 async def test_unknown_path_has_an_error_body(client):
@@ -27,6 +33,30 @@ async def test_deeply_nested_json_is_refused(client):
     response = await client.post("/route", content=b"[" * 100_000, headers=headers)
 
     assert response.is_client_error
+
+
+async def test_unexpected_error_has_an_error_body(app):
+    @app.get("/failing")
+    async def raise_error():
+        raise RuntimeError
+
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx.AsyncClient(transport=transport) as client:
+        response = await client.get("http://testserver/failing")
+
+    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+
+
+async def test_write_for_a_concurrently_deleted_user_is_answered_with_409(
+    app, client, session, settings, free_account
+):
+    @app.post("/write")
+    async def write_after_deletion(user: SignedInUser, request_session: DatabaseSession):
+        await session.execute(delete(User))
+        await session.commit()
+        await start_session(request_session, settings, user)
+
+    assert (await client.post("/write", headers=free_account.headers)).status_code == 409
 
 
 async def test_health_check_succeeds_with_a_reachable_database(client):

@@ -8,7 +8,7 @@ from sqlalchemy import func, select, update
 from saltbush.app import create_app
 from saltbush.auth.dependencies import OptionalUser
 from saltbush.auth.jobs import delete_expired_rows
-from saltbush.rate_limits import RateLimit, RateLimitCounter
+from saltbush.rate_limits import RateLimit, RateLimitCounter, build_address_key
 
 LIMIT = RateLimit("test", max_requests=2, window=timedelta(minutes=10))
 
@@ -72,3 +72,15 @@ async def test_clean_up_deletes_only_expired_counters(session, context):
     await delete_expired_rows(session, context)
 
     assert (await session.scalars(select(RateLimitCounter.expires_at > func.now()))).all() == [True]
+
+
+@pytest.mark.parametrize(
+    ("host", "expected_key"),
+    [
+        ("192.0.2.7", "192.0.2.7"),
+        ("::ffff:192.0.2.7", "192.0.2.7"),
+        ("2001:db8:1:2:a:b:c:d", "2001:db8:1:2::/64"),
+    ],
+)
+def test_counts_an_ipv4_address_alone_and_an_ipv6_address_by_network(host, expected_key):
+    assert build_address_key(host) == expected_key

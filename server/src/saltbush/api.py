@@ -3,7 +3,6 @@
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from saltbush.auth.router import router as auth_router
@@ -24,8 +23,10 @@ from saltbush.planning.router import router as planning_router
 from saltbush.routing.router import router as routing_router
 from saltbush.schemas import ErrorBody
 
+# JSON is parsed on the event loop before authentication. The largest body is a 1.5 MB itinerary.
+MAX_REQUEST_BYTES = 2 * 1024 * 1024
 # The largest upload, 10 MB, with its multipart framing.
-MAX_REQUEST_BYTES = 11 * 1024 * 1024
+MAX_MEDIA_REQUEST_BYTES = 11 * 1024 * 1024
 # A download's progress needs the Content-Length of the map archive, which compression would remove.
 UNCOMPRESSED_CONTENT_TYPES = (
     *DEFAULT_EXCLUDED_CONTENT_TYPES,
@@ -46,7 +47,6 @@ ROUTERS = [
     guide_router,
     community_router,
     moderation_router,
-    media_router,
     maps_router,
 ]
 
@@ -63,6 +63,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
         responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
+        max_body_size=MAX_REQUEST_BYTES,
         docs_url=None,
         redoc_url=None,
     )
@@ -73,7 +74,7 @@ def create_api() -> FastAPI:
         compresslevel=3,
         exclude_content_types=UNCOMPRESSED_CONTENT_TYPES,
     )
-    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     for router in ROUTERS:
         api.include_router(router)
+    api.include_router(media_router, max_body_size=MAX_MEDIA_REQUEST_BYTES)
     return api

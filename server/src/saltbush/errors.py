@@ -8,6 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
@@ -54,9 +55,23 @@ def add_error_handlers(app: FastAPI) -> None:
         message = "The request holds a character or number that can't be stored."
         return build_error_response(ApiError(422, "invalid_request", message))
 
+    @app.exception_handler(database_errors.IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_change(_: Request, error: Exception) -> JSONResponse:
+        """Another transaction deleted or created a row after this request checked for it."""
+        logger.warning("A write conflicted with another transaction: %s", error.__cause__ or error)
+        message = "Something changed while we were saving that. Try again."
+        return build_error_response(ApiError(409, "concurrent_change", message))
+
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("PostgreSQL is unavailable: %s", error.__cause__ or error)
         message = "Saltbush is briefly unavailable. Try again in a moment."
         return build_error_response(ApiError(503, "unavailable", message, {"Retry-After": "5"}))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        """Starlette raises the error again after this response, so uvicorn logs its traceback."""
+        message = "Something went wrong at our end. Try again in a moment."
+        return build_error_response(ApiError(500, "internal_error", message))

@@ -1,5 +1,7 @@
 """The production entry: `uvicorn --factory saltbush.main:create_production_app`."""
 
+import logging
+
 import httpx
 from fastapi import FastAPI
 from pydantic import ValidationError
@@ -22,5 +24,6 @@ def load_settings() -> Settings:
 
 
 def create_production_app() -> FastAPI:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     settings = load_settings()
     return create_app(settings, create_clients(settings, httpx.AsyncClient()))

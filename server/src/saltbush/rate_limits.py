@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from hashlib import sha256
+from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 
 from fastapi import Request
@@ -32,6 +33,15 @@ class RateLimitError(ApiError):
         super().__init__(429, "rate_limited", message, {"Retry-After": str(seconds)})
 
 
+def build_address_key(host: str) -> str:
+    """Returns the /64 network of an IPv6 `host`, because one device can use every address in it."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
 @dataclass(frozen=True)
 class RateLimit:
     """Use as `dependencies=[Depends(limit)]` to count per user, or per IP address if anonymous."""
@@ -41,8 +51,8 @@ class RateLimit:
     window: timedelta
 
     async def __call__(self, request: Request, claims: OptionalClaims, context: Context) -> None:
-        client_address = request.client.host if request.client else ""
-        await self.count_request(context, str(claims.user_id) if claims else client_address)
+        address_key = build_address_key(request.client.host if request.client else "")
+        await self.count_request(context, str(claims.user_id) if claims else address_key)
 
     async def count_request(self, context: AppContext, key: str) -> None:
         """Raises `RateLimitError` when `key` exceeds the limit.

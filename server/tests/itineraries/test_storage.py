@@ -1,7 +1,9 @@
 import pytest
+from pydantic import ValidationError
 
 from dev.sample_itinerary import build_change, build_itinerary, build_stop
 from saltbush.itineraries import service
+from saltbush.itineraries.schemas import ItineraryDocument
 from tests.fixtures.itineraries import ItineraryApi
 
 
@@ -89,6 +91,13 @@ async def test_names_the_limit_that_an_itinerary_breaks(itinerary_api, itinerary
 
     assert response.is_client_error
     assert expected_text in response.json()["message"]
+
+
+def test_validation_stops_at_the_first_invalid_stop():
+    with pytest.raises(ValidationError) as caught:
+        ItineraryDocument.model_validate(build_itinerary([[build_stop("")] * 10] * 10))
+
+    assert caught.value.error_count() == 1
 
 
 async def test_refuses_a_new_itinerary_past_the_account_limit(

@@ -64,7 +64,8 @@ class ItineraryDay(ApiModel):
     note: Note
     departure_minute: int = Field(ge=0, le=1439)
     is_rest_day: bool
-    stops: list[ItineraryStop] = Field(max_length=MAX_STOP_COUNT)
+    # Without fail_fast, a body of empty objects would produce millions of validation errors.
+    stops: list[ItineraryStop] = Field(max_length=MAX_STOP_COUNT, fail_fast=True)
 
     @model_validator(mode="after")
     def check_stop_order(self) -> Self:
@@ -83,7 +84,7 @@ class ItineraryDocument(ApiModel):
     road_preference: RoadPreference
     source_itinerary_id: LocalId | None
     plan_request: PlanRequest | None
-    days: list[ItineraryDay] = Field(min_length=1, max_length=MAX_DAY_COUNT)
+    days: list[ItineraryDay] = Field(min_length=1, max_length=MAX_DAY_COUNT, fail_fast=True)
     updated_at: AwareDatetime
 
     @model_validator(mode="after")
@@ -93,9 +94,8 @@ class ItineraryDocument(ApiModel):
             raise ValueError(f"stop_count={len(stop_ids)} exceeds the limit of {MAX_STOP_COUNT}")
         if [day.index for day in self.days] != list(range(len(self.days))):
             raise ValueError("the index values of days must be 0..n-1")
-        if len(set(stop_ids)) < len(stop_ids) or len({day.id for day in self.days}) < len(
-            self.days
-        ):
+        day_ids = [day.id for day in self.days]
+        if len(set(stop_ids)) < len(stop_ids) or len(set(day_ids)) < len(day_ids):
             raise ValueError("the ids of days and of stops must be unique")
         return self
 
