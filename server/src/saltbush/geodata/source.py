@@ -68,9 +68,9 @@ def fetch_extract(source: str, output_directory: Path) -> Path:
         if source.lower().startswith(("http://", "https://")):
             download_file(source, extract_path)
         else:
-            shutil.copy2(Path(source).expanduser(), extract_path)
+            shutil.copy2(source, extract_path)
     except (httpx.HTTPError, httpx.InvalidURL) as error:
-        raise GeodataError(f"Cannot download source={source!r}: {error}.") from error
+        raise GeodataError(f"Cannot download source={source!r} ({error}).") from error
     except OSError as error:
         raise GeodataError(f"Cannot copy source={source!r}: {error.strerror or error}.") from error
     validate_extract(extract_path, source)

@@ -6,12 +6,10 @@ from functools import cache
 from typing import NamedTuple
 
 import shapely
-import yaml
 
 from saltbush.geodata.places.tags import RESTRICTED_ACCESS_VALUES, Tags, is_public
 from saltbush.places.names import normalise_name
-from saltbush.routing.graphs import NAMED_ROUTES_PATH
-from saltbush.routing.named_routes import RouteArea
+from saltbush.routing.named_routes import load_route_areas
 
 UNSEALED_ROUTE_SPEED_KMH = 50
 FOUR_WHEEL_DRIVE_NAME = re.compile(r"\b(4wd|4x4)\b", re.IGNORECASE)
@@ -33,10 +31,6 @@ class NamedRoute(NamedTuple):
     area: shapely.Polygon
     speed_kmh: int
     requires_four_wheel_drive: bool
-
-
-def load_route_areas() -> list[RouteArea]:
-    return [RouteArea(**area) for area in yaml.safe_load(NAMED_ROUTES_PATH.read_bytes())]
 
 
 @cache
