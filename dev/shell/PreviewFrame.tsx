@@ -10,6 +10,8 @@ const UNFRAMED_INSETS = { top: 16, bottom: 0, left: 0, right: 0 };
 
 /** A browser scrolls a clipped element to reveal a focused input. A native view never does. */
 function resetClippedScroll({ target }: Event): void {
+  // react-native-web gives a ScrollView its own scrollTo, and clips one whose scrolling is disabled.
+  if (target && Object.hasOwn(target, 'scrollTo')) return;
   if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
     target.scrollTo(0, 0);
   }
