@@ -37,7 +37,7 @@ test('an itinerary built from scratch is routed, reordered and kept after a rela
   });
 
   await test.step('drag a stop to the other day', async () => {
-    await dragStop(page, 'Moonan Flat', page.getByText('Night 1 at Polblue'));
+    await dragStop(page, 'Moonan Flat', getDayHeading(page, 2));
     await expect(getDayHeading(page, 1)).toHaveAccessibleName(/ 9\d km/);
     await expect(getDayHeading(page, 2)).toHaveAccessibleName(/ 5\d km/);
   });

@@ -7,7 +7,6 @@ import {
   getDayHeading,
   getRouteSummary,
   getStopCard,
-  getStopList,
   openEditor,
   readOutline,
   readRoutedKm,
@@ -53,7 +52,7 @@ test('a stop dropped just above a day heading ends the previous day', async ({ p
     ],
   });
 
-  await dragStop(page, D, page.getByText(`Night 1 at ${B}`));
+  await dragStop(page, D, getDayHeading(page, 2));
 
   await expectOutline(page, ['Day 1', A, B, D, 'Day 2', C]);
 });
@@ -108,15 +107,14 @@ test('a stop lands where it is dropped after scrolling a 30-stop list', async ({
 
 test('holding a dragged stop at the edge scrolls the list', async ({ page }) => {
   await openLongDay(page);
-  const { y: centreY } = await getCentre(getStopList(page));
   const touch = await startStopDrag(page, 'Pin 2');
 
   await touch.moveTo(page.viewportSize()!.height - 20);
   await expect(getStopCard(page, 'Pin 30')).toBeInViewport();
-  await touch.moveTo(centreY + 250);
+  await expect(getButton(page, /^Fuel plan/)).toBeInViewport();
   await touch.release();
 
-  await expect(getStopCard(page, 'Pin 2')).toHaveAccessibleName(/^Stop (2\d|30),/);
+  await expect(getStopCard(page, 'Pin 2')).toHaveAccessibleName(/^Stop 30,/);
 });
 
 test('a swipe on a card only scrolls', async ({ page }) => {
@@ -173,4 +171,19 @@ test('optimising a day shows the saving, then reorders between the same ends', a
   await tapSheetButton(page, 'Use this order');
 
   await expectOutline(page, ['Day 1', A, B, C, D]);
+});
+
+test('starting a drag at the end of the list leaves the rows in position', async ({ page }) => {
+  await openEditor(page, {
+    days: [
+      [A, B],
+      [C, D],
+    ],
+  });
+  await getButton(page, /^Fuel plan/).evaluate((element) => element.scrollIntoView());
+  const expected = await getCentre(getStopCard(page, C));
+
+  await startStopDrag(page, D);
+
+  expect(await getCentre(getStopCard(page, C))).toEqual(expected);
 });

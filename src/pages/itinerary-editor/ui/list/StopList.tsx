@@ -11,7 +11,9 @@ import type { EditorActions } from '../../model/editor-actions';
 import { createRowBuilder, type EditorRow } from '../../model/rows';
 import { useScrollToAddedRow } from '../../model/use-scroll-to-added-row';
 import { useStopDrag } from '../../model/use-stop-drag';
+import { useTouchTracking } from '../../model/use-touch-tracking';
 import { DayHeading } from './DayHeading';
+import { DragSpacer } from './DragSpacer';
 import { DropPlaceholder } from './DropPlaceholder';
 import { EmptyDayPrompt } from './EmptyDayPrompt';
 import { StopListItem } from './StopListItem';
@@ -22,7 +24,7 @@ type StopListProps = {
   dayIndex: number | null;
   actions: EditorActions;
   header: ReactNode;
-  footer: ReactElement;
+  footer: ReactNode;
 };
 
 // The library's default spring delays onDragEnd by about 600 ms.
@@ -45,8 +47,9 @@ export function StopList(props: StopListProps): ReactNode {
   const [buildRows] = useState(createRowBuilder);
   const rows = useMemo(() => buildRows(timeline, dayIndex), [buildRows, timeline, dayIndex]);
   const [firstRow] = rows;
-  const { listProps, setTouchOrigin } = useStopDrag(rows, containerRef, actions);
-  const handleScrollToIndexFailed = useScrollToAddedRow(listProps.data, listRef);
+  const dragProps = useStopDrag(rows, actions);
+  const { trackingProps, setTouchOrigin } = useTouchTracking(containerRef, listRef);
+  const handleScrollToIndexFailed = useScrollToAddedRow(dragProps.data, listRef);
 
   const renderRow = useCallback(
     ({ item: row, drag, isActive }: RenderItemParams<EditorRow>) => {
@@ -82,18 +85,21 @@ export function StopList(props: StopListProps): ReactNode {
             {firstRow?.kind === 'day' && <DayHeading row={firstRow} actions={actions} />}
           </View>
         }
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          <View>
+            {footer}
+            <DragSpacer />
+          </View>
+        }
         containerStyle={FILL_STYLE}
         style={FILL_STYLE}
         initialNumToRender={8}
-        windowSize={7}
         dragItemOverflow
         activationDistance={10}
-        autoscrollThreshold={48}
-        autoscrollSpeed={160}
         animationConfig={DROP_SPRING}
         onScrollToIndexFailed={handleScrollToIndexFailed}
-        {...listProps}
+        {...dragProps}
+        {...trackingProps}
       />
     </View>
   );
