@@ -105,6 +105,12 @@ async def test_place_that_no_road_reaches_is_not_chosen(post_plan, create_place)
     assert "Walk-in Falls" not in list_values(await post_plan(2, "Westville", "Midville"))
 
 
+async def test_camp_for_walkers_is_not_chosen(post_plan, create_place):
+    await create_place("Litoria Walkers Camp", importance=100, **get_point(100))
+
+    assert "Litoria Walkers Camp" not in list_values(await post_plan(2, "Westville", "Midville"))
+
+
 async def test_submission_is_not_offered_below_premium(post_plan, create_place):
     await create_place("Spot", "submission", category="other", importance=100, **get_point(25))
 

@@ -8,6 +8,7 @@ points:
   barcaldine: {lat: -23.5547, lng: 145.2874}
   battle-camp: {lat: -15.2854, lng: 144.7216}
   bedourie: {lat: -24.3591, lng: 139.4703}
+  belyando-crossing: {lat: -21.5325, lng: 146.8592}
   betoota: {lat: -25.6937, lng: 140.7477}
   biloela: {lat: -24.3998, lng: 150.5142}
   black-mountain: {lat: -15.6796, lng: 145.2138}
@@ -107,6 +108,7 @@ points:
   pajinka: {lat: -10.693, lng: 142.533}
   palm-creek: {lat: -12.0594, lng: 142.5513}
   palmer-river: {lat: -16.1105, lng: 144.7765}
+  pentland: {lat: -20.5236, lng: 145.3993}
   proserpine: {lat: -20.4012, lng: 148.587}
   punsand-bay: {lat: -10.7216, lng: 142.4636}
   pyramid-campground: {lat: -20.3455, lng: 144.4606}
@@ -141,7 +143,7 @@ highways:
       rockhampton, marlborough, mackay, proserpine, bowen, ayr, townsville, ingham, innisfail,
       cairns]
   - name: Flinders Highway
-    points: [townsville, charters-towers, hughenden, julia-creek, cloncurry]
+    points: [townsville, charters-towers, pentland, hughenden, julia-creek, cloncurry]
   - name: Landsborough Highway
     points: [cloncurry, winton, longreach, barcaldine, blackall, tambo, augathella]
   - name: Capricorn Highway
@@ -161,7 +163,7 @@ highways:
   - name: Dawson Highway
     points: [rolleston, biloela]
   - name: Gregory Highway
-    points: [emerald, clermont, charters-towers, greenvale]
+    points: [emerald, clermont, belyando-crossing, charters-towers, greenvale]
   - name: Burnett Highway
     points: [gayndah, biloela]
   - name: Leichhardt Highway

@@ -10,7 +10,7 @@ from saltbush.geo import measure_distance_km
 from saltbush.places.filters import Filter
 from saltbush.places.models import Place
 from saltbush.places.regions import find_region
-from saltbush.places.schemas import Category, Facilities, Region
+from saltbush.places.schemas import Category, Facilities, PlaceSource, Region
 from saltbush.places.spatial import build_radius_filter, build_region_filter
 from saltbush.places.visibility import build_visibility_filter
 from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, fetch_candidates
@@ -18,6 +18,16 @@ from saltbush.planning.schemas import PlanRequest
 from saltbush.routing.schemas import RoadPreference
 
 TRACK_TOWN_RADIUS_KM = 400
+# OpenStreetMap often shows only by its name that a camp is for walkers or for private groups.
+RESTRICTED_CAMP_NAME_PATTERN = (
+    r"\m(walker|walk.in|hiker|hike.in|hiking|canoe|boat.access|scout|girl guide|school camp|youth"
+    r"|christian|conference|education|outdoor|volunteer|organiser|staff|workers|group camp)"
+)
+IS_RESTRICTED_CAMP = (
+    (Place.category == Category.CAMPSITE)
+    & (Place.source == PlaceSource.OPENSTREETMAP)
+    & Place.name.regexp_match(RESTRICTED_CAMP_NAME_PATTERN, flags="i")
+)
 
 
 @dataclass(frozen=True)
@@ -77,7 +87,7 @@ def avoids_tracks(request: PlanRequest) -> bool:
 
 
 def build_place_filter(request: PlanRequest, is_visible: Filter) -> Filter:
-    filters = [is_visible, Place.id.not_in(request.excluded_place_ids)]
+    filters = [is_visible, ~IS_RESTRICTED_CAMP, Place.id.not_in(request.excluded_place_ids)]
     if avoids_tracks(request):
         filters.append(~Place.facilities.contains(Facilities(requires_four_wheel_drive=True)))
     return and_(*filters)

@@ -3,21 +3,26 @@
 import math
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
-from itertools import count
+from itertools import count, pairwise
 
 import numpy as np
 
 from saltbush.errors import ApiError
+from saltbush.geo import measure_distance_km
 from saltbush.places.schemas import Category
 from saltbush.planning.candidates import Candidate, Visit
 from saltbush.planning.corridor import Corridor
 from saltbush.planning.day_split import DayGraph, build_day_graph, split_into_days
 from saltbush.planning.errors import DailyLimitTooLowError, NoPlacesError, TooFewDaysError
+from saltbush.planning.matrix import DriveMatrix
 from saltbush.planning.schemas import PlanRequest
 
 # The share of the daily limit that a long drive averages, as camps are never ideally spaced.
 TYPICAL_DAILY_LIMIT_SHARE = 0.85
 DAILY_LIMIT_STEP_MIN = 30
+MAX_BACKTRACKING_MIN = 20
+MAX_BACKTRACKING_SHARE = 0.07
+MAX_IDLE_DAY_KM = 10
 MAX_DAILY_STOP_COUNT = 4
 MAX_DAILY_CATEGORY_COUNT = 2
 
@@ -36,6 +41,11 @@ class Schedule:
     @property
     def visits(self) -> list[Visit]:
         return [self.start, *(visit for day in self.days for visit in day)]
+
+    def count_idle_days(self) -> int:
+        """Counts the days with no sight that end at or beside the previous overnight stop."""
+        legs_km = [measure_distance_km(x.place, y.place) for x, y in pairwise(self.visits)]
+        return sum(len(x) <= 1 and sum(x) < MAX_IDLE_DAY_KM for x in self.group_by_day(legs_km))
 
     def group_by_day[Item](self, leg_items: Sequence[Item]) -> Iterator[Sequence[Item]]:
         """Splits `leg_items`, which has one item per leg, into days."""
@@ -88,6 +98,25 @@ def find_least_valuable_visit(
     return max(optional, key=measure_detour_per_score)
 
 
+def list_misplaced_visits(
+    schedule: Schedule, optional: Sequence[Visit], matrix: DriveMatrix
+) -> list[Visit]:
+    """Returns the camps that are not slept at, and the sights that a night's stop overshoots."""
+    visits = schedule.visits
+    overnights = [day[-1] for day in schedule.days if day]
+    tolerance_min = max(
+        MAX_BACKTRACKING_MIN, MAX_BACKTRACKING_SHARE * matrix.sum_drive_min(*visits)
+    )
+
+    def is_misplaced(visit: Visit) -> bool:
+        index = visits.index(visit)
+        detours_min = matrix.measure_detours_min(visits[:index] + visits[index + 1 :], visit)
+        is_backtracking = detours_min[index - 1] - detours_min.min() > tolerance_min
+        return visit.place.category is Category.CAMPSITE or bool(is_backtracking)
+
+    return [visit for visit in optional if visit not in overnights and is_misplaced(visit)]
+
+
 def is_common(category: Category, schedule: Schedule) -> bool:
     categories = [visit.place.category for day in schedule.days for visit in day[:-1]]
     return categories.count(category) >= max(len(categories) / 2, MAX_DAILY_CATEGORY_COUNT)
@@ -128,14 +157,12 @@ def build_schedule(
         graph = build_day_graph(tour, corridor.overnight_scores, corridor.matrix)
         optional = [visit for visit in tour[1:-1] if visit.place in sight_scores]
         if days := split_into_days(graph, request.day_count, limit_min):
-            overnights = [day[-1] for day in days if day]
-            camps = [visit for visit in optional if visit.place.category is Category.CAMPSITE]
-            unused_camps = [camp for camp in camps if camp not in overnights]
-            if not unused_camps:
-                schedule = Schedule(tour[0], days, isolated_places)
+            schedule = Schedule(tour[0], days, isolated_places)
+            misplaced = list_misplaced_visits(schedule, optional, corridor.matrix)
+            if not misplaced:
                 add_wayside_stops(schedule, corridor, limit_min)
                 return schedule
-            dropped = find_least_valuable_visit(tour, unused_camps, sight_scores, corridor)
+            dropped = find_least_valuable_visit(tour, misplaced, sight_scores, corridor)
         elif not optional:
             raise explain_failure(graph, request, margin_min)
         elif isolated_visit := find_isolated_visit(graph, optional, limit_min):

@@ -50,7 +50,7 @@ def find_area_entry(
 def promote_overnight_stops(
     constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix, schedule: Schedule
 ) -> Shortlist:
-    """Draws the next tour through one more camp or town for each rest day of `schedule`."""
+    """Draws the next tour through one more camp or town for each idle day of `schedule`."""
     places = [
         place
         for place in dict.fromkeys([*shortlist.sight_scores, *shortlist.gateways])
@@ -59,7 +59,7 @@ def promote_overnight_stops(
     path = [visit for visit in schedule.visits if visit in matrix.indexes]
     unused = [visit for visit in matrix.list_reachable_visits(places) if visit not in path]
     unused.sort(key=lambda visit: matrix.measure_detours_min(path, visit).min())
-    promoted = {visit.place: PROMOTED_SCORE_MIN for visit in unused[: schedule.days.count([])]}
+    promoted = {visit.place: PROMOTED_SCORE_MIN for visit in unused[: schedule.count_idle_days()]}
     return replace(shortlist, sight_scores=shortlist.sight_scores | promoted)
 
 
@@ -91,7 +91,7 @@ async def search_draft(context: AppContext, constraints: PlanConstraints) -> Dra
         if schedule.isolated_places and may_improve:
             shortlist = remove_sights(shortlist, schedule.isolated_places)
             continue
-        if [] in schedule.days and may_improve:
+        if schedule.count_idle_days() and may_improve:
             shortlist = promote_overnight_stops(constraints, shortlist, matrix, schedule)
             continue
         if not any(constraints.is_in_area(visit.place) for visit in schedule.visits):

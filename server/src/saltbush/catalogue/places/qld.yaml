@@ -635,6 +635,30 @@ charters-towers:
   osm_reference: node/1974780324
   facilities: {has_fuel: true, has_diesel: true}
 
+belyando-crossing-roadhouse:
+  name: Belyando Crossing Roadhouse
+  category: fuel
+  description: >-
+    Roadhouse about halfway between Clermont and Charters Towers.
+  importance: 60
+  lat: -21.53254
+  lng: 146.8592
+  time_zone: Australia/Brisbane
+  osm_reference: node/1927165943
+  facilities: {has_fuel: true, has_toilets: true, has_showers: true}
+
+pentland:
+  name: Pentland
+  category: town
+  description: >-
+    Small Flinders Highway town between Charters Towers and Hughenden.
+  importance: 60
+  lat: -20.52361
+  lng: 145.3993
+  time_zone: Australia/Brisbane
+  osm_reference: node/1789411259
+  facilities: {has_fuel: true, has_diesel: true}
+
 hughenden:
   name: Hughenden
   category: town
