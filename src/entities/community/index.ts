@@ -1,10 +1,13 @@
 export { sendWithTerms } from './api/send-with-terms';
 export { useCommunityAction, useCommunityInvalidation } from './api/use-community-action';
 export { usePagedList, type PagedList } from './api/use-paged-list';
+export { useUnshare } from './api/use-unshare';
 export { REPORT_REASON_LABELS, REPORT_TARGET_NOUNS } from './config/reports';
 export { describeSharedItinerary } from './lib/describe-shared-itinerary';
 export { formatTimeAgo } from './lib/format-time-ago';
 export { AuthorLine } from './ui/AuthorLine';
 export { PagedFlatList } from './ui/PagedFlatList';
 export { LoadErrorNotice, PagedSection } from './ui/PagedSection';
+export { PhotoStrip } from './ui/PhotoStrip';
+export { RatingCard } from './ui/RatingCard';
 export { StarInput, StarRow } from './ui/Stars';

@@ -31,7 +31,8 @@ function TextForm({
   onDirtyChange,
   children,
 }: TextFormProps & { onDirtyChange: (isDirty: boolean) => void }): ReactNode {
-  const [text, setText] = useState(initialText);
+  const [editedText, setEditedText] = useState<string>();
+  const text = editedText ?? initialText;
   const submission = useMutation({ mutationFn: () => onSubmit(text.trim()) });
   const isDirty = text.trim() !== initialText;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
@@ -40,7 +41,7 @@ function TextForm({
   return (
     <>
       {children}
-      <TextField {...field} multiline value={text} onChangeText={setText} />
+      <TextField {...field} multiline value={text} onChangeText={setEditedText} />
       {submission.error && (
         <Notice
           tone="error"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -22,6 +23,8 @@ export function usePagedList<LoadedPage extends Page>(
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // Resubscribing refetches stale data each time that the screen regains focus.
+    subscribed: useIsFocused(),
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   return {

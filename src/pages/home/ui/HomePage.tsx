@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useItineraries } from '@/entities/itinerary';
 import { useIsOffline, useListItineraryTemplates, type State } from '@/shared/api';
+import { CommunityHighlights } from '@/widgets/community-highlights';
 
 import { HomeScreen } from './HomeScreen';
 
@@ -40,6 +41,8 @@ export function HomePage(): ReactNode {
       onOpenSettings={() => navigation.navigate('Settings')}
       onOpenItinerary={(itineraryId) => navigation.navigate('ItineraryEditor', { itineraryId })}
       onSeeAllItineraries={() => navigation.navigate('Tabs', { screen: 'ItineraryList' })}
-    />
+    >
+      <CommunityHighlights states={states} />
+    </HomeScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { ShareItineraryPage } from './ui/ShareItineraryPage';

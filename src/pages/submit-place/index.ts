@@ -1,0 +1,1 @@
+export { SubmitPlacePage } from './ui/SubmitPlacePage';

@@ -1,0 +1,1 @@
+export { CommunityHighlights } from './ui/CommunityHighlights';

@@ -1,0 +1,3 @@
+export { PlaceMenu } from './ui/PlaceMenu';
+export { ReviewSection } from './ui/ReviewSection';
+export { SubmissionCredit } from './ui/SubmissionCredit';
