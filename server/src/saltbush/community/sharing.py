@@ -17,6 +17,7 @@ from saltbush.community.public_itinerary import (
 from saltbush.community.schemas import SharedItineraryRead, ShareWrite
 from saltbush.community.shared_itineraries import publish_share_change, read_share
 from saltbush.context import AppContext
+from saltbush.database import release_connection
 from saltbush.errors import ApiError
 from saltbush.itineraries.schemas import ItineraryDocument
 from saltbush.routing.service import list_leg_points, route_legs
@@ -36,20 +37,17 @@ def build_document_columns(itinerary: ItineraryDocument) -> dict[str, Any]:
     }
 
 
-async def validate_share(session: AsyncSession, user: User, body: ShareWrite) -> ItineraryDocument:
-    """Returns the public itinerary, or raises `ApiError` if `user` may not publish it."""
+async def share_itinerary(
+    session: AsyncSession, context: AppContext, user: User, body: ShareWrite
+) -> SharedItineraryRead:
+    """Creates or replaces the public copy of `body.itinerary`."""
     await require_posting_rights(session, user)
     itinerary = await build_public_itinerary(session, body)
     if len(list_stops(itinerary)) < MIN_STOP_COUNT:
         raise ApiError(422, "too_few_stops", "A shared trip needs at least two public stops.")
     reject_email_addresses(body.summary, *list_texts(itinerary))
-    return itinerary
 
-
-async def share_itinerary(context: AppContext, user: User, body: ShareWrite) -> SharedItineraryRead:
-    """Creates or replaces the public copy. No database connection is held during routing."""
-    async with context.session_factory() as session:
-        itinerary = await validate_share(session, user, body)
+    await release_connection(session)
     leg_points = list_leg_points(list_waypoints(itinerary))
     route = await route_legs(context, leg_points, itinerary.road_preference)
     columns = build_document_columns(itinerary) | {
@@ -59,13 +57,12 @@ async def share_itinerary(context: AppContext, user: User, body: ShareWrite) -> 
         "distance_km": sum(leg.distance_km for leg in route.legs),
         "is_approximate": any(leg.is_approximate for leg in route.legs),
     }
-    async with context.session_factory.begin() as session:
-        shared_id = await session.scalar(
-            insert(SharedItinerary)
-            .values(user_id=user.id, itinerary_id=body.itinerary.id, **columns)
-            .on_conflict_do_update(index_elements=["itinerary_id", "user_id"], set_=columns)
-            .returning(SharedItinerary.id)
-        )
-        share = await session.get_one(SharedItinerary, shared_id)
-        await publish_share_change(session, share)
-        return await read_share(session, user, share)
+    shared_id = await session.scalar(
+        insert(SharedItinerary)
+        .values(user_id=user.id, itinerary_id=body.itinerary.id, **columns)
+        .on_conflict_do_update(index_elements=["itinerary_id", "user_id"], set_=columns)
+        .returning(SharedItinerary.id)
+    )
+    share = await session.get_one(SharedItinerary, shared_id)
+    await publish_share_change(session, share)
+    return await read_share(session, user, share)

@@ -59,8 +59,7 @@ async def share_itinerary(
     body: ShareWrite, user: PremiumUser, session: DatabaseSession, context: Context
 ) -> SharedItineraryRead:
     """Sharing the same itinerary again replaces its copy, and keeps its ratings and comments."""
-    await session.commit()
-    return await sharing.share_itinerary(context, user, body)
+    return await sharing.share_itinerary(session, context, user, body)
 
 
 @router.get("/shared-itineraries/{shared_id}")

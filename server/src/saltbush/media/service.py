@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, delete, event, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.auth.models import User
+from saltbush.database import release_connection
 from saltbush.errors import ApiError
 from saltbush.media.images import encode_photo_sizes
 from saltbush.media.models import Photo
@@ -43,6 +44,7 @@ def delete_photo_files(settings: MediaSettings, photo_ids: Collection[UUID]) -> 
 async def add_photo(
     session: AsyncSession, settings: MediaSettings, owner: User, file: BinaryIO
 ) -> UUID:
+    await release_connection(session)
     photo_id = uuid4()
     event.listen(
         session.sync_session, "after_rollback", lambda _: delete_photo_files(settings, [photo_id])
