@@ -81,7 +81,7 @@ places:
     reviews:
       1: [5, Big grassy flat right on the river. Steep coming in.]
       3: [4, Busy on long weekends.]
-    comments: { 2: How deep are the Crooked River crossings at the moment? }
+    comments: { 2: 'How deep are the Crooked River crossings at the moment?' }
   yagon-campground:
     reviews:
       0: [5, Two minutes over the dune to an empty beach.]
