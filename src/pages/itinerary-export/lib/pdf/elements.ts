@@ -6,7 +6,7 @@ import { measureTextWidthPt, truncateText, wrapText } from '../text-layout';
 import type { Block } from './block';
 import { CONTENT_WIDTH_PT, TEXT_STYLES, type TextStyleName } from './metrics';
 
-export type IconName = keyof typeof icons;
+type IconName = keyof typeof icons;
 
 export const CHECKBOX = markup`<span class="checkbox"></span>`;
 export const MISSING_VALUE = '–';
@@ -27,7 +27,7 @@ export function renderTruncatedLine(
   return renderLine(truncateText(text, TEXT_STYLES[style], maxWidthPt), style);
 }
 
-export function buildLineBlock(content: string | Markup, style: TextStyleName): Block {
+function buildLineBlock(content: string | Markup, style: TextStyleName): Block {
   return { heightPt: TEXT_STYLES[style].lineHeightPt, content: renderLine(content, style) };
 }
 
