@@ -43,6 +43,7 @@ export default defineConfig({
         DATABASE_URL: databaseUrl.href,
         GEODATA_DIRECTORY: path.join(dataDirectory, 'geodata'),
         MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
+        GUIDE_MODEL_URL: `${API_URL}/dev/model/v1`,
       },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       reuseExistingServer: !process.env.CI,

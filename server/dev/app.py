@@ -9,6 +9,7 @@ from dev.accounts.settings import get_account_settings
 from dev.accounts.stand_ins import AccountStandIns
 from dev.options import DevOptions
 from dev.routing import RoutingServers
+from dev.scripted_model import ScriptedModel
 from saltbush.app import create_app
 from saltbush.clients import create_clients
 from saltbush.settings import Settings
@@ -29,6 +30,7 @@ def create_dev_app(
     account_stand_ins.add_routes(app)
     app.include_router(printing.router)
     app.include_router(weather.router)
+    app.include_router(ScriptedModel().router)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=options.app_origins,

@@ -1,0 +1,241 @@
+"""Adds, removes and replaces single stops, leaving every other stop where it is."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field, replace
+
+from saltbush.context import AppContext
+from saltbush.geo import measure_distance_km
+from saltbush.guide import schedules
+from saltbush.guide.errors import ClarificationError
+from saltbush.guide.gazetteer import get_base_name
+from saltbush.guide.search_areas import fetch_path_matches
+from saltbush.guide.wording import CATEGORY_NOUNS
+from saltbush.places.filters import Filter, build_query_filters
+from saltbush.places.models import Place
+from saltbush.places.schemas import Category, Facility, PlaceQuery
+from saltbush.places.spatial import build_radius_filter
+from saltbush.planning.candidates import Candidate, Visit, fetch_candidates
+from saltbush.planning.constraints import PlanConstraints
+from saltbush.planning.detours import IMPORTANCE_PER_DETOUR_MIN, IMPORTANCE_PER_OFFSET_KM
+from saltbush.planning.draft import build_draft, build_plan
+from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError, format_hours
+from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
+from saltbush.planning.schedule import Schedule
+from saltbush.planning.schemas import Plan
+
+SEARCH_RADIUS_KM = 50
+MEASURED_PLACE_COUNT = 20
+# The most driving that a place may add: one that the guide chose, and one that the user named.
+MAX_CHOSEN_DETOUR_MIN = 120
+MAX_NAMED_DETOUR_MIN = 240
+
+
+@dataclass(frozen=True)
+class Edit:
+    """The `schedule` that results from visiting `place`, and the driving that this adds."""
+
+    schedule: Schedule
+    place: Candidate
+    added_min: float
+
+    @property
+    def score(self) -> float:
+        return self.place.importance - IMPORTANCE_PER_DETOUR_MIN * self.added_min
+
+
+def choose_edit(edits: Sequence[Edit]) -> Edit | None:
+    close_edits = (edit for edit in edits if edit.added_min <= MAX_CHOSEN_DETOUR_MIN)
+    return max(close_edits, key=lambda edit: edit.score, default=None)
+
+
+def require_edit(edits: Sequence[Edit], place: Candidate) -> Edit:
+    """Returns the quickest of `edits`, or asks before a detour that would distort the trip."""
+    edit = min(edits, key=lambda each: each.added_min, default=None)
+    if edit is None or not edit.added_min < float("inf"):
+        raise UnreachablePlaceError(place.name)
+    if edit.added_min > MAX_NAMED_DETOUR_MIN:
+        name = get_base_name(place)
+        question = (
+            f"{name} would add {format_hours(edit.added_min)} of driving. "
+            "Shall I replan the trip around it?"
+        )
+        raise ClarificationError("other", question, [f"Replan via {name}"])
+    return edit
+
+
+@dataclass
+class ScheduleEditor:
+    """`sentences` tells the traveller what each edit did, or why it did nothing."""
+
+    context: AppContext
+    constraints: PlanConstraints
+    schedule: Schedule
+    sentences: list[str] = field(default_factory=list)
+
+    @property
+    def places(self) -> list[Candidate]:
+        return schedules.list_places(self.schedule)
+
+    @property
+    def unused_filter(self) -> Filter:
+        return self.constraints.place_filter & Place.id.not_in([each.id for each in self.places])
+
+    async def fetch_matrix(self, path: Sequence[Visit], places: Sequence[Candidate]) -> DriveMatrix:
+        stops = [visit.place for visit in path]
+        constraints = replace(self.constraints, vias=[*self.constraints.vias, *stops])
+        matrix = await fetch_drive_matrix(self.context, constraints, [*stops, *places])
+        for visit in path:
+            if visit not in matrix.indexes:
+                raise UnreachablePlaceError(visit.place.name)
+        return matrix
+
+    async def list_insertions(
+        self, places: Sequence[Candidate], day_number: int | None
+    ) -> list[Edit]:
+        """Returns the quickest insertion of each place into each day, before its overnight stop."""
+        matrix = await self.fetch_matrix(schedules.list_path(self.schedule, day_number), places)
+        limit_min = self.constraints.request.max_daily_drive_min
+        edits, edits_within_limit = [], []
+        for day_index in schedules.list_day_indexes(self.schedule, day_number):
+            path = schedules.list_day_path(self.schedule, day_index)
+            # A rest day becomes an outing that returns to the same camp.
+            path = path if len(path) > 1 else path * 2
+            for visit in matrix.list_reachable_visits(places):
+                detours_min = matrix.measure_detours_min(path, visit)
+                index = int(detours_min.argmin()) + 1
+                day = [*path[1:index], visit, *path[index:]]
+                schedule = schedules.replace_day(self.schedule, day_index, day)
+                edits.append(Edit(schedule, visit.place, float(detours_min.min())))
+                if matrix.sum_drive_min(path[0], *day) <= limit_min:
+                    edits_within_limit.append(edits[-1])
+        return edits_within_limit if choose_edit(edits_within_limit) else edits
+
+    async def list_replacements(self, old: Candidate, places: Sequence[Candidate]) -> list[Edit]:
+        """`added_min` is the largest increase in one day, since a new camp shifts two days."""
+        paths = [
+            schedules.list_day_path(self.schedule, index)
+            for index in range(len(self.schedule.days))
+        ]
+        paths = [path for path in paths if any(visit.place == old for visit in path)]
+        matrix = await self.fetch_matrix([visit for path in paths for visit in path], places)
+        edits = []
+        for new in matrix.list_reachable_visits(places):
+            added_min = max(
+                matrix.sum_drive_min(*(new if visit.place == old else visit for visit in path))
+                - matrix.sum_drive_min(*path)
+                for path in paths
+            )
+            edits.append(
+                Edit(schedules.replace_place(self.schedule, old, new), new.place, added_min)
+            )
+        return edits
+
+    def apply_insertion(self, edit: Edit, verb: str = "Added") -> None:
+        self.schedule = edit.schedule
+        day_number = schedules.find_day_index(edit.schedule, edit.place) + 1
+        self.sentences.append(f"{verb} {edit.place.name} to day {day_number}.")
+
+    def apply_replacement(self, old: Candidate, edit: Edit) -> None:
+        self.schedule = edit.schedule
+        self.sentences.append(f"Swapped {old.name} for {edit.place.name}.")
+
+    async def add_place(self, place: Candidate, day_number: int | None) -> None:
+        """Adds `place`, or moves it if the trip visits it on another day."""
+        is_move = place in self.places
+        if is_move:
+            day_index = schedules.find_day_index(self.schedule, place)
+            remainder = schedules.remove_daytime_visits(self.schedule, place)
+            if day_index in schedules.list_day_indexes(self.schedule, day_number):
+                self.sentences.append(f"{place.name} is already on day {day_index + 1}.")
+                return
+            if place in schedules.list_places(remainder):
+                self.sentences.append(f"{place.name} starts or ends a day, so I can't move it.")
+                return
+            self.schedule = remainder
+        edit = require_edit(await self.list_insertions([place], day_number), place)
+        self.apply_insertion(edit, "Moved" if is_move else "Added")
+
+    async def add_category(
+        self, category: Category, day_number: int | None, *filters: Filter
+    ) -> None:
+        path = schedules.list_path(self.schedule, day_number)
+        filters = (self.unused_filter, Place.category == category, *filters)
+        matches = await fetch_path_matches(self.context, path, SEARCH_RADIUS_KM, *filters)
+        matches.sort(
+            key=lambda each: IMPORTANCE_PER_OFFSET_KM * each.offset_km - each.item.importance
+        )
+        places = [match.item for match in matches[:MEASURED_PLACE_COUNT]]
+        if places and (edit := choose_edit(await self.list_insertions(places, day_number))):
+            self.apply_insertion(edit)
+        else:
+            route = "this route" if day_number is None else "that day's route"
+            self.sentences.append(
+                f"I couldn't find a {CATEGORY_NOUNS[category]} to add near {route}."
+            )
+
+    async def swap_place(self, old: Candidate, new: Candidate) -> None:
+        self.schedule = schedules.remove_daytime_visits(self.schedule, new)
+        self.apply_replacement(old, require_edit(await self.list_replacements(old, [new]), new))
+
+    async def swap_for_nearby(self, old: Candidate, *filters: Filter) -> bool:
+        """Replaces `old` with the best nearby match of `filters`. Returns whether there is one."""
+        is_nearby = build_radius_filter(old, 2 * SEARCH_RADIUS_KM)
+        places = await fetch_candidates(self.context, self.unused_filter, is_nearby, *filters)
+        places.sort(
+            key=lambda each: (
+                IMPORTANCE_PER_OFFSET_KM * measure_distance_km(old, each) - each.importance
+            )
+        )
+        edit = (
+            choose_edit(await self.list_replacements(old, places[:MEASURED_PLACE_COUNT]))
+            if places
+            else None
+        )
+        if edit:
+            self.apply_replacement(old, edit)
+        return edit is not None
+
+    async def remove_place(self, place: Candidate) -> None:
+        """Removes a sight. The start, the end and an overnight stop are replaced instead."""
+        if place not in self.places:
+            self.sentences.append(f"{place.name} isn't a stop on this trip.")
+            return
+        day_number = schedules.find_day_index(self.schedule, place) + 1
+        self.schedule = schedules.remove_daytime_visits(self.schedule, place)
+        if place not in self.places:
+            self.sentences.append(f"Dropped {place.name} from day {day_number}.")
+            return
+        is_overnight = place in schedules.list_overnight_places(self.schedule)
+        categories = self.constraints.overnight_categories if is_overnight else [Category.TOWN]
+        if not await self.swap_for_nearby(place, Place.category.in_(categories)):
+            self.sentences.append(f"I kept {place.name}: there's nowhere else to stop near it.")
+
+    async def require_camp_facilities(
+        self, facilities: list[Facility], day_number: int | None = None
+    ) -> None:
+        """Moves each night that the user did not choose to a nearby camp with `facilities`."""
+        query = PlaceQuery(facility=facilities, category=[Category.CAMPSITE])
+        filters = build_query_filters(query).values()
+        path = schedules.list_path(self.schedule, day_number)
+        places = [
+            place
+            for place in schedules.list_overnight_places(self.schedule)
+            if Visit(place) in path[1:] and place not in self.constraints.required_places
+        ]
+        is_overnight = Place.id.in_([place.id for place in places])
+        suitable_places = await fetch_candidates(self.context, is_overnight, *filters)
+        for place in dict.fromkeys(places):
+            if place not in suitable_places:
+                await self.swap_for_nearby(place, *filters)
+
+    async def build_plan(self) -> Plan:
+        """Routes the schedule, adding any fuel stop that the edits made necessary."""
+        if len(self.places) < 2:
+            raise NoPlacesError
+        draft = await build_draft(self.context, self.constraints, self.schedule)
+        for visit, leg in zip(draft.schedule.visits[1:], draft.legs, strict=True):
+            if leg.is_approximate:
+                raise UnreachablePlaceError(visit.place.name)
+            if visit.place not in self.places:
+                self.sentences.append(f"You'll need fuel at {visit.place.name}, so that's a stop.")
+        return await build_plan(self.context, draft)

@@ -1,0 +1,70 @@
+"""Words and formats that the guide's replies share."""
+
+from collections.abc import Iterable, Sequence
+
+from saltbush.guide.intent import Intent
+from saltbush.guide.schemas import Units
+from saltbush.places.schemas import Category, Facility, Region
+
+KM_PER_MILE = 1.609344
+CATEGORY_NOUNS = {
+    Category.CAMPSITE: "camp",
+    Category.TRACK: "4WD track",
+    Category.LOOKOUT: "lookout",
+    Category.SWIMMING: "swimming spot",
+    Category.FUEL: "fuel stop",
+    Category.TOWN: "town",
+    Category.OTHER: "sight",
+}
+FACILITY_LABELS = {
+    Facility.FREE: "no fees",
+    Facility.DOGS: "dogs allowed",
+    Facility.TOILETS: "toilets",
+    Facility.DRINKING_WATER: "drinking water",
+    Facility.DIESEL: "diesel",
+}
+# Every other region's name takes "the".
+BARE_REGION_PREFIXES = (
+    *("Arnhem", "Barrington", "Bruny", "Cape", "Carnarvon", "Cooloola", "Corner", "Cradle"),
+    *("East Coast", "East Gippsland", "Far North", "Freycinet", "Gippsland", "K'gari", "Kakadu"),
+    *("Kangaroo", "Karijini", "Lake", "Litchfield", "Mungo", "Myall", "Namadgi", "New England"),
+    *("Ningaloo", "North ", "Outback", "Purnululu", "Shark", "Uluru", "West Coast", "Wilsons"),
+    "Wollemi",
+)
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
+
+
+def format_distance(distance_km: float, units: Units) -> str:
+    distance = distance_km if units == "metric" else distance_km / KM_PER_MILE
+    return f"{max(distance, 1):,.0f} {'km' if units == 'metric' else 'mi'}"
+
+
+def format_region(region: Region) -> str:
+    return region.name if region.name.startswith(BARE_REGION_PREFIXES) else f"the {region.name}"
+
+
+def join_words(words: Iterable[str], conjunction: str = "and") -> str:
+    """Returns "a, b and c", without repeats."""
+    *others, last = list(dict.fromkeys(words)) or [""]
+    return f"{', '.join(others)} {conjunction} {last}" if others else last
+
+
+def join_sentences(*sentences: str | None) -> str:
+    return " ".join(filter(None, sentences))
+
+
+def join_categories(categories: Iterable[Category], conjunction: str = "and") -> str:
+    return join_words((f"{CATEGORY_NOUNS[category]}s" for category in categories), conjunction)
+
+
+def join_facilities(facilities: Sequence[Facility]) -> str:
+    return join_words(FACILITY_LABELS[facility] for facility in facilities)
+
+
+def describe_unsupported_interests(intent: Intent) -> str | None:
+    if not intent.unsupported_interests:
+        return None
+    return f"I can't search for {join_words(intent.unsupported_interests, 'or')}."

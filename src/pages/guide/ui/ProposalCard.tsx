@@ -1,0 +1,97 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { chooseCoverArt, createItineraryFromPlan } from '@/entities/itinerary';
+import type { PlanDay, Proposal } from '@/shared/api';
+import { formatCount, formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
+import { useUnits } from '@/shared/preferences';
+import { Badge, Button, Card, CoverArt, Notice, Text } from '@/shared/ui';
+
+const COLLAPSED_DAY_COUNT = 3;
+
+type ProposalCardProps = { proposal: Proposal; onAccept: () => void; onRevise: () => void };
+
+function formatProposalTotals({ days, unsealedKm }: Proposal, units: Units): string {
+  const distanceKm = days.reduce((sum, day) => sum + day.distanceKm, 0);
+  const durationMin = days.reduce((sum, day) => sum + day.durationMin, 0);
+  return joinDetails(
+    formatDistance(distanceKm, units),
+    formatDuration(durationMin),
+    unsealedKm >= 1 && `${formatDistance(unsealedKm, units)} unsealed`,
+  );
+}
+
+function DayRow({ day, dayNumber }: { day: PlanDay; dayNumber: number }): ReactNode {
+  const units = useUnits();
+  const isRestDay = day.stops.length === 0;
+  return (
+    <View role="listitem" className="flex-row gap-2 border-t border-border py-2">
+      <View className="min-w-14">
+        <Text variant="label" weight="semibold">
+          Day {dayNumber}
+        </Text>
+        {!isRestDay && (
+          <Text variant="caption" color="textSecondary">
+            {formatDistance(day.distanceKm, units)}
+          </Text>
+        )}
+      </View>
+      <Text variant="label" color={isRestDay ? 'textSecondary' : 'text'} className="flex-1">
+        {isRestDay ? 'Rest day' : day.stops.map(({ place }) => place.name).join(', ')}
+      </Text>
+    </View>
+  );
+}
+
+export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps): ReactNode {
+  const { title, days, notes } = proposal;
+  const units = useUnits();
+  // Hiding a single day would save no space.
+  const [isExpanded, setIsExpanded] = useState(days.length <= COLLAPSED_DAY_COUNT + 1);
+  const cover = useMemo(() => chooseCoverArt(createItineraryFromPlan(proposal)), [proposal]);
+  const placeCount = new Set(days.flatMap(({ stops }) => stops.map(({ place }) => place.id))).size;
+  return (
+    <Card role="group" aria-label={`Proposed trip: ${title}`} className="overflow-hidden">
+      <CoverArt {...cover} className="h-32" />
+      <View className="absolute right-2.5 top-2.5">
+        <Badge
+          size="large"
+          tone="surface"
+          icon="check-decagram-outline"
+          label={formatCount(placeCount, 'verified place')}
+        />
+      </View>
+      <View className="gap-2 p-3.5 pt-3">
+        <View>
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {formatProposalTotals(proposal, units)}
+          </Text>
+        </View>
+        <View role="list" className="-mb-1">
+          {(isExpanded ? days : days.slice(0, COLLAPSED_DAY_COUNT)).map((day, index) => (
+            <DayRow key={index} day={day} dayNumber={index + 1} />
+          ))}
+        </View>
+        {!isExpanded && (
+          <Button
+            label={`Show all ${days.length} days`}
+            icon="chevron-down"
+            variant="text"
+            size="small"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {notes.map((note, index) => (
+          <Notice key={index} message={note} />
+        ))}
+        <View className="mt-0.5 flex-row gap-2.5">
+          <Button label="Revise" variant="outline" size="medium" className="flex-1" onPress={onRevise} />
+          <Button label="Accept" size="medium" className="flex-1" onPress={onAccept} />
+        </View>
+      </View>
+    </Card>
+  );
+}
