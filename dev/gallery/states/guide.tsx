@@ -108,7 +108,9 @@ export const states: GalleryStates = {
   failed: () => <Sample conversation={{ messages: buildMessages(REQUEST), error: SERVER_ERROR }} />,
   offline: () => <Sample isOffline />,
   proposal: () => <Sample />,
-  revising: () => <Sample conversation={{ revisedProposal: PROPOSAL }} draft="Add a swim on day 2" />,
+  revising: () => (
+    <Sample conversation={{ revisedProposal: PROPOSAL }} draft="Add a swim on day 2" />
+  ),
   question: () => <Sample conversation={{ messages: QUESTION_MESSAGES }} />,
   'discovered-places': () => <Sample conversation={{ messages: DISCOVERY_MESSAGES }} />,
   'long-names': () => <Sample conversation={{ messages: LONG_MESSAGES }} />,

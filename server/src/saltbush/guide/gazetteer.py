@@ -54,7 +54,7 @@ def select_closest_names(phrase: str, names: Iterable[str]) -> list[str]:
 
 
 def build_prefix_filter(prefix: str) -> Filter:
-    return Place.normalised_name.between(prefix, f"{prefix}~")
+    return (Place.normalised_name >= prefix) & (Place.normalised_name < f"{prefix}~")
 
 
 @dataclass

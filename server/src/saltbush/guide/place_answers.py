@@ -88,7 +88,8 @@ async def search_area(context: AppContext, area: SearchArea, subject: Filter) ->
 def describe_position(turn: Turn, area: SearchArea, place: PlaceRead) -> str:
     """Returns "in Marree", "69 km from Marree in a straight line" or "near Hawker"."""
     if area.centre is None:
-        return f"near {place.nearest_town}" if place.nearest_town else area.label
+        fallback = "on the way" if area.matches else area.label
+        return f"near {place.nearest_town}" if place.nearest_town else fallback
     distance_km = measure_distance_km(area.centre, place)
     if distance_km < SAME_TOWN_KM:
         return f"{'in' if area.centre.category is Category.TOWN else 'at'} {area.centre.name}"

@@ -7,7 +7,7 @@ from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide.errors import ClarificationError
 from saltbush.guide.gazetteer import get_base_name
-from saltbush.guide.intent import LocationRole
+from saltbush.guide.intent import IntentKind, LocationRole
 from saltbush.guide.plan_settings import update_request
 from saltbush.guide.schedules import list_overnight_places, list_places, load_schedule
 from saltbush.guide.schemas import GuideReply, Proposal, ProposalSettings
@@ -146,9 +146,10 @@ async def build_proposal_reply(
         settings=settings,
         unsealed_km=round(sum(leg.unsealed_km for leg in legs), 2),
     )
+    is_new_trip = turn.intent.kind is IntentKind.PLAN
     reply = join_sentences(
         *sentences,
         describe_unsupported_interests(turn.intent),
-        describe_longest_fuel_gap(schedule, legs, turn.request.units),
+        describe_longest_fuel_gap(schedule, legs, turn.request.units) if is_new_trip else None,
     )
     return GuideReply(reply=reply, proposal=proposal, quick_replies=list_quick_replies(settings))

@@ -6,8 +6,7 @@ from dataclasses import dataclass, field, replace
 from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide import schedules
-from saltbush.guide.errors import ClarificationError
-from saltbush.guide.gazetteer import get_base_name
+from saltbush.guide.edit_choice import Edit, choose_edit, find_quickest_edit, require_edit
 from saltbush.guide.search_areas import fetch_path_matches
 from saltbush.guide.wording import CATEGORY_NOUNS
 from saltbush.places.filters import Filter, build_query_filters
@@ -16,51 +15,15 @@ from saltbush.places.schemas import Category, Facility, PlaceQuery
 from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.detours import IMPORTANCE_PER_DETOUR_MIN, IMPORTANCE_PER_OFFSET_KM
+from saltbush.planning.detours import IMPORTANCE_PER_OFFSET_KM
 from saltbush.planning.draft import build_draft, build_plan
 from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError, format_hours
 from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import Plan
 
-SEARCH_RADIUS_KM = 50
+SEARCH_RADIUS_KM = 80
 MEASURED_PLACE_COUNT = 20
-# The most driving that a place may add: one that the guide chose, and one that the user named.
-MAX_CHOSEN_DETOUR_MIN = 120
-MAX_NAMED_DETOUR_MIN = 240
-
-
-@dataclass(frozen=True)
-class Edit:
-    """The `schedule` that results from visiting `place`, and the driving that this adds."""
-
-    schedule: Schedule
-    place: Candidate
-    added_min: float
-
-    @property
-    def score(self) -> float:
-        return self.place.importance - IMPORTANCE_PER_DETOUR_MIN * self.added_min
-
-
-def choose_edit(edits: Sequence[Edit]) -> Edit | None:
-    close_edits = (edit for edit in edits if edit.added_min <= MAX_CHOSEN_DETOUR_MIN)
-    return max(close_edits, key=lambda edit: edit.score, default=None)
-
-
-def require_edit(edits: Sequence[Edit], place: Candidate) -> Edit:
-    """Returns the quickest of `edits`, or asks before a detour that would distort the trip."""
-    edit = min(edits, key=lambda each: each.added_min, default=None)
-    if edit is None or not edit.added_min < float("inf"):
-        raise UnreachablePlaceError(place.name)
-    if edit.added_min > MAX_NAMED_DETOUR_MIN:
-        name = get_base_name(place)
-        question = (
-            f"{name} would add {format_hours(edit.added_min)} of driving. "
-            "Shall I replan the trip around it?"
-        )
-        raise ClarificationError("other", question, [f"Replan via {name}"])
-    return edit
 
 
 @dataclass
@@ -165,13 +128,18 @@ class ScheduleEditor:
             key=lambda each: IMPORTANCE_PER_OFFSET_KM * each.offset_km - each.item.importance
         )
         places = [match.item for match in matches[:MEASURED_PLACE_COUNT]]
-        if places and (edit := choose_edit(await self.list_insertions(places, day_number))):
+        edits = await self.list_insertions(places, day_number) if places else []
+        noun = CATEGORY_NOUNS[category]
+        if edit := choose_edit(edits):
             self.apply_insertion(edit)
+        elif closest := find_quickest_edit(edits):
+            self.sentences.append(
+                f"The closest {noun}, {closest.place.name}, would add "
+                f"{format_hours(closest.added_min)} of driving, so I left it out."
+            )
         else:
             route = "this route" if day_number is None else "that day's route"
-            self.sentences.append(
-                f"I couldn't find a {CATEGORY_NOUNS[category]} to add near {route}."
-            )
+            self.sentences.append(f"I couldn't find a {noun} to add near {route}.")
 
     async def swap_place(self, old: Candidate, new: Candidate) -> None:
         self.schedule = schedules.remove_daytime_visits(self.schedule, new)
@@ -179,7 +147,7 @@ class ScheduleEditor:
 
     async def swap_for_nearby(self, old: Candidate, *filters: Filter) -> bool:
         """Replaces `old` with the best nearby match of `filters`. Returns whether there is one."""
-        is_nearby = build_radius_filter(old, 2 * SEARCH_RADIUS_KM)
+        is_nearby = build_radius_filter(old, SEARCH_RADIUS_KM)
         places = await fetch_candidates(self.context, self.unused_filter, is_nearby, *filters)
         places.sort(
             key=lambda each: (

@@ -8,7 +8,7 @@ from saltbush.guide.errors import ClarificationError
 from saltbush.guide.intent import LAST_DAY_NUMBER, LocationRole, Revision
 from saltbush.guide.plan_settings import update_request, validate_day_count
 from saltbush.guide.proposals import build_proposal_reply, list_quick_replies
-from saltbush.guide.schedule_editor import SEARCH_RADIUS_KM, ScheduleEditor
+from saltbush.guide.schedule_editor import ScheduleEditor
 from saltbush.guide.schemas import GuideReply, ProposalSettings
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
@@ -23,6 +23,8 @@ from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate
 from saltbush.planning.constraints import resolve_constraints
 from saltbush.planning.schedule import Schedule
+
+NEAR_RADIUS_KM = 50
 
 
 def list_stops_in(destination: Destination, schedule: Schedule) -> list[Candidate]:
@@ -113,9 +115,7 @@ async def edit_named_stops(turn: Turn, editor: ScheduleEditor) -> None:
 
 async def edit_categories(turn: Turn, editor: ScheduleEditor) -> None:
     filters = [
-        build_radius_filter(
-            each.position, each.region.radius_km if each.region else SEARCH_RADIUS_KM
-        )
+        build_radius_filter(each.position, each.region.radius_km if each.region else NEAR_RADIUS_KM)
         for each in turn.list_destinations(LocationRole.NEAR)
     ]
     for interest in sorted(turn.intent.interests, key=lambda each: not each.is_excluded):

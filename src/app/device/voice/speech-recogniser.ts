@@ -64,7 +64,8 @@ function startRecognition({ expectedPhrases, onLevel, onPartialText }: CaptureOp
       const message = `Speech recognition for locale=${LOCALE} failed with error=${errorCode}`;
       if (isCancelled) resolve('');
       else if (!errorCode || joinTexts() || SILENCE_CODES.includes(errorCode)) resolve(joinTexts());
-      else if (MISSING_MODEL_CODES.includes(errorCode)) reject(new MissingSpeechModelError(message));
+      else if (MISSING_MODEL_CODES.includes(errorCode))
+        reject(new MissingSpeechModelError(message));
       else reject(new Error(message));
     }
   });

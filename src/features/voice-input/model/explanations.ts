@@ -20,7 +20,8 @@ export async function explainMissingRecogniser(downloadModel?: () => Promise<voi
     await showDialog({ title, message, actions: [], cancelLabel: 'OK' });
     return;
   }
-  const message = 'This phone needs the Australian English speech pack. It then works with no signal.';
+  const message =
+    'This phone needs the Australian English speech pack. It then works with no signal.';
   if (await confirmAction({ title, message, confirmLabel: 'Download', cancelLabel: 'Not now' })) {
     await downloadModel().catch(() =>
       showToast({ message: 'The speech pack didn’t download. Check your signal.', isError: true }),

@@ -82,7 +82,8 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
     try {
       const capture = transcriber.startCapture({
         expectedPhrases: EXPECTED_PHRASES,
-        onLevel: (level) => progress.setState(({ levels }) => ({ levels: [...levels.slice(1), level] })),
+        onLevel: (level) =>
+          progress.setState(({ levels }) => ({ levels: [...levels.slice(1), level] })),
         onPartialText: (partialText) => progress.setState({ partialText }),
       });
       activeRef.current = { capture };
@@ -93,7 +94,9 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
     } catch (error) {
       if (error instanceof MissingSpeechModelError) return;
       const message =
-        error instanceof ApiError ? error.message : 'The microphone stopped. Try again, or type it.';
+        error instanceof ApiError
+          ? error.message
+          : 'The microphone stopped. Try again, or type it.';
       showToast({ message, isError: true });
     } finally {
       clearInterval(timer);
@@ -104,7 +107,8 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
 
   /** The system's prompt interrupts the hold, so listening waits for the next one. */
   async function askForPermission(): Promise<void> {
-    if ((await requestPermission()) === 'granted') showToast({ message: HOLD_HINT, icon: 'microphone' });
+    if ((await requestPermission()) === 'granted')
+      showToast({ message: HOLD_HINT, icon: 'microphone' });
   }
 
   function startListening(): void {

@@ -9,7 +9,12 @@ import type { VoiceInput } from '../model/use-voice-input';
 const CANCEL_DISTANCE = 70;
 
 const APPEARANCES = {
-  idle: { label: 'Hold to talk', icon: 'microphone-outline', className: 'bg-text', color: 'background' },
+  idle: {
+    label: 'Hold to talk',
+    icon: 'microphone-outline',
+    className: 'bg-text',
+    color: 'background',
+  },
   compact: { label: '', icon: 'microphone-outline', className: 'bg-surface', color: 'text' },
   listening: { label: 'Listening', icon: 'microphone', className: 'bg-accent', color: 'onAccent' },
   cancelling: { label: 'Cancel', icon: 'close', className: 'bg-error', color: 'background' },
@@ -36,7 +41,11 @@ type MicrophoneButtonProps = {
 };
 
 /** Listens while held. A screen reader's double tap starts it, and a second one stops it. */
-export function MicrophoneButton({ voice, label, isCompact = false }: MicrophoneButtonProps): ReactNode {
+export function MicrophoneButton({
+  voice,
+  label,
+  isCompact = false,
+}: MicrophoneButtonProps): ReactNode {
   const startXRef = useRef(0);
   const state = isCompact && voice.status === 'idle' ? 'compact' : voice.status;
   const appearance = APPEARANCES[voice.disabledReason ? 'disabled' : state];
@@ -63,7 +72,9 @@ export function MicrophoneButton({ voice, label, isCompact = false }: Microphone
         voice.startListening();
       }}
       onResponderMove={(event) => voice.setIsCancelling(isSlidAway(event))}
-      onResponderRelease={(event) => (isSlidAway(event) ? voice.cancelListening() : voice.stopListening())}
+      onResponderRelease={(event) =>
+        isSlidAway(event) ? voice.cancelListening() : voice.stopListening()
+      }
       onResponderTerminate={voice.cancelListening}
       className={`select-none flex-row items-center justify-center gap-1.5 rounded-full ${isCompact ? 'h-[38px] w-[38px]' : 'min-h-10 min-w-32 px-3.5'} ${appearance.className}`}
       style={{ pointerEvents: 'box-only' }}

@@ -37,6 +37,11 @@ export function VoiceSearchButton(props: VoiceSearchButtonProps): ReactNode {
   const isUnlocked = useHasCapability('voiceSearch');
   if (isUnlocked) return <UnlockedButton {...props} />;
   return (
-    <IconButton icon="microphone-outline" label={LABEL} size={38} onPress={() => openPaywall('voiceSearch')} />
+    <IconButton
+      icon="microphone-outline"
+      label={LABEL}
+      size={38}
+      onPress={() => openPaywall('voiceSearch')}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
+import { VoiceSearchButton } from '@/features/voice-input';
 import type { ListPlacesSort, PlacePins } from '@/shared/api';
 import { Chip, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
@@ -76,13 +77,16 @@ export function ExploreScreen({
                 onFocus={() => sheetRef.current?.snapTo('expanded')}
                 onSubmitEditing={() => sheetRef.current?.snapTo('half')}
                 trailing={
-                  <IconButton
-                    icon="tune-variant"
-                    label="Filters"
-                    variant="tonal"
-                    size={38}
-                    onPress={openFilterSheet}
-                  />
+                  <>
+                    <VoiceSearchButton onTranscript={(q) => onFiltersChange({ q })} />
+                    <IconButton
+                      icon="tune-variant"
+                      label="Filters"
+                      variant="tonal"
+                      size={38}
+                      onPress={openFilterSheet}
+                    />
+                  </>
                 }
               />
             </View>

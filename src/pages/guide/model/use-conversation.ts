@@ -4,7 +4,13 @@ import useLatestCallback from 'use-latest-callback';
 import { askGuide, toApiError, type ApiError, type Proposal } from '@/shared/api';
 import { usePreferences } from '@/shared/preferences';
 
-import { appendMessage, getMessages, setMessages, useMessages, type ChatMessage } from './chat-store';
+import {
+  appendMessage,
+  getMessages,
+  setMessages,
+  useMessages,
+  type ChatMessage,
+} from './chat-store';
 import { buildGuideRequest } from './guide-request';
 
 export type Conversation = {
@@ -41,7 +47,11 @@ export function useConversation(userId: string, onReply: (text: string) => void)
     abortRequest();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const request = buildGuideRequest(getMessages(userId), revisedProposal, usePreferences.getState());
+    const request = buildGuideRequest(
+      getMessages(userId),
+      revisedProposal,
+      usePreferences.getState(),
+    );
     setIsPending(true);
     try {
       const { reply, ...attachments } = await askGuide(request, signal);

@@ -20,7 +20,10 @@ type ComposerProps = {
   onStopRevising: () => void;
 };
 
-function QuickReplies({ quickReplies, onSend }: Pick<ComposerProps, 'quickReplies' | 'onSend'>): ReactNode {
+function QuickReplies({
+  quickReplies,
+  onSend,
+}: Pick<ComposerProps, 'quickReplies' | 'onSend'>): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -61,7 +64,14 @@ function DeniedMicrophoneLink(): ReactNode {
   );
 }
 
-export function Composer({ inputRef, voice, draft, revisedTitle, isOffline, ...props }: ComposerProps): ReactNode {
+export function Composer({
+  inputRef,
+  voice,
+  draft,
+  revisedTitle,
+  isOffline,
+  ...props
+}: ComposerProps): ReactNode {
   const hasDraft = draft.trim() !== '';
   const showsQuickReplies = props.quickReplies.length > 0 && !isOffline && voice.status === 'idle';
   const prompt = props.isAnswering ? 'Type your answer' : 'Describe your trip';
@@ -79,8 +89,12 @@ export function Composer({ inputRef, voice, draft, revisedTitle, isOffline, ...p
           message="You’re offline. The guide needs a signal to answer, but you can still accept its trips."
         />
       )}
-      {revisedTitle !== undefined && <RevisionBanner title={revisedTitle} onClose={props.onStopRevising} />}
-      {showsQuickReplies && <QuickReplies quickReplies={props.quickReplies} onSend={props.onSend} />}
+      {revisedTitle !== undefined && (
+        <RevisionBanner title={revisedTitle} onClose={props.onStopRevising} />
+      )}
+      {showsQuickReplies && (
+        <QuickReplies quickReplies={props.quickReplies} onSend={props.onSend} />
+      )}
       <ListeningPanel voice={voice} />
       <View className="flex-row items-end gap-1 rounded-[26px] border border-outline bg-surface pl-4 pr-[5px]">
         <Input

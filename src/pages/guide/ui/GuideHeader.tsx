@@ -25,7 +25,9 @@ export function GuideHeader({
         onBack={onBack}
         trailing={
           <>
-            {onNewChat && <IconButton icon="square-edit-outline" label="New chat" onPress={onNewChat} />}
+            {onNewChat && (
+              <IconButton icon="square-edit-outline" label="New chat" onPress={onNewChat} />
+            )}
             <Touchable
               role="switch"
               aria-label="Voice replies"

@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SHADOWS } from '@/shared/theme';
-import { ActionBar, Badge, Button, CoverArt, Header, Screen, Text, type IconName } from '@/shared/ui';
+import {
+  ActionBar,
+  Badge,
+  Button,
+  CoverArt,
+  Header,
+  Screen,
+  Text,
+  type IconName,
+} from '@/shared/ui';
 
 import { IconTile } from './IconTile';
 

@@ -33,7 +33,12 @@ function DateSeparator({ date }: { date: Date | number }): ReactNode {
   );
 }
 
-export function MessageList({ messages, dayLabels, footer, ...props }: MessageListProps): ReactNode {
+export function MessageList({
+  messages,
+  dayLabels,
+  footer,
+  ...props
+}: MessageListProps): ReactNode {
   const listRef = useRef<ListRef['current']>(null);
   const listHeightRef = useRef(Infinity);
   const revealedIdRef = useRef<string | null>(null);
@@ -57,25 +62,36 @@ export function MessageList({ messages, dayLabels, footer, ...props }: MessageLi
   }
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => { listHeightRef.current = nativeEvent.layout.height; }}>
-    <GiftedChat<ListItem>
-      messages={items}
-      messagesContainerRef={listRef as ListRef}
-      user={{ _id: 'user' }}
-      isAlignedTop
-      isDayAnimationEnabled={false}
-      // The screen avoids the keyboard, because its composer also serves the empty state.
-      disableKeyboardProvider
-      keyboardAvoidingViewProps={{ enabled: false }}
-      renderInputToolbar={() => null}
-      renderDay={({ createdAt }) => (isAllToday ? null : <DateSeparator date={createdAt} />)}
-      renderMessage={({ currentMessage: { message } }) => (
-        <View onLayout={(event) => scrollToMessageStart(message.id, event)}>
-        <MessageRow message={message} dayLabels={dayLabels} {...handlers} />
-        </View>
-      )}
-      renderFooter={() => footer}
-      listProps={{ role: 'log', initialNumToRender: 6, windowSize: 7, keyboardDismissMode: 'on-drag' }}
-    /></View>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height;
+      }}
+    >
+      <GiftedChat<ListItem>
+        messages={items}
+        messagesContainerRef={listRef as ListRef}
+        user={{ _id: 'user' }}
+        isAlignedTop
+        isDayAnimationEnabled={false}
+        // The screen avoids the keyboard, because its composer also serves the empty state.
+        disableKeyboardProvider
+        keyboardAvoidingViewProps={{ enabled: false }}
+        renderInputToolbar={() => null}
+        renderDay={({ createdAt }) => (isAllToday ? null : <DateSeparator date={createdAt} />)}
+        renderMessage={({ currentMessage: { message } }) => (
+          <View onLayout={(event) => scrollToMessageStart(message.id, event)}>
+            <MessageRow message={message} dayLabels={dayLabels} {...handlers} />
+          </View>
+        )}
+        renderFooter={() => footer}
+        listProps={{
+          role: 'log',
+          initialNumToRender: 6,
+          windowSize: 7,
+          keyboardDismissMode: 'on-drag',
+        }}
+      />
+    </View>
   );
 }

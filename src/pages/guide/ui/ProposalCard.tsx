@@ -88,7 +88,13 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
           <Notice key={index} message={note} />
         ))}
         <View className="mt-0.5 flex-row gap-2.5">
-          <Button label="Revise" variant="outline" size="medium" className="flex-1" onPress={onRevise} />
+          <Button
+            label="Revise"
+            variant="outline"
+            size="medium"
+            className="flex-1"
+            onPress={onRevise}
+          />
           <Button label="Accept" size="medium" className="flex-1" onPress={onAccept} />
         </View>
       </View>

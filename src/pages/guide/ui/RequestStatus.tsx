@@ -12,7 +12,12 @@ type RequestStatusProps = {
 };
 
 /** Follows a message that has no reply yet. */
-export function RequestStatus({ isPending, error, onCancel, onRetry }: RequestStatusProps): ReactNode {
+export function RequestStatus({
+  isPending,
+  error,
+  onCancel,
+  onRetry,
+}: RequestStatusProps): ReactNode {
   const { colors } = useTheme();
   if (isPending) {
     return (

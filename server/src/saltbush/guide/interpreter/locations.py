@@ -76,7 +76,7 @@ def assign_endpoints(route: Route, destinations: list[NamedLocation]) -> None:
         location.role = LocationRole.VIA
     if not starts:
         return
-    end = (ends or destinations or [None])[-1]
+    end = next(reversed(ends or destinations), None)
     if end and end.name == starts[0].name:
         route.locations = [location for location in route.locations if location is not end]
         route.is_loop = True

@@ -1,0 +1,54 @@
+"""Chooses among the possible edits of a schedule."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from math import isfinite
+
+from saltbush.guide.errors import ClarificationError
+from saltbush.guide.gazetteer import get_base_name
+from saltbush.planning.candidates import Candidate
+from saltbush.planning.detours import IMPORTANCE_PER_DETOUR_MIN
+from saltbush.planning.errors import UnreachablePlaceError, format_hours
+from saltbush.planning.schedule import Schedule
+
+# The most driving that a place may add: one that the guide chose, and one that the user named.
+MAX_CHOSEN_DETOUR_MIN = 120
+MAX_NAMED_DETOUR_MIN = 240
+
+
+@dataclass(frozen=True)
+class Edit:
+    """The `schedule` that results from visiting `place`, and the driving that this adds."""
+
+    schedule: Schedule
+    place: Candidate
+    added_min: float
+
+    @property
+    def score(self) -> float:
+        return self.place.importance - IMPORTANCE_PER_DETOUR_MIN * self.added_min
+
+
+def choose_edit(edits: Sequence[Edit]) -> Edit | None:
+    close_edits = (edit for edit in edits if edit.added_min <= MAX_CHOSEN_DETOUR_MIN)
+    return max(close_edits, key=lambda edit: edit.score, default=None)
+
+
+def find_quickest_edit(edits: Sequence[Edit]) -> Edit | None:
+    routable_edits = (edit for edit in edits if isfinite(edit.added_min))
+    return min(routable_edits, key=lambda edit: edit.added_min, default=None)
+
+
+def require_edit(edits: Sequence[Edit], place: Candidate) -> Edit:
+    """Returns the quickest of `edits`, or asks before a detour that would distort the trip."""
+    edit = find_quickest_edit(edits)
+    if edit is None:
+        raise UnreachablePlaceError(place.name)
+    if edit.added_min > MAX_NAMED_DETOUR_MIN:
+        name = get_base_name(place)
+        question = (
+            f"{name} would add {format_hours(edit.added_min)} of driving. "
+            "Shall I replan the trip around it?"
+        )
+        raise ClarificationError("other", question, [f"Replan via {name}"])
+    return edit
