@@ -44,15 +44,13 @@ def delete_photo_files(settings: MediaSettings, photo_ids: Collection[UUID]) -> 
 async def add_photo(
     session: AsyncSession, settings: MediaSettings, owner: User, file: BinaryIO
 ) -> UUID:
-    await release_connection(session)
     photo_id = uuid4()
-    event.listen(
-        session.sync_session, "after_rollback", lambda _: delete_photo_files(settings, [photo_id])
-    )
+    # The row is committed first, so that the clean-up job finds the files of a failed request.
+    session.add(Photo(id=photo_id, owner_id=owner.id))
+    await release_connection(session)
     await asyncio.get_running_loop().run_in_executor(
         ENCODING_EXECUTOR, write_photo_files, settings, photo_id, file
     )
-    session.add(Photo(id=photo_id, owner_id=owner.id))
     return photo_id
 
 

@@ -82,7 +82,7 @@ async def apply_action(
 async def lock_case(session: AsyncSession, case_id: UUID) -> Case:
     if target_type := await session.scalar(select(Case.target_type).filter_by(id=case_id)):
         await lock_target(session, target_type, case_id)
-    case = await session.scalar(select_cases().filter_by(id=case_id).with_for_update())
+    case = await session.scalar(select_cases().filter_by(id=case_id).with_for_update(of=Case))
     if case is None:
         raise PostNotFoundError
     return case

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from saltbush.community.models import Comment, Review, SharedItinerary
 from saltbush.community.pagination import fetch_page
@@ -29,14 +29,14 @@ MAX_LISTED_REPORT_COUNT = 5
 
 def select_cases() -> Select[Case]:
     return select(Case).options(
-        selectinload(Case.comment).joinedload(Comment.place),
-        selectinload(Case.comment).joinedload(Comment.shared_itinerary),
-        selectinload(Case.review).joinedload(Review.place),
-        selectinload(Case.shared_itinerary),
-        selectinload(Case.place),
-        selectinload(Case.user),
-        selectinload(Case.likely_duplicate),
-        selectinload(Case.decision),
+        joinedload(Case.comment).joinedload(Comment.place),
+        joinedload(Case.comment).joinedload(Comment.shared_itinerary),
+        joinedload(Case.review).joinedload(Review.place),
+        joinedload(Case.shared_itinerary),
+        joinedload(Case.place),
+        joinedload(Case.user),
+        joinedload(Case.likely_duplicate),
+        joinedload(Case.decision),
     )
 
 

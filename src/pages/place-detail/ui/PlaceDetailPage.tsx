@@ -5,6 +5,8 @@ import { openPaywall, useHasCapability } from '@/entities/entitlement';
 import { useSession } from '@/entities/session';
 import { useSeaConditions, useWeather } from '@/entities/weather';
 import { AddToItinerarySheet } from '@/features/add-to-itinerary';
+import { CommentSection } from '@/widgets/comments';
+import { PlaceMenu, ReviewSection, SubmissionCredit } from '@/widgets/place-community';
 
 import { savePlaceNote, usePlaceNote } from '../model/place-notes';
 import { useCurrentTime } from '../model/use-current-time';
@@ -33,6 +35,7 @@ function LoadedPlace(props: LoadedPlaceProps): ReactNode {
         sea={sea}
         isSeaLocked={!hasSeaConditions}
         note={note}
+        menu={details && <PlaceMenu place={details} />}
         onSaveNote={(text) => savePlaceNote(noteKey, text)}
         onUnlockSea={() => openPaywall('seaConditions')}
         onOpenPlace={(placeId) =>
@@ -41,7 +44,15 @@ function LoadedPlace(props: LoadedPlaceProps): ReactNode {
         onPlan={() => navigation.navigate('ItineraryPlanner', { placeId: place.id })}
         onAdd={() => setIsAdding(true)}
         onBack={navigation.goBack}
-      />
+      >
+        {details && (
+          <>
+            <SubmissionCredit place={details} />
+            <ReviewSection place={details} />
+            <CommentSection targetType="place" targetId={details.id} />
+          </>
+        )}
+      </PlaceDetailScreen>
       <AddToItinerarySheet
         place={(isAdding && details) || null}
         onClose={() => setIsAdding(false)}

@@ -28,6 +28,7 @@ export type PlaceDetailScreenProps = PropsWithChildren<{
   sea: SnapshotState<SeaSnapshot>;
   isSeaLocked: boolean;
   note: string;
+  menu?: ReactNode;
   onSaveNote: (text: string) => boolean;
   onUnlockSea: () => void;
   onOpenPlace: (placeId: string) => void;
@@ -64,12 +65,15 @@ export function PlaceDetailScreen({
         photoId={details?.photoId}
         onBack={props.onBack}
         toolbarActions={
-          <IconButton
-            icon="tray-arrow-up"
-            label="Share"
-            variant="floating"
-            onPress={() => sharePlace(place)}
-          />
+          <>
+            <IconButton
+              icon="tray-arrow-up"
+              label="Share"
+              variant="floating"
+              onPress={() => sharePlace(place)}
+            />
+            {props.menu}
+          </>
         }
       >
         <PlaceHeading place={place} details={details} />
