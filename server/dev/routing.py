@@ -12,6 +12,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from dev.options import DATA_DIRECTORY, DevOptions
+from dev.ports import LOOPBACK_ADDRESS, find_free_port
 from dev.sample_roads import write_sample_roads
 from saltbush.routing.graphs import (
     OSRM_DIRECTORY,
@@ -23,7 +24,6 @@ from saltbush.routing.osrm import MAX_TABLE_SIZE
 from saltbush.routing.schemas import RoadPreference
 from saltbush.routing.settings import RoutingSettings
 
-LOOPBACK_ADDRESS = "127.0.0.1"
 STARTUP_TIMEOUT_S = 60
 SAMPLE_ROADS_DIRECTORY = Path(__file__).parent / "sample_roads"
 SAMPLE_GRAPHS_DIRECTORY = DATA_DIRECTORY / "sample-routing"
@@ -62,11 +62,6 @@ def prepare_sample_graphs() -> Path:
     return routing_directory
 
 
-def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as server:
-        return int(server.getsockname()[1])
-
-
 def wait_until_listening(process: subprocess.Popen[bytes], port: int) -> bool:
     deadline = time.monotonic() + STARTUP_TIMEOUT_S
     while process.poll() is None and time.monotonic() < deadline:
@@ -78,9 +73,8 @@ def wait_until_listening(process: subprocess.Popen[bytes], port: int) -> bool:
 
 
 @contextmanager
-def run_osrm_server(graph_path: Path) -> Iterator[str]:
-    """Serves the graph at `graph_path` on a free loopback port, and yields its URL."""
-    port = find_free_port()
+def run_osrm_server(graph_path: Path, port: int) -> Iterator[str]:
+    """Serves the graph at `graph_path` on the loopback `port`, and yields its URL."""
     # `python -m osrm routed` would leave this program running when it is terminated.
     command = [
         str(OSRM_DIRECTORY / "bin" / "osrm-routed"),
@@ -111,14 +105,20 @@ def run_osrm_server(graph_path: Path) -> Iterator[str]:
 def run_osrm_servers(routing_directory: Path) -> Iterator[RoutingSettings]:
     any_path = get_graph_path(routing_directory, RoadPreference.ANY)
     sealed_path = get_graph_path(routing_directory, RoadPreference.PREFER_SEALED)
-    with run_osrm_server(any_path) as any_url, run_osrm_server(sealed_path) as sealed_url:
+    with (
+        run_osrm_server(any_path, find_free_port()) as any_url,
+        run_osrm_server(sealed_path, find_free_port()) as sealed_url,
+    ):
         yield RoutingSettings(osrm_any_url=any_url, osrm_prefer_sealed_url=sealed_url)
+
+
+def prepare_routing_directory(options: DevOptions) -> Path:
+    built_directory = options.geodata_directory / "routing"
+    return built_directory if built_directory.exists() else prepare_sample_graphs()
 
 
 @contextmanager
 def run_routing_servers(options: DevOptions) -> Iterator[RoutingServers]:
-    built_directory = options.geodata_directory / "routing"
-    uses_sample_roads = not built_directory.exists()
-    routing_directory = prepare_sample_graphs() if uses_sample_roads else built_directory
+    routing_directory = prepare_routing_directory(options)
     with run_osrm_servers(routing_directory) as settings:
-        yield RoutingServers(settings, uses_sample_roads)
+        yield RoutingServers(settings, routing_directory.is_relative_to(SAMPLE_GRAPHS_DIRECTORY))

@@ -255,3 +255,11 @@ async def test_too_many_waypoints_are_refused(client):
     response = await client.post("/route", json=body)
 
     assert response.status_code == 422
+
+
+async def test_via_points_that_cross_the_continent_are_refused(client):
+    body = {"waypoints": [FREMANTLE, FREMANTLE | {"viaPoints": [get_point(3000)]}]}
+
+    response = await client.post("/route", json=body)
+
+    assert "the limit is 1500" in response.json()["message"]

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends
 from saltbush.auth.dependencies import ViewerTier, require_tier
 from saltbush.billing.tiers import Tier
 from saltbush.context import Context, DatabaseSession
+from saltbush.database import release_connection
 from saltbush.planning.detours import find_detours
 from saltbush.planning.optimisation import optimise_order
 from saltbush.planning.schemas import (
@@ -22,14 +23,14 @@ from saltbush.schemas import Page
 
 FREE_DAY_LIMIT = 2
 PLAN_RATE_LIMIT = RateLimit("plans", max_requests=120, window=timedelta(minutes=1))
-EDIT_RATE_LIMIT = RateLimit("route_edits", max_requests=240, window=timedelta(minutes=1))
+EDIT_RATE_LIMIT = RateLimit("route-edits", max_requests=240, window=timedelta(minutes=1))
 
 router = APIRouter(tags=["planning"])
 
 
 async def get_tier_and_release_connection(tier: ViewerTier, session: DatabaseSession) -> Tier:
     """Ends the request's transaction, which would otherwise stay open while OSRM works."""
-    await session.commit()
+    await release_connection(session)
     return tier
 
 

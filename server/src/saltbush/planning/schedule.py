@@ -128,6 +128,8 @@ def add_wayside_stops(schedule: Schedule, corridor: Corridor, limit_min: float) 
     for visit, score in sorted(corridor.wayside_scores.items(), key=lambda item: -item[1]):
         if is_common(visit.place.category, schedule) or matrix.is_mid_track(visit, schedule.visits):
             continue
+        least_detour_min = matrix.measure_detours_min(schedule.visits, visit).min()
+        max_detour_min = min(score, least_detour_min + MAX_BACKTRACKING_MIN / 2)
         insertions = []
         origin = schedule.start
         for day in filter(None, schedule.days):
@@ -135,7 +137,7 @@ def add_wayside_stops(schedule: Schedule, corridor: Corridor, limit_min: float) 
             spare_min = limit_min - matrix.sum_drive_min(origin, *day)
             category_count = sum(x.place.category is visit.place.category for x in day)
             has_room = len(day) < MAX_DAILY_STOP_COUNT and category_count < MAX_DAILY_CATEGORY_COUNT
-            if has_room and detours_min.min() <= min(score, spare_min):
+            if has_room and detours_min.min() <= min(max_detour_min, spare_min):
                 insertions.append((detours_min.min(), day, int(detours_min.argmin())))
             origin = day[-1]
         if insertions:

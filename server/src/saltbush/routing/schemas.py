@@ -1,13 +1,16 @@
 from enum import StrEnum
+from itertools import pairwise
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
-from saltbush.geo import Coordinates, State
+from saltbush.geo import Coordinates, State, measure_distance_km
 from saltbush.places.schemas import Category, Landscape
 from saltbush.schemas import ApiModel
 
 MAX_ROUTE_WAYPOINT_COUNT = 101
+MAX_VIA_LENGTH_KM = 1500
 
 
 class RoadPreference(StrEnum):
@@ -35,6 +38,13 @@ class Waypoint(Coordinates):
     """The end of a leg, which passes through `via_points` in order on the way."""
 
     via_points: list[Coordinates] = Field(default_factory=list, max_length=50)
+
+    @model_validator(mode="after")
+    def check_via_length(self) -> Self:
+        length_km = sum(measure_distance_km(*pair) for pair in pairwise([*self.via_points, self]))
+        if length_km > MAX_VIA_LENGTH_KM:
+            raise ValueError(f"viaPoints span {length_km:.0f} km; the limit is {MAX_VIA_LENGTH_KM}")
+        return self
 
 
 class RoadDistances(ApiModel):
