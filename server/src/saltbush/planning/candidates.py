@@ -71,15 +71,15 @@ async def fetch_candidates(
             Place.rating_avg,
             Place.rating_count,
             Place.track,
-            Place.source == PlaceSource.CATALOGUE,
-            SELLS_FUEL,
+            (Place.source == PlaceSource.CATALOGUE).label("is_curated"),
+            SELLS_FUEL.label("sells_fuel"),
         )
         .where(*filters)
         .order_by(Place.importance.desc(), Place.lat, Place.lng, Place.id)
         .limit(limit)
     )
     async with context.session_factory() as session:
-        return [Candidate(*list(row)) for row in await session.execute(statement)]
+        return [Candidate(**row) for row in (await session.execute(statement)).mappings()]
 
 
 async def fetch_plan_stops(context: AppContext, visits: Collection[Visit]) -> dict[Visit, PlanStop]:

@@ -21,8 +21,8 @@ from saltbush.routing.sections import (
     sum_distances,
 )
 
-# About 10 m.
-SIMPLIFY_TOLERANCE_DEGREES = 0.0001
+# About 20 m.
+SIMPLIFY_TOLERANCE_DEGREES = 0.0002
 MAIN_ROAD_COUNT = 3
 MIN_MAIN_ROAD_SHARE = 0.08
 MAX_ROAD_STRETCH_KM = 25
@@ -55,8 +55,9 @@ def build_geometry(sections: Sequence[RoadSection]) -> tuple[str, list[LegSegmen
     for (surface, is_track), group in groupby(sections, lambda x: (x.surface, x.is_track)):
         line = shapely.LineString(join_points(list(group)))
         simplified_line = line.simplify(SIMPLIFY_TOLERANCE_DEGREES, preserve_topology=False)
+        coordinates = shapely.get_coordinates(simplified_line).tolist()
         start_index = max(len(points) - 1, 0)
-        points[start_index:] = [(lat, lng) for lng, lat in simplified_line.coords]
+        points[start_index:] = [(lat, lng) for lng, lat in coordinates]
         end_index = len(points) - 1
         segments.append(
             LegSegment(

@@ -41,7 +41,8 @@ class Waypoint(Coordinates):
 
     @model_validator(mode="after")
     def check_via_length(self) -> Self:
-        length_km = sum(measure_distance_km(*pair) for pair in pairwise([*self.via_points, self]))
+        points: list[Coordinates] = [*self.via_points, self]
+        length_km = sum(measure_distance_km(*pair) for pair in pairwise(points))
         if length_km > MAX_VIA_LENGTH_KM:
             raise ValueError(f"viaPoints span {length_km:.0f} km; the limit is {MAX_VIA_LENGTH_KM}")
         return self
