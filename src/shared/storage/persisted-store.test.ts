@@ -44,3 +44,14 @@ it('reports a failed write', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+it('does not overwrite a row that could not be read', async () => {
+  const row = '{"version":1,"state":{"count":3}}';
+  await AsyncStorage.setItem(KEY, row);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  await hydratePersistedStores();
+
+  await useCounter.setState({ count: 1 });
+
+  expect(await AsyncStorage.getItem(KEY)).toBe(row);
+});

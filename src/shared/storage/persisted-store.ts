@@ -13,6 +13,24 @@ type PersistedStoreOptions<State> = {
 
 const registeredStores: { hydrate: () => unknown; reset: () => void }[] = [];
 const writeErrorListeners = new Set<() => void>();
+/** The rows whose last read failed. A write would replace their data with the initial state. */
+const unreadKeys = new Set<string>();
+
+function reportWriteError(): void {
+  writeErrorListeners.forEach((listener) => listener());
+}
+
+async function readState<State>(key: string, schema: z.ZodType<State>): Promise<State | null> {
+  const row = await AsyncStorage.getItem(key);
+  if (row === null) return null;
+  try {
+    return schema.parse(JSON.parse(row).state);
+  } catch {
+    // The next write replaces the row, so an invalid one is first copied aside.
+    await AsyncStorage.setItem(`${key}:quarantined`, row);
+    return null;
+  }
+}
 
 function createCheckedStorage<State>({
   schema,
@@ -20,20 +38,19 @@ function createCheckedStorage<State>({
 }: PersistedStoreOptions<State>): PersistStorage<State> {
   return {
     async getItem(key) {
-      const row = await AsyncStorage.getItem(key);
-      if (row === null) return null;
       try {
-        return { state: schema.parse(JSON.parse(row).state), version };
+        const state = await readState(key, schema);
+        unreadKeys.delete(key);
+        return state === null ? null : { state, version };
       } catch {
-        // The next write replaces the row, so an unreadable one is first copied aside.
-        await AsyncStorage.setItem(`${key}:quarantined`, row);
+        unreadKeys.add(key);
         return null;
       }
     },
-    setItem: (key, value) =>
-      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() =>
-        writeErrorListeners.forEach((listener) => listener()),
-      ),
+    async setItem(key, value) {
+      if (unreadKeys.has(key)) return reportWriteError();
+      await AsyncStorage.setItem(key, JSON.stringify(value)).catch(reportWriteError);
+    },
     removeItem: (key) => AsyncStorage.removeItem(key),
   };
 }
@@ -54,6 +71,7 @@ export function createPersistedStore<State extends object>(
   registeredStores.push({
     hydrate: useStore.persist.rehydrate,
     reset: () => {
+      unreadKeys.delete(key);
       useStore.setState(options.initialState, true);
       void AsyncStorage.removeItem(`${key}:quarantined`);
     },

@@ -32,6 +32,14 @@ it('keeps the owner of the local data when the token is lost', async () => {
   expect(getSession()).toMatchObject({ user: null, ownerId: user.id });
 });
 
+it('stays signed in when the token cannot be read', async () => {
+  const readToken = () => Promise.reject(new Error('keystore unavailable'));
+
+  await restoreSession({ ...tokenStorage, readToken });
+
+  expect(getSession().user).toEqual(user);
+});
+
 it('deletes a token that outlived an uninstall', async () => {
   resetPersistedStores();
 

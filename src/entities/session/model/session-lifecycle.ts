@@ -5,7 +5,9 @@ import { getSession, useSessionStore } from './session-store';
 
 /** Loads the stored token. It needs no network, so a relaunch while offline stays signed in. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
-  const token = await tokenStorage.readToken().catch(() => null);
+  const token = await tokenStorage.readToken().catch(() => undefined);
+  // A keystore error may be transient, and an offline user could not sign in again.
+  if (token === undefined) return;
   // A token outlives an uninstall on iOS, and is missing from a restored backup on Android.
   if (token && getSession().user) setSessionToken(token);
   else await expireSession(tokenStorage);
