@@ -63,7 +63,7 @@ test('a downloaded map is still on the device after a relaunch', async ({ page }
   const filePath = 'assets/map/overview.pmtiles';
   const archive = { version: '1', sizeBytes: statSync(filePath).size, path: '/map/archives/1' };
   await page.route('**/map', (route) => route.fulfill({ json: { archive } }));
-  await page.route(`**${archive.path}`, (route) => route.fulfill({ path: filePath }));
+  await page.route(`**${archive.path}*`, (route) => route.fulfill({ path: filePath }));
   await openApp(page, { path: '/settings' });
 
   await page.getByRole('button', { name: 'Download', exact: true }).click();

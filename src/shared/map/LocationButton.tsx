@@ -35,10 +35,13 @@ export function LocationButton({ onLocate, onFailure }: LocationButtonProps): Re
   if (isLocating) {
     return (
       <View
+        accessible
+        role="progressbar"
+        aria-label="Finding your location"
         className="size-10 items-center justify-center rounded-full border border-border bg-surface"
         style={SHADOWS.floating}
       >
-        <ActivityIndicator aria-label="Finding your location" color={colors.accent} />
+        <ActivityIndicator color={colors.accent} />
       </View>
     );
   }

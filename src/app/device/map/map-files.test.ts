@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
 
 import { mapFiles } from './map-files';
 
@@ -39,4 +40,31 @@ it('renames a file over an existing one', async () => {
   await mapFiles.renameFile('download.partial', '1.pmtiles');
 
   expect(await mapFiles.listFiles()).toEqual([{ name: '1.pmtiles', sizeBytes: 7 }]);
+});
+
+describe('the overview asset', () => {
+  const extractedFile = new File(Paths.cache, 'overview.pmtiles');
+  const downloadAsync = jest.fn(async () => {
+    extractedFile.write('PMTiles');
+    return { localUri: extractedFile.uri };
+  });
+
+  beforeEach(() => {
+    jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: downloadAsync.mockClear() });
+  });
+  afterEach(() => extractedFile.delete());
+
+  it('is extracted once for concurrent and later reads', async () => {
+    await Promise.all([mapFiles.readOverview(0, 2), mapFiles.readOverview(2, 2)]);
+    await mapFiles.readOverview(4, 2);
+
+    expect(downloadAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is extracted again after the cache is purged', async () => {
+    await mapFiles.readOverview(0, 2);
+    extractedFile.delete();
+
+    expect(String.fromCharCode(...(await mapFiles.readOverview(2, 4)))).toBe('Tile');
+  });
 });

@@ -4,7 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { MapFiles } from '@/shared/device';
 import overviewAssetId from '@assets/map/overview.pmtiles';
 
-// The system may empty the cache directory, which would remove the map far from any signal.
+// The system may empty the cache directory, and an offline user could not download the map again.
 const getDirectory = (): Directory => new Directory(Paths.document, 'maps');
 const getFile = (name: string): File => new File(getDirectory(), name);
 
@@ -19,12 +19,28 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
   }
 }
 
+let overviewFile: File | undefined;
+let overviewExtraction: Promise<File> | undefined;
+
+async function extractOverview(): Promise<File> {
+  const { localUri } = await Asset.fromModule(overviewAssetId).downloadAsync();
+  if (!localUri) throw new Error('The overview asset has no localUri after downloadAsync');
+  overviewFile = new File(localUri);
+  return overviewFile;
+}
+
+/**
+ * On Android, `downloadAsync` copies the asset into the cache, which the system may purge. Each call
+ * hashes the whole copy and concurrent calls overwrite it, so all reads share one extraction.
+ */
+async function getOverviewFile(): Promise<File> {
+  if (overviewFile?.exists) return overviewFile;
+  overviewExtraction ??= extractOverview().finally(() => (overviewExtraction = undefined));
+  return overviewExtraction;
+}
+
 export const mapFiles: MapFiles = {
-  async readOverview(offset, length) {
-    const { localUri } = await Asset.fromModule(overviewAssetId).downloadAsync();
-    if (!localUri) throw new Error('The overview asset has no localUri after downloadAsync');
-    return readRange(new File(localUri), offset, length);
-  },
+  readOverview: async (offset, length) => readRange(await getOverviewFile(), offset, length),
   async listFiles() {
     const directory = getDirectory();
     if (!directory.exists) return [];

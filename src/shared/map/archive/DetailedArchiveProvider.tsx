@@ -46,8 +46,11 @@ function createArchive(id: string, readBytes: ByteReader, onFailure: () => void)
 }
 
 async function fetchRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+  const range = `${offset}-${offset + length - 1}`;
   const { data } = await axios.get<ArrayBuffer>(buildApiUrl(path), {
-    headers: { Range: `bytes=${offset}-${offset + length - 1}` },
+    headers: { Range: `bytes=${range}` },
+    // The HTTP cache of iOS is keyed by URL alone, so it could answer with another range's bytes.
+    params: { range },
     responseType: 'arraybuffer',
     timeout: RANGE_TIMEOUT_MS,
     validateStatus: (status) => status === 206,
