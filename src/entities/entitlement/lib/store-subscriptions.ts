@@ -1,6 +1,6 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { showToast } from '@/shared/ui';
+import { openLink } from '@/shared/ui';
 
 const STORE =
   Platform.OS === 'android'
@@ -10,7 +10,5 @@ const STORE =
 export const STORE_NAME = STORE.name;
 
 export function openStoreSubscriptions(): void {
-  Linking.openURL(STORE.url).catch(() =>
-    showToast({ message: `We couldn’t open ${STORE.name}.`, isError: true }),
-  );
+  openLink(STORE.url, `We couldn’t open ${STORE.name}.`);
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ListPlacesParams, PlaceRead } from '@/shared/api';
-import { EmptyState, ErrorState, SearchField, SkeletonRows } from '@/shared/ui';
+import { EmptyState, ErrorState, SearchField, SkeletonRows, useBottomInset } from '@/shared/ui';
 
 import { usePlaceSearch } from '../api/use-place-search';
 import { PlaceRow } from './PlaceRow';
@@ -26,6 +26,7 @@ function PlaceResults({
   onSelect: (place: PlaceRead) => void;
 }): ReactNode {
   const { places, isLoading, error, loadNextPage, retrySearch } = usePlaceSearch(params);
+  const paddingBottom = useBottomInset(16);
   if (error && places.length === 0)
     return (
       <ErrorState
@@ -41,7 +42,7 @@ function PlaceResults({
       renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelect(item)} />}
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: 10, paddingHorizontal: 16, paddingBottom: 48 }}
+      contentContainerStyle={{ gap: 10, paddingHorizontal: 16, paddingBottom }}
       ListEmptyComponent={
         isLoading ? (
           <SkeletonRows />

@@ -1,10 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Notice, Screen, Text, Touchable } from '@/shared/ui';
+import {
+  Button,
+  Notice,
+  Screen,
+  ScreenStatusBar,
+  Text,
+  Touchable,
+  useBottomInset,
+} from '@/shared/ui';
 
 import { PROVIDER_LABELS, type SignInOptions } from '../model/sign-in-options';
 import { BrandHero } from './BrandHero';
@@ -49,19 +54,18 @@ export function SignInScreen({
   onDocumentPress,
   onDismiss,
 }: SignInScreenProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const paddingBottom = useBottomInset(16);
   const { title, message, dismissLabel } = TEXTS[reason];
 
   return (
     <Screen isFullBleed>
-      {isFocused && <StatusBar style="light" />}
+      <ScreenStatusBar style="light" />
       <ScrollView bounces={false} contentContainerClassName="grow">
         <BrandHero />
         <View
           className="-mt-6 gap-2.5 rounded-t-sheet bg-background px-6 pt-6"
           style={{
-            paddingBottom: Math.max(insets.bottom, 16),
+            paddingBottom,
             pointerEvents: pendingProvider ? 'none' : 'auto',
           }}
         >

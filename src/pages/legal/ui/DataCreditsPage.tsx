@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
-import { FormScrollView, Header, Icon, ListGroup, ListRow, Screen, showToast } from '@/shared/ui';
+import { FormScrollView, Header, Icon, ListGroup, ListRow, openLink, Screen } from '@/shared/ui';
 
 import { CREDITS } from '../config/credits';
-
-function openWebsite(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ message: 'We couldn’t open that link.', isError: true }),
-  );
-}
 
 export function DataCreditsPage(): ReactNode {
   const navigation = useNavigation();
@@ -26,7 +19,7 @@ export function DataCreditsPage(): ReactNode {
                 title={name}
                 subtitle={description}
                 trailing={<Icon name="open-in-new" size={18} color="textSecondary" />}
-                onPress={() => openWebsite(url)}
+                onPress={() => openLink(url)}
               />
             ))}
           </ListGroup>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getMinimumTier, type PaywallReason } from '@/entities/entitlement';
 import type { Offer, PaidTier } from '@/shared/device';
-import { CoverArt, IconButton, Notice, Screen, Skeleton, Text } from '@/shared/ui';
+import { CoverArt, IconButton, Notice, Screen, ScreenStatusBar, Skeleton, Text } from '@/shared/ui';
 
 import { describeReason, formatHeadline } from '../model/paywall-text';
 import { OfferCard } from './OfferCard';
@@ -46,6 +46,7 @@ export function PaywallScreen({
 
   return (
     <Screen isFullBleed>
+      <ScreenStatusBar style="dark" />
       <ScrollView bounces={false} contentContainerClassName="grow">
         <View
           className="max-h-64 grow justify-center overflow-hidden"

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { apiSchemas, toApiError } from '@/shared/api';
-import { Button, confirmAction, Sheet, TextField } from '@/shared/ui';
+import { useDiscardGuard } from '@/shared/forms';
+import { Button, Sheet, TextField } from '@/shared/ui';
 
 const MAX_NAME_LENGTH = apiSchemas.updateAccountBodyDisplayNameMax;
 
@@ -23,6 +24,8 @@ function DisplayNameForm({ displayName, onDirtyChange, onSave }: DisplayNameForm
   const [input, setInput] = useState(displayName);
   const save = useMutation({ mutationFn: () => onSave(input.trim()) });
   const isValid = input.trim() !== '' && input.length <= MAX_NAME_LENGTH;
+  const isDirty = input !== displayName;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return (
     <>
@@ -35,10 +38,7 @@ function DisplayNameForm({ displayName, onDirtyChange, onSave }: DisplayNameForm
         autoCapitalize="words"
         enterKeyHint="done"
         selectTextOnFocus
-        onChangeText={(text) => {
-          setInput(text);
-          onDirtyChange(text !== displayName);
-        }}
+        onChangeText={setInput}
         onSubmitEditing={() => isValid && save.mutate()}
       />
       <Button label="Save" isDisabled={!isValid} isLoading={save.isPending} onPress={save.mutate} />
@@ -57,32 +57,13 @@ export function DisplayNameSheet({
   onSave,
   onClose,
 }: DisplayNameSheetProps): ReactNode {
-  const [isDirty, setIsDirty] = useState(false);
-
-  function closeSheet(): void {
-    setIsDirty(false);
-    onClose();
-  }
-
-  async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirmAction({
-        title: 'Discard your new name?',
-        message: 'It hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) closeSheet();
-  }
-
+  const { setIsDirty, requestClose } = useDiscardGuard(onClose);
   return (
     <Sheet isOpen={isOpen} title="What should we call you?" onClose={requestClose}>
       <DisplayNameForm
         displayName={displayName}
         onDirtyChange={setIsDirty}
-        onSave={(name) => onSave(name).then(closeSheet)}
+        onSave={(name) => onSave(name).then(onClose)}
       />
     </Sheet>
   );

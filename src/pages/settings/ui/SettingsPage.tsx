@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import {
   openPaywall,
@@ -16,7 +15,7 @@ import { updateAccount, useIsOffline } from '@/shared/api';
 import { useAppConfig } from '@/shared/config';
 import { useDevice } from '@/shared/device';
 import { usePreferences } from '@/shared/preferences';
-import { showToast } from '@/shared/ui';
+import { openLink, showToast } from '@/shared/ui';
 
 import { confirmSignOut } from '../model/confirm-sign-out';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -41,9 +40,7 @@ export function SettingsPage(): ReactNode {
   }
 
   function contactSupport(): void {
-    Linking.openURL(`mailto:${supportEmail}`).catch(() =>
-      showToast({ message: `No mail app found. Write to ${supportEmail}.`, isError: true }),
-    );
+    openLink(`mailto:${supportEmail}`, `No mail app found. Write to ${supportEmail}.`);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '@/shared/theme';
 
@@ -15,6 +15,8 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS takes the cursor's colour from this. Android would paint selections opaquely with it.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       keyboardAppearance={colorScheme}
       style={[
         {

@@ -34,9 +34,11 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="card" aria-live="polite" className="min-w-16 text-center">
-        {formatValue(value)}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="card" className="min-w-16 text-center">
+          {formatValue(value)}
+        </Text>
+      </View>
       <IconButton
         icon="plus"
         label={`Increase ${label}`}

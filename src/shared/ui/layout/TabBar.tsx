@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/shared/theme';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useBottomInset } from './use-bottom-inset';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -18,17 +18,13 @@ type Tab = {
   onPress: () => void;
 };
 
-function useTabBarBottom(): number {
-  return Math.max(useSafeAreaInsets().bottom, 12);
-}
-
 /** Returns the bottom padding that keeps a tab's content clear of the floating tab bar. */
 export function useTabBarInset(): number {
-  return useTabBarBottom() + TAB_BAR_HEIGHT + 16;
+  return useBottomInset() + TAB_BAR_HEIGHT + 16;
 }
 
 export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
-  const bottom = useTabBarBottom();
+  const bottom = useBottomInset();
   return (
     <View
       role="tablist"

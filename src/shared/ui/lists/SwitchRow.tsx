@@ -13,7 +13,13 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
     <ListRow
       {...props}
       trailing={
-        <Switch aria-label={props.title} hitSlop={12} value={isOn} onValueChange={onChange} />
+        // The native Switch does not translate `aria-label`.
+        <Switch
+          accessibilityLabel={props.title}
+          hitSlop={12}
+          value={isOn}
+          onValueChange={onChange}
+        />
       }
     />
   );

@@ -26,7 +26,8 @@ export function DialogHost(): ReactNode {
         aria-label={title}
         className="shrink rounded-sheet border border-border bg-surface"
       >
-        <ScrollView bounces={false} contentContainerClassName="gap-2 p-5">
+        {/* Unlike a browser, Yoga stretches a content-sized parent around a child that grows. */}
+        <ScrollView bounces={false} className="grow-0" contentContainerClassName="gap-2 p-5">
           <Text role="heading" variant="title">
             {title}
           </Text>

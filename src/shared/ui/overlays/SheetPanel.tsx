@@ -3,11 +3,13 @@ import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } f
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
+import { useBottomInset } from '../layout/use-bottom-inset';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/use-theme';
+import { useShownSheetRegistration } from './ModalBackground';
 import { hideToast } from './toast';
 import { useBackHandler } from './use-back-handler';
 
@@ -15,6 +17,9 @@ export const SHEET_ANIMATION_MS = 220;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const MARGIN = 16;
+// By default a pan in any direction drags the sheet, which blocks horizontal scrolling on Android.
+const PAN_ACTIVATION_OFFSET_Y: [number, number] = [-8, 8];
 
 export type SheetContentProps = PropsWithChildren<{
   title: string;
@@ -37,7 +42,9 @@ export function SheetPanel({
 }: SheetContentProps & { isShown: boolean }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset(MARGIN);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const availableHeight = useSafeAreaFrame().height - insets.top - keyboardHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
@@ -45,6 +52,7 @@ export function SheetPanel({
   const [swipeCount, setSwipeCount] = useState(0);
 
   useBackHandler(isShown, onClose);
+  useShownSheetRegistration(isShown);
   // An earlier toast would cover the sheet's buttons.
   useEffect(hideToast, []);
   useEffect(() => {
@@ -84,6 +92,7 @@ export function SheetPanel({
       aria-label={title}
       aria-modal={isShown}
       aria-hidden={!isShown}
+      onAccessibilityEscape={() => onClose()}
       style={[StyleSheet.absoluteFill, { pointerEvents: isShown ? 'auto' : 'none' }]}
     >
       <Animated.View
@@ -99,7 +108,10 @@ export function SheetPanel({
         enablePanDownToClose
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + 16}
+        // When the keyboard resizes the container, the library skips a move to its very top, which
+        // would leave a tall sheet behind the keyboard. The margin therefore lies inside it.
+        maxDynamicContentSize={availableHeight - MARGIN}
+        topInset={insets.top + (isFullHeight ? MARGIN : 0)}
         bottomInset={keyboardHeight}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
@@ -121,7 +133,7 @@ export function SheetPanel({
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               className="gap-4 px-4"
-              style={{ paddingBottom: keyboardHeight > 0 ? 16 : Math.max(insets.bottom, 16) }}
+              style={{ paddingBottom: keyboardHeight > 0 ? MARGIN : bottomInset }}
             >
               {header}
               {children}
