@@ -6,12 +6,13 @@ import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } fro
 import { createQueryClient, setApiUrl } from '@/shared/api';
 import { AppConfigContext, type AppConfig } from '@/shared/config';
 import { DeviceContext, type Device } from '@/shared/device';
-import { OverlayHost } from '@/shared/ui';
+import { DetailedArchiveProvider } from '@/shared/map';
+import { ModalBackground, OverlayHost } from '@/shared/ui';
 
+import { ErrorBoundary } from '../failure/ErrorBoundary';
 import { Navigation } from '../navigation/Navigation';
 import { AccountProvider } from '../providers/AccountProvider';
 import { ItineraryProvider } from '../providers/ItineraryProvider';
-import { MapProvider } from '../providers/MapProvider';
 import { SyncProvider } from '../providers/SyncProvider';
 import { UiProvider } from '../providers/UiProvider';
 import { useDeviceStateListeners } from './use-device-state-listeners';
@@ -35,9 +36,14 @@ export function App({ config, device, children = <Navigation /> }: AppProps): Re
             <AccountProvider>
               <ItineraryProvider>
                 <SyncProvider>
-                  <MapProvider>
-                    <OverlayHost>{children}</OverlayHost>
-                  </MapProvider>
+                  <DetailedArchiveProvider>
+                    {/* Sheets render in a portal, outside the error boundary of their screen. */}
+                    <ErrorBoundary>
+                      <OverlayHost>
+                        <ModalBackground>{children}</ModalBackground>
+                      </OverlayHost>
+                    </ErrorBoundary>
+                  </DetailedArchiveProvider>
                 </SyncProvider>
               </ItineraryProvider>
             </AccountProvider>

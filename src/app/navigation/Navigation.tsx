@@ -15,7 +15,7 @@ const StaticNavigation = createStaticNavigation(RootStack);
 // initialRouteName puts the tabs under a deep-linked screen, so that Back has a destination.
 const linking = {
   enabled: true,
-  prefixes: [createURL('/'), 'saltbush://'],
+  prefixes: [createURL('/', { scheme: 'saltbush' }), 'saltbush://'],
   config: { initialRouteName: 'Tabs' },
 };
 

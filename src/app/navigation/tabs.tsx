@@ -6,12 +6,18 @@ import { GuidePage } from '@/pages/guide';
 import { HomePage } from '@/pages/home';
 import { ItineraryListPage } from '@/pages/itinerary-list';
 
+import { ErrorBoundary } from '../failure/ErrorBoundary';
 import { NavigationTabBar } from './NavigationTabBar';
 
 export const Tabs = createBottomTabNavigator({
   backBehavior: 'history',
   tabBar: (props) => <NavigationTabBar {...props} />,
   screenOptions: { headerShown: false },
+  screenLayout: ({ children, route, navigation }) => (
+    <ErrorBoundary onBack={route.name === 'Home' ? undefined : () => navigation.navigate('Home')}>
+      {children}
+    </ErrorBoundary>
+  ),
   screens: {
     Home: { screen: HomePage, linking: '' },
     Explore: { screen: ExplorePage, linking: 'explore' },

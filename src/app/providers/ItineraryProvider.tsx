@@ -5,7 +5,6 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 
 import { useHasCapability } from '@/entities/entitlement';
 import {
@@ -17,7 +16,9 @@ import {
 } from '@/entities/itinerary';
 import { subscribeToAccountDeletion, useSession } from '@/entities/session';
 import { useDevice } from '@/shared/device';
-import { EmptyState, showToast } from '@/shared/ui';
+import { showToast } from '@/shared/ui';
+
+import { FailureScreen } from '../failure/FailureScreen';
 
 const WRITE_RETRY_INTERVAL_MS = 10_000;
 
@@ -50,15 +51,8 @@ export function ItineraryProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => subscribeToAccountDeletion(clearAccountItineraries), []);
   useFailedWriteRecovery();
 
-  if (status !== 'failed') return status === 'loaded' && children;
-  return (
-    <View className="flex-1 justify-center bg-background">
-      <EmptyState
-        icon="alert-circle-outline"
-        title="We couldn’t open your trips"
-        message="This phone’s storage isn’t responding. Nothing has been changed."
-        action={{ label: 'Try again', onPress: () => setStatus('loading') }}
-      />
-    </View>
-  );
+  if (status === 'failed') {
+    return <FailureScreen cause="storage" onRetry={() => setStatus('loading')} />;
+  }
+  return status === 'loaded' && children;
 }

@@ -1,6 +1,7 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ErrorBoundary } from '../failure/ErrorBoundary';
 import { accountScreens } from './account-screens';
 import { communityScreens } from './community-screens';
 import { editorScreens } from './editor-screens';
@@ -11,7 +12,11 @@ import { Tabs } from './tabs';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
-  screenOptions: { headerShown: false },
+  // From iOS 26, a swipe anywhere goes back by default, which would take over panning the map.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
+  screenLayout: ({ children, navigation }) => (
+    <ErrorBoundary onBack={navigation.goBack}>{children}</ErrorBoundary>
+  ),
   screens: {
     Tabs,
     ...accountScreens,

@@ -1,1 +1,0 @@
-export { DetailedArchiveProvider as MapProvider } from '@/shared/map';
