@@ -16,8 +16,10 @@ import { App } from '../entrypoint/App';
 jest.mock('../../../modules/store-billing', () => ({
   getStoreBillingModule: () => ({ addListener: () => ({ remove: jest.fn() }) }),
 }));
+jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
 jest.mock('expo-linking', () => ({ createURL: () => 'saltbush:///' }));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.useFakeTimers();
@@ -89,6 +91,7 @@ describe('an open sheet', () => {
   const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 
   beforeEach(async () => {
+    completeOnboarding();
     await launchApp('saltbush://trips');
     fireEvent.press(screen.getByLabelText('New trip'));
     await advanceTimers();
