@@ -4,7 +4,9 @@ import { openApp } from './support/accounts';
 import { getButton, getDayHeading, readRoutedKm, tapSheetButton } from './support/editor';
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page, { account: 'basic', path: '/plan' });
+  await openApp(page, { account: 'basic' });
+  await page.getByRole('checkbox', { name: 'TAS' }).tap();
+  await getButton(page, /^Plan a trip in TAS/).tap();
   await getButton(page, 'Lay out my trip').tap();
   await expect(getDayHeading(page, 1)).toBeVisible();
 });

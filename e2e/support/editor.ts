@@ -24,7 +24,7 @@ export function getRouteSummary(page: Page) {
 }
 
 export function getMapPin(page: Page, name: string) {
-  return page.frameLocator('iframe[title="Map"]:visible').getByRole('button', { name });
+  return page.frameLocator('iframe:visible').getByRole('button', { name });
 }
 
 /** Returns the name of each rendered day heading and stop, in list order. */

@@ -2,8 +2,9 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatDayDate, listStates, type Timeline } from '@/entities/itinerary';
+import { formatDayDate, listStates, type Stop, type Timeline } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
+import { getBounds } from '@/shared/map';
 import { useUnits } from '@/shared/preferences';
 import { EmptyState, Screen, Text } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
@@ -37,6 +38,7 @@ export function RouteMapScreen({
   const mapSheetRef = useRef<MapSheetHandle>(null);
   const [selectedDayIndex, setSelectedDayIndex] = useState(initialDayIndex);
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
+  const [focusedStop, setFocusedStop] = useState<Stop>();
   const [showsFuel, setShowsFuel] = useState(false);
   const day = selectedDayIndex === null ? undefined : timeline.days[selectedDayIndex];
   const dayIndex = day?.day.index ?? null;
@@ -51,13 +53,19 @@ export function RouteMapScreen({
     ? joinDetails(`Day ${day.day.index + 1}`, day.date && formatDayDate(day.date))
     : timeline.itinerary.title;
 
-  function selectDay(index: number | null): void {
-    setSelectedDayIndex(index);
+  function clearSelection(): void {
     setSelectedPinId(null);
+    setFocusedStop(undefined);
   }
 
-  function showStop(stopId: string): void {
-    setSelectedPinId(stopId);
+  function selectDay(index: number | null): void {
+    setSelectedDayIndex(index);
+    clearSelection();
+  }
+
+  function showStop(stop: Stop): void {
+    setSelectedPinId(stop.id);
+    setFocusedStop(stop);
     mapSheetRef.current?.snapTo('collapsed');
   }
 
@@ -68,7 +76,8 @@ export function RouteMapScreen({
         initialSnapPoint={timeline.stops.length > 0 ? 'collapsed' : 'half'}
         map={{
           overlay,
-          focusKey: String(dayIndex),
+          focus: focusedStop && getBounds([focusedStop]),
+          focusKey: focusedStop?.id ?? String(dayIndex),
           accessibilityLabel: 'Route map',
           locationButton: { fallbackStates: listStates(timeline.itinerary) },
           onPinPress: setSelectedPinId,
@@ -89,7 +98,7 @@ export function RouteMapScreen({
               <SelectedPinCard
                 pin={selectedPin}
                 onOpenPlace={onOpenPlace}
-                onClose={() => setSelectedPinId(null)}
+                onClose={clearSelection}
               />
             ) : (
               <>
@@ -110,7 +119,7 @@ export function RouteMapScreen({
             <RouteStopRow
               timelineStop={item}
               hasDayHeading={!day && item.stop.order === 0}
-              onPress={() => showStop(item.stop.id)}
+              onPress={() => showStop(item.stop)}
             />
           )}
           ListHeaderComponent={<SurfaceBreakdown totals={totals} />}

@@ -95,7 +95,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
             </Text>
             <View className="min-h-5 flex-row flex-wrap content-center items-center gap-x-1">
               <Text variant="caption" color="textSecondary" className="shrink">
-                {isOvernight ? `${description} ·` : description}
+                {isOvernight && !stop.track ? `${description} ·` : description}
               </Text>
               {isOvernight && <Badge label="Overnight" icon="weather-night" tone="overnight" />}
             </View>
