@@ -2,6 +2,8 @@ import * as Haptics from 'expo-haptics';
 import { useEffect, useMemo } from 'react';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 
+import { hideToast } from '@/shared/ui';
+
 import { useDragStore } from './drag-store';
 import type { EditActions } from './editor-actions';
 import type { EditorRow } from './rows';
@@ -27,6 +29,7 @@ export function useStopDrag(rows: EditorRow[], actions: EditActions): DragProps 
   return {
     data: useMemo(() => rows.slice(1), [rows]),
     onDragBegin: (index) => {
+      hideToast();
       useDragStore.setState({ drop: resolveDrop(rows, index + 1, index + 1) });
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
     },
