@@ -76,3 +76,9 @@ async def test_week_in_tasmania_from_melbourne_visits_cradle_mountain(plan_valid
     names = await plan_valid_trip(day_count=7, states=[State.TAS], start_place_id=start_id)
 
     assert "Dove Lake" in names
+
+
+async def test_fortnight_in_the_kimberley_stays_out_of_the_top_end(context, seeded_catalogue):
+    plan = await plan_trip(context, PlanRequest(day_count=14, region_id="kimberley"))
+
+    assert max(stop.place.lng for stop in list_stops(plan)) < 131

@@ -51,3 +51,9 @@ async def test_day_with_an_unreachable_stop_is_refused(client):
     result = await optimise_day(client, get_point(0), MELBOURNE, get_point(100))
 
     assert result["code"] == "stop_unreachable"
+
+
+async def test_day_whose_stops_coincide_keeps_its_order(client):
+    result = await optimise_day(client, *[get_point(0)] * 3)
+
+    assert result["order"] == [0, 1, 2]

@@ -9,6 +9,7 @@ import numpy as np
 import shapely
 
 from saltbush.context import AppContext
+from saltbush.geo import measure_distance_km
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category
 from saltbush.places.spatial import build_corridor_filter
@@ -21,6 +22,7 @@ from saltbush.routing.projection import project_positions
 SIGHT_POOL_SIZE = 1200
 GOOD_SIGHT_IMPORTANCE = 40
 OUTSIDE_AREA_FACTOR = 0.25
+REGION_MARGIN_KM_PER_DAY = 10
 FOCUS_FACTOR = 4
 # Each further place of one category in a grid cell is worth this share of the one before.
 CROWDING_FACTOR = 0.55
@@ -80,6 +82,11 @@ def select_sights(
     """Returns the scores of the best sights, discounting those far from the outline."""
     required_places = set(outline.constraints.required_places)
     sights = [x for x in dict.fromkeys([*outline.places, *pool]) if x not in required_places]
+    region = outline.constraints.region
+    if region and all(map(outline.constraints.is_in_area, required_places)):
+        margin_km = REGION_MARGIN_KM_PER_DAY * outline.constraints.request.day_count
+        max_distance_km = region.radius_km + margin_km
+        sights = [x for x in sights if measure_distance_km(region, x) <= max_distance_km]
     scores = score_sights(outline, sights)
     line = shapely.LineString(project_positions([outline.places[0], *outline.places]))
     offsets_km = shapely.distance(line, shapely.points(project_positions(sights)))

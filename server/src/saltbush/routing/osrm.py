@@ -111,7 +111,9 @@ class OsrmClient:
             "sources": ";".join(indexes[each.lat, each.lng] for each in sources),
             "destinations": ";".join(indexes[each.lat, each.lng] for each in destinations),
         }
-        reply = await self._send_query("table", list(points.values()), options, QUERY_TIMEOUT_S)
+        # OSRM refuses a table of fewer than two coordinates.
+        coordinates = list(points.values()) * (2 if len(points) == 1 else 1)
+        reply = await self._send_query("table", coordinates, options, QUERY_TIMEOUT_S)
         return OsrmTable(
             durations_min=parse_matrix(reply["durations"]) / 60,
             distances_km=parse_matrix(reply["distances"]) / 1000,
