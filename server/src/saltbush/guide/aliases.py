@@ -35,6 +35,7 @@ NICKNAMES = {
     "old tele track": "old telegraph track",
     "ott": "old telegraph track",
     "syd": "sydney",
+    "tanami track": "tanami road",
     "tele track": "old telegraph track",
     "telegraph track": "old telegraph track",
     "the cape": "cape york",

@@ -142,7 +142,7 @@ async def find_choices(
     park_places = select_in_state(await gazetteer.find_park_places(phrase))
     prominent_places = list(filter(is_prominent, similar_places))
     if park_places and not any(phrase in build_name_key(each.name) for each in prominent_places):
-        return list_choices(location, park_places[:1])
+        return [Destination(location, phrase.title(), park_places[:1])]
     if region := find_region(correct_area_name(phrase) or ""):
         return [Destination(location, region.name, region=region)]
     if prominent_places:

@@ -64,7 +64,9 @@ async def answer_new_trip(turn: Turn, base: ProposalSettings | None = None) -> G
     plan = await apply_camp_facilities(turn, await plan_with_suggestions(turn, settings), settings)
     request = settings.request
     visited = {stop.place.category for day in plan.days for stop in day.stops}
-    fulfilled = request.model_copy(update={"categories": list(visited & {*request.categories})})
+    fulfilled = request.model_copy(
+        update={"categories": [*visited.intersection(request.categories)]}
+    )
     missing = [category for category in request.categories if category not in visited]
     sentences = [
         describe_route(turn, request),

@@ -18,6 +18,7 @@ from saltbush.guide.wording import (
     join_categories,
     join_facilities,
     join_sentences,
+    qualify_noun,
 )
 from saltbush.places.filters import FACILITY_FIELDS, SELLS_FUEL, Filter, build_query_filters
 from saltbush.places.models import Place
@@ -120,8 +121,7 @@ async def answer_search(turn: Turn) -> GuideReply:
     )
     places = await search_area(turn.context, area, subject)
     noun = join_categories(categories) if categories else "things to see"
-    if facilities := list_camp_facilities(turn):
-        noun += f" with {join_facilities(facilities)}"
+    noun = qualify_noun(noun, list_camp_facilities(turn))
     is_fuel_search = Category.FUEL in categories
     recommendations = []
     for place in places:

@@ -16,6 +16,8 @@ from saltbush.planning.candidates import Candidate, fetch_candidates
 from saltbush.planning.schemas import MAX_PLAN_DAY_COUNT, PlanRequest
 
 DAILY_DRIVE_MIN_BY_PACE: dict[Pace | None, int] = {"relaxed": 180, "fast": 480}
+# "A weekend from Perth" is expected to come home.
+MAX_DEFAULT_LOOP_DAY_COUNT = 3
 MAX_VIA_COUNT = 60
 MAX_EXCLUDED_COUNT = 200
 # A trip "to" a larger region tours it, and the planner chooses where it ends.
@@ -90,6 +92,14 @@ async def apply_area(turn: Turn, settings: ProposalSettings) -> ProposalSettings
         is_loop = intent.is_loop is not False
         settings = update_request(settings, start_place_id=base.places[0].id, is_loop=is_loop)
     start = base or turn.find_destination(LocationRole.START)
+    is_short = settings.request.day_count <= MAX_DEFAULT_LOOP_DAY_COUNT
+    if (
+        start
+        and is_short
+        and intent.is_loop is None
+        and not turn.find_destination(LocationRole.END)
+    ):
+        settings = update_request(settings, is_loop=True)
     targets = [each for each in turn.included_destinations if each is not start]
     regions = list({each.region.id: each.region for each in targets if each.region}.values())
     region = None

@@ -17,9 +17,9 @@ from saltbush.guide.wording import (
     describe_unsupported_interests,
     format_count,
     format_region,
-    join_facilities,
     join_sentences,
     join_words,
+    qualify_noun,
 )
 from saltbush.places.filters import FACILITY_FIELDS
 from saltbush.places.schemas import Facility
@@ -115,8 +115,8 @@ def list_notes(
         for place in list_overnight_places(schedule)
         if not all(getattr(places[place.id].facilities, field) for field in fields)
     ]:
-        facilities = join_facilities(settings.camp_facilities)
-        yield f"We have no record of a camp with {facilities} at {join_words(lacking_names, 'or')}."
+        camp = qualify_noun("camp", settings.camp_facilities)
+        yield f"We have no record of a {camp} at {join_words(lacking_names, 'or')}."
 
 
 def list_quick_replies(settings: ProposalSettings) -> list[str]:

@@ -7,8 +7,9 @@ from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide import schedules
 from saltbush.guide.edit_choice import Edit, choose_edit, find_quickest_edit, require_edit
+from saltbush.guide.gazetteer import get_base_name
 from saltbush.guide.search_areas import fetch_path_matches
-from saltbush.guide.wording import CATEGORY_NOUNS
+from saltbush.guide.wording import CATEGORY_NOUNS, join_words
 from saltbush.places.filters import Filter, build_query_filters
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category, Facility, PlaceQuery
@@ -163,20 +164,20 @@ class ScheduleEditor:
             self.apply_replacement(old, edit)
         return edit is not None
 
-    async def remove_place(self, place: Candidate) -> None:
-        """Removes a sight. The start, the end and an overnight stop are replaced instead."""
-        if place not in self.places:
-            self.sentences.append(f"{place.name} isn't a stop on this trip.")
-            return
-        day_number = schedules.find_day_index(self.schedule, place) + 1
-        self.schedule = schedules.remove_daytime_visits(self.schedule, place)
-        if place not in self.places:
-            self.sentences.append(f"Dropped {place.name} from day {day_number}.")
-            return
-        is_overnight = place in schedules.list_overnight_places(self.schedule)
-        categories = self.constraints.overnight_categories if is_overnight else [Category.TOWN]
-        if not await self.swap_for_nearby(place, Place.category.in_(categories)):
-            self.sentences.append(f"I kept {place.name}: there's nowhere else to stop near it.")
+    async def remove_places(self, places: Sequence[Candidate]) -> None:
+        """Removes sights. The start, the end and an overnight stop are replaced instead."""
+        stops = [place for place in self.places if place in places]
+        if absent_names := [get_base_name(place) for place in places if place not in stops]:
+            self.sentences.append(f"This trip doesn't stop at {join_words(absent_names, 'or')}.")
+        for place in stops:
+            self.schedule = schedules.remove_daytime_visits(self.schedule, place)
+        if removed_names := [place.name for place in stops if place not in self.places]:
+            self.sentences.append(f"Dropped {join_words(removed_names)}.")
+        for place in [place for place in stops if place in self.places]:
+            is_overnight = place in schedules.list_overnight_places(self.schedule)
+            categories = self.constraints.overnight_categories if is_overnight else [Category.TOWN]
+            if not await self.swap_for_nearby(place, Place.category.in_(categories)):
+                self.sentences.append(f"I kept {place.name}: there's nowhere else to stop near it.")
 
     async def require_camp_facilities(
         self, facilities: list[Facility], day_number: int | None = None

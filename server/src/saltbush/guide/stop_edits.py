@@ -14,8 +14,8 @@ from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
     describe_unsupported_interests,
     join_categories,
-    join_facilities,
     join_sentences,
+    qualify_noun,
 )
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category
@@ -109,8 +109,7 @@ async def edit_named_stops(turn: Turn, editor: ScheduleEditor) -> None:
         else:
             for place in places:
                 await editor.add_place(place, day_number)
-    for place in removed:
-        await editor.remove_place(place)
+    await editor.remove_places(removed)
 
 
 async def edit_categories(turn: Turn, editor: ScheduleEditor) -> None:
@@ -126,8 +125,7 @@ async def edit_categories(turn: Turn, editor: ScheduleEditor) -> None:
             places = [visit.place for visit in visits if visit.place.category is category]
             if not places:
                 editor.sentences.append(f"There are no {join_categories([category])} to drop.")
-            for place in dict.fromkeys(places):
-                await editor.remove_place(place)
+            await editor.remove_places(places)
         elif not (category is Category.CAMPSITE and turn.intent.facilities):
             suggested_ids = [
                 place.id
@@ -144,8 +142,8 @@ async def edit_camps(turn: Turn, editor: ScheduleEditor, settings: ProposalSetti
     schedule = editor.schedule
     await editor.require_camp_facilities(settings.camp_facilities, turn.intent.day_number)
     if editor.schedule == schedule:
-        facilities = join_facilities(settings.camp_facilities)
-        editor.sentences.append(f"I know of no other camps with {facilities} near this route.")
+        camps = qualify_noun("camps", settings.camp_facilities)
+        editor.sentences.append(f"I know of no other {camps} near this route.")
 
 
 def record_edits(settings: ProposalSettings, schedule: Schedule) -> ProposalSettings:

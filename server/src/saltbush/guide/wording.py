@@ -23,6 +23,7 @@ FACILITY_LABELS = {
     Facility.DRINKING_WATER: "drinking water",
     Facility.DIESEL: "diesel",
 }
+FACILITY_ADJECTIVES = {Facility.FREE: "free", Facility.DOGS: "dog-friendly"}
 # Every other region's name takes "the".
 BARE_REGION_PREFIXES = (
     *("Arnhem", "Barrington", "Bruny", "Cape", "Carnarvon", "Cooloola", "Corner", "Cradle"),
@@ -62,6 +63,13 @@ def join_categories(categories: Iterable[Category], conjunction: str = "and") ->
 
 def join_facilities(facilities: Sequence[Facility]) -> str:
     return join_words(FACILITY_LABELS[facility] for facility in facilities)
+
+
+def qualify_noun(noun: str, facilities: Sequence[Facility]) -> str:
+    """Returns a phrase such as "free camps with toilets"."""
+    adjectives = [FACILITY_ADJECTIVES[each] for each in facilities if each in FACILITY_ADJECTIVES]
+    amenities = join_facilities([each for each in facilities if each not in FACILITY_ADJECTIVES])
+    return " ".join([*adjectives, noun]) + (f" with {amenities}" if amenities else "")
 
 
 def describe_unsupported_interests(intent: Intent) -> str | None:

@@ -25,6 +25,8 @@ INFINITIVE = (
     "(want|wants|like|love|need|have|hoping|keen|happy|able|how|where|somewhere|places?|spots?"
     "|time|things|not|looking|trying|planning) to"
 )
+COMPANION_CUE = "wife|husband|partner|mate|friend|son|daughter|dog|named|called|im|me and|with"
+NAME_ADJECTIVES = {"big", "blue", "cosy", "dry", "great", "little", "long", "old", "pink", "sandy"}
 NAME_CUE = (
     "(from|to|via|through|thru|near|around|in|at|between|past|visit|visiting|explore|exploring"
     "|avoid|avoiding|skip|drop|remove|add|include|including|swap|replace|leaving|departing|across"
@@ -84,7 +86,8 @@ class NameScanner:
             )
             return phrase if is_name else None
         if places:
-            return phrase if has_cue or " " in phrase or is_prominent(places[0]) else None
+            is_notable = any(each.is_curated or each.category is Category.TOWN for each in places)
+            return phrase if has_cue or " " in phrase or is_notable else None
         edge_words = {phrase.split()[0], phrase.split()[-1]} - GEOGRAPHIC_WORDS
         has_stray_word = any(is_common_word(word) and len(word) < 3 for word in edge_words)
         is_correctable = len(phrase) >= MIN_UNCUED_TYPO_LENGTH and not has_stray_word
@@ -102,7 +105,7 @@ class NameScanner:
             words = phrase.split()
             if not is_common_phrase(phrase) and all(
                 word in GEOGRAPHIC_WORDS or not (is_common_word(word) or word in STATES_BY_NAME)
-                for word in words
+                for word in (words[1:] if words[0] in NAME_ADJECTIVES else words)
             ):
                 return NameSpan(phrase, len(words))
         return None
@@ -147,6 +150,12 @@ class NameScanner:
         return unknown if has_cue or is_origin or self.words[end - 1] in FEATURE_WORDS else None
 
 
+def is_companion(words: list[str], index: int, span: NameSpan) -> bool:
+    """In "my wife Clare" and "Laura and I", the name is a person's and not the town's."""
+    has_cue = ends_with_phrase(COMPANION_CUE, " ".join(words[:index]))
+    return span.word_count == 1 and (has_cue or words[index + 1 : index + 3] == ["and", "i"])
+
+
 async def load_phrases(words: list[str], gazetteer: Gazetteer) -> None:
     phrases = {phrase for index in range(len(words)) for phrase in list_phrases(words, index)}
     if new_phrases := phrases - gazetteer.exact_matches.keys():
@@ -172,6 +181,13 @@ async def mask_names(text: str, gazetteer: Gazetteer, *, expects_name: bool) -> 
         is_answer = expects_name and prefix in ("", "the")
         is_origin = words[index + 1 : index + 2] == ["to"] and scanner.find_unknown_span(index + 2)
         span = await scanner.find_span(index, has_cue=has_cue or is_answer or bool(is_origin))
+        if (
+            span
+            and span.name not in AREA_NAMES
+            and not has_cue
+            and is_companion(words, index, span)
+        ):
+            span = None
         masked_words.append(f"@{len(names)}" if span else words[index])
         names += [span.name[:MAX_NAME_LENGTH]] if span else []
         index += span.word_count if span else 1

@@ -18,7 +18,7 @@ REVISION_PATTERNS = {
         r"(less|fewer|reduce|cut|too much|too many|not so much)( \w+){0,3} "
         "(driving|kms?|kilometres|hours|car|wheel)|drive less|shorter (driving )?(days|drives)"
         "|too (far|rushed)|slow( it)? down|slower|more relax(ed|ing)|easier"
-        "|(days|drives) are( \\w+)? too long"
+        "|(days|drives) are( \\w+)? too long|day \\d+ (shorter|is too long)"
     ),
     Revision.MORE_DRIVING: (
         "more driving|drive more|(longer|bigger) (days|drives)|(go|drive) further|more ground"
@@ -32,12 +32,16 @@ REVISION_PATTERNS = {
         r"( (?!add)\w+){0,5} @\d+"
     ),
     Revision.REVERSE: "reverse|backwards|other way|(opposite|other) direction",
-    Revision.ADD_REST_DAY: "(rest|lay) day|day (off|of rest)",
+    Revision.ADD_REST_DAY: (
+        r"(rest|lay) day|day (off|of rest)|2 nights at @\d+"
+        r"|((stay|spend) 2|another|extra|second) nights? (at|in) @\d+"
+    ),
     Revision.REMOVE_DAY: r"(drop|remove|delete|skip|cut|lose|scrap) (day \d+|the \w+ day)",
 }
 QUIET = (
     "quiet(er|est)?|secluded|hidden|secret|(little|lesser|less) (known|travelled)|undiscovered"
-    "|beaten (track|path)|uncrowded|isolated|remote|peaceful|solitude|deserted|untouched|off grid"
+    "|off the beaten (track|path)|off (the )?grid"
+    "|uncrowded|isolated|remote|peaceful|solitude|deserted|untouched"
     r"|(no|without|avoid\w*|from|not|less|fewer)( the| too)? (crowd\w+|people|tourist\w*|busy)"
     "|nobody|no 1"
 )
@@ -50,11 +54,12 @@ EDIT = (
 )
 SEARCH = (
     "where|wheres|nearest|closest|nearby|(is|are) there|^any|find|show|list|which"
-    "|whats (near|around)|can i (get|buy)|sells?|things to|what to|what can|best|recommend|does"
+    "|whats (near|around|there)|can i (get|buy)|sells?|things to|what (to|can)|best|recommend|does"
 )
 FACT = (
     "weather|forecast|rain|temperature|open|closed|closures?|conditions?|passable|permits?|costs?"
     "|prices?|book|booking|safe|crocs|crocodiles|tell me about|how (far|long|much|hard|hot)"
+    "|^can (i|we) (tow|take a|drive a)"
     r"|^when|best time|(what is|whats|where is|wheres)( the)? @\d+|^do (i|we) need|^is( the)? @\d+"
 )
 ACKNOWLEDGEMENT = (

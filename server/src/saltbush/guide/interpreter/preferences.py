@@ -70,7 +70,7 @@ RELAXED = (
 )
 FAST = (
     "fast|quickly|rush(ed|ing)?|hurry|(long|big) (driving )?(days|drives|distances)"
-    r"|(lots of|much|heaps of|a lot of) driving|cover( \w+){0,3} ground"
+    r"|(lots of|(?<!too )much|heaps of|a lot of) driving|cover( \w+){0,3} ground"
 )
 
 NEGATION = (

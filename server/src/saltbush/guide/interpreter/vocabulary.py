@@ -38,6 +38,7 @@ CORRECTABLE_KEYWORDS = sorted(
 )
 MIN_CORRECTABLE_LENGTH = 4
 
+DASH_BETWEEN_NAMES = re.compile(r"([A-Z][a-z]+)(?: - | ?\u2013 ?)(?=[A-Z][a-z])")
 SYMBOL_REPLACEMENTS = [
     (r"-+>|=>|[>\u2192]", " to "),
     (r"\bw/o\b", "without"),
@@ -82,6 +83,7 @@ def apply_replacements(text: str, replacements: list[tuple[str, str]]) -> str:
 
 def split_message(text: str) -> list[str]:
     """Returns the normalised words of `text`, with `CLAUSE_BREAK` for its punctuation."""
+    text = DASH_BETWEEN_NAMES.sub(r"\1 to ", text)
     text = apply_replacements(text.casefold(), SYMBOL_REPLACEMENTS)
     clauses = map(normalise_name, re.split(r"[,.;:!?()\n\u2014]|\s[-\u2013]\s", text))
     return f" {CLAUSE_BREAK} ".join(filter(None, clauses)).split()
