@@ -10,15 +10,20 @@ import type { MicrophonePermission, VoiceAdapters } from '@/shared/device';
 import { startRecording } from './audio-recorder';
 import { LOCALE, speechRecogniser } from './speech-recogniser';
 
-function toMicrophonePermission({ granted, status }: PermissionResponse): MicrophonePermission {
+function toMicrophonePermission({
+  granted,
+  canAskAgain,
+}: PermissionResponse): MicrophonePermission {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android reports an expired "Only this time" grant as denied, yet will ask again.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const voiceAdapters: VoiceAdapters = {
   microphone: {
     getPermission: () => getRecordingPermissionsAsync().then(toMicrophonePermission),
-    requestPermission: () => requestRecordingPermissionsAsync().then(toMicrophonePermission),
+    requestPermission: async () =>
+      (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied',
   },
   speechRecogniser,
   audioRecorder: { startRecording },

@@ -49,6 +49,7 @@ export function MicrophoneButton({
   const startXRef = useRef(0);
   const state = isCompact && voice.status === 'idle' ? 'compact' : voice.status;
   const appearance = APPEARANCES[voice.disabledReason ? 'disabled' : state];
+  const toggleListening = voice.status === 'idle' ? voice.startListening : voice.stopListening;
 
   function isSlidAway({ nativeEvent }: GestureResponderEvent): boolean {
     return startXRef.current - nativeEvent.pageX > CANCEL_DISTANCE;
@@ -63,7 +64,9 @@ export function MicrophoneButton({
       aria-disabled={voice.disabledReason !== null}
       accessibilityHint="Double tap to start, and again to finish"
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={voice.status === 'idle' ? voice.startListening : voice.stopListening}
+      // TalkBack sends the action, and VoiceOver the tap.
+      onAccessibilityAction={toggleListening}
+      onAccessibilityTap={toggleListening}
       hitSlop={4}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

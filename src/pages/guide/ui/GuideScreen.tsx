@@ -1,11 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VoiceInput } from '@/features/voice-input';
 import type { Proposal } from '@/shared/api';
-import { Screen } from '@/shared/ui';
+import { Screen, useBottomInset } from '@/shared/ui';
 
 import type { Conversation } from '../model/use-conversation';
 import { Composer } from './Composer';
@@ -34,7 +33,7 @@ type GuideScreenProps = Omit<MessageHandlers, 'onRevise'> & {
 export function GuideScreen({ conversation, ...props }: GuideScreenProps): ReactNode {
   const { messages, isPending, revisedProposal } = conversation;
   const inputRef = useRef<TextInput>(null);
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, COMPOSER_MARGIN);
+  const bottomInset = useBottomInset(COMPOSER_MARGIN);
   const lastMessage = messages.at(-1);
 
   function sendMessage(text: string): void {

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from saltbush.guide.aliases import AREA_NAMES, NICKNAMES, STATES_BY_NAME, correct_area_name
-from saltbush.guide.gazetteer import Gazetteer, is_prominent
+from saltbush.guide.gazetteer import Gazetteer, build_name_key, is_prominent
 from saltbush.guide.intent import MAX_NAME_LENGTH
 from saltbush.guide.interpreter.vocabulary import (
     CLAUSE_BREAK,
@@ -14,6 +14,7 @@ from saltbush.guide.interpreter.vocabulary import (
     is_common_word,
     join_canonical_words,
     split_message,
+    split_word_set,
 )
 from saltbush.places.regions import REGIONS_BY_NAME
 from saltbush.places.schemas import Category
@@ -26,7 +27,7 @@ INFINITIVE = (
     "|time|things|not|looking|trying|planning) to"
 )
 COMPANION_CUE = "wife|husband|partner|mate|friend|son|daughter|dog|named|called|im|me and|with"
-NAME_ADJECTIVES = {"big", "blue", "cosy", "dry", "great", "little", "long", "old", "pink", "sandy"}
+NAME_ADJECTIVES = split_word_set("big blue cosy dry friendly great little long lucky new old sandy")
 NAME_CUE = (
     "(from|to|via|through|thru|near|around|in|at|between|past|visit|visiting|explore|exploring"
     "|avoid|avoiding|skip|drop|remove|add|include|including|swap|replace|leaving|departing|across"
@@ -127,6 +128,18 @@ class NameScanner:
             for place in await self.gazetteer.find_similar_places(phrase)
         )
 
+    async def find_shortened_span(self, index: int) -> NameSpan | None:
+        """Matches two ordinary words that start a curated name, such as "junction pools"."""
+        words = self.words[index : index + 2]
+        if len(words) < 2 or words[0] not in GEOGRAPHIC_WORDS | NAME_ADJECTIVES:
+            return None
+        phrase = " ".join(words)
+        is_name = await self.resembles_famous_name(phrase) and any(
+            place.is_curated and build_name_key(place.name).startswith(f"{phrase} ")
+            for place in await self.gazetteer.find_similar_places(phrase)
+        )
+        return NameSpan(phrase, len(words)) if is_name else None
+
     async def find_span(self, index: int, *, has_cue: bool) -> NameSpan | None:
         known = self.find_known_span(index, has_cue=has_cue)
         following = self.find_known_span(index + 1, has_cue=False) if known else None
@@ -140,7 +153,7 @@ class NameScanner:
         if known:
             return self.extend_span(index, known)
         if unknown is None:
-            return None
+            return await self.find_shortened_span(index) if has_cue else None
         end = index + unknown.word_count
         if is_common_word(self.words[index]) and any(
             self.find_known_span(later, has_cue=False) for later in range(index + 1, end)

@@ -110,6 +110,8 @@ def parse_intent(message: MaskedMessage, *, has_proposal: bool) -> Intent:
     text = message.text
     route = parse_route(message)
     revisions = [key for key, pattern in REVISION_PATTERNS.items() if has_phrase(pattern, text)]
+    if not route.states and not any(find_region(each.name) for each in route.locations):
+        revisions = [revision for revision in revisions if revision is not Revision.RELOCATE]
     is_rest_day = has_proposal and Revision.ADD_REST_DAY in revisions
     day_number = quantities.parse_day_number(text)
     is_resizable = has_proposal and not is_rest_day and day_number is None

@@ -17,7 +17,7 @@ NAMED_LENGTHS = {
     "easter": 4,
 }
 ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth"]
-WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
+WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 
 COUNT = r"(?P<count>\d{1,3}|an?)"
 UNIT = f"(?P<unit>{'|'.join(DAYS_PER_UNIT)})s?"
@@ -79,8 +79,8 @@ def parse_day_count(text: str) -> int | None:
     if parts := totals[:1] or (stays if not has_phrase("weekend", text) else []):
         return sum(map(count_days, parts)) + (parts[0]["unit"] == "night")
 
-    weekday = "|".join(WEEKDAYS)
-    if spans := find_phrases(rf"({weekday})(?: \w+)? (?:to|till|until|through) ({weekday})", text):
+    weekday = f"({'|'.join(WEEKDAYS)})(?:r?s|[a-z]*day)?"
+    if spans := find_phrases(rf"{weekday}(?: \w+)? (?:to|till|until|through) {weekday}", text):
         return (WEEKDAYS.index(spans[0][2]) - WEEKDAYS.index(spans[0][1]) - 1) % 7 + 2
     if units := find_phrases("week|fortnight|month", text):
         return DAYS_PER_UNIT[units[0][0]]

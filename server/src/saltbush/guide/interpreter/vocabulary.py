@@ -69,6 +69,7 @@ PHRASE_REPLACEMENTS = [
     (r"\b(a )?few(?= (more |extra )?(day|night|week|hour)s)", "3"),
     (r"\b(a )?dozen\b", "12"),
     (r"\b(4 wheel(ing| drive| driving)|4 wd|4 x 4|4x4|4wding|4wds|fourby)\b", "4wd"),
+    (r"\b(have|got|drive|driving|in) an?( [a-z]+){1,3} 4wd\b", r"\1 a 4wd"),
     (r"\b(2 wheel drive|2 wd|4x2)\b", "2wd"),
     (r"\boff ?road(ing)?\b", "offroad"),
     (r"\b(north|south)(east|west)\b", r"\1 \2"),
