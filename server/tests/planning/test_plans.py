@@ -236,3 +236,13 @@ async def test_no_database_connection_is_held_during_the_first_table_query(
     await post_plan(2, states=["NSW"])
 
     assert connection_counts[0] == 0
+
+
+async def test_day_loop_among_only_minor_sights_visits_one(client, create_place):
+    town = await create_place("Town", category="town", **get_point(0))
+    await create_place("Minor Lookout", category="lookout", importance=30, **get_point(0, 50))
+
+    body = {"dayCount": 1, "startPlaceId": str(town.id), "isLoop": True}
+    response = await client.post("/plans", json=body)
+
+    assert list_values(response) == ["Town", "Minor Lookout", "Town"]

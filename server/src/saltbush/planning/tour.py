@@ -32,8 +32,8 @@ MAX_CATEGORY_SHARE = 0.4
 MAX_INTEREST_SHARE = 0.7
 # The share of the time left by the required places that sights may use, on a tight trip.
 SPARE_TIME_SHARE = 0.35
-# A tour that uses less of its budget than this is solved again with higher prizes.
-MIN_BUDGET_SHARE = 0.6
+# A tour that uses less of its budget than each share in turn is solved again with higher prizes.
+MIN_BUDGET_SHARES = (0.6, 0.2, 0.05)
 IDLE_PRIZE_FACTOR = 3
 # A track must leave part of the day for reaching it and the next camp.
 MAX_TRACK_DAILY_LIMIT_SHARE = 0.95
@@ -174,8 +174,9 @@ def choose_tour(
         ),
     )
     tour = graph.build_tour(solve_path(problem, required_nodes))
-    if matrix.sum_drive_min(*tour) < MIN_BUDGET_SHARE * problem.budget_min:
-        problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
-        tour = graph.build_tour(solve_path(problem, required_nodes))
+    for min_share in MIN_BUDGET_SHARES:
+        if matrix.sum_drive_min(*tour) < min_share * problem.budget_min:
+            problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
+            tour = graph.build_tour(solve_path(problem, required_nodes))
     sights = [x for x in tour[1:-1] if x.place not in prizes or not matrix.is_mid_track(x, tour)]
     return [tour[0], *sights, tour[-1]]
