@@ -10,7 +10,7 @@ export function DocumentView({ html, label }: DocumentViewProps): ReactNode {
   return (
     <WebView
       key={restartCount}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html }}
       originWhitelist={['about:blank']}
       javaScriptEnabled={false}

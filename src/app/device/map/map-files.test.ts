@@ -1,7 +1,13 @@
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { mapFiles } from './map-files';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 async function downloadText(name, text, onProgress = jest.fn()) {
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file, options) => {
@@ -25,6 +31,20 @@ it('reports the bytes written by a download', async () => {
   await downloadText('1.pmtiles', 'PMTiles', onProgress);
 
   expect(onProgress).toHaveBeenCalledWith(7);
+});
+
+it('keeps the screen on during a download', async () => {
+  await downloadText('awake.pmtiles', 'PMTiles');
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('awake.pmtiles');
+});
+
+it('releases the wake lock after a failed download', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('connection lost'));
+
+  await expect(mapFiles.downloadFile('', 'failed.pmtiles', {})).rejects.toThrow();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('failed.pmtiles');
 });
 
 it('reads a byte range of a downloaded file', async () => {

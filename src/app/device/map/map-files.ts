@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { MapFiles } from '@/shared/device';
 import overviewAssetId from '@assets/map/overview.pmtiles';
@@ -17,6 +18,12 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
   } finally {
     handle.close();
   }
+}
+
+/** A locked screen suspends the app and ends its download. A wake lock failure must not. */
+async function runWithWakeLock(tag: string, task: () => Promise<unknown>): Promise<void> {
+  await activateKeepAwakeAsync(tag).catch(() => undefined);
+  await task().finally(() => deactivateKeepAwake(tag).catch(() => undefined));
 }
 
 let overviewFile: File | undefined;
@@ -49,11 +56,13 @@ export const mapFiles: MapFiles = {
   readFile: async (name, offset, length) => readRange(getFile(name), offset, length),
   async downloadFile(url, name, { signal, onProgress }) {
     getDirectory().create({ idempotent: true });
-    await File.downloadFileAsync(url, getFile(name), {
-      idempotent: true,
-      signal,
-      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    });
+    await runWithWakeLock(name, () =>
+      File.downloadFileAsync(url, getFile(name), {
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      }),
+    );
   },
   renameFile: (name, newName) => getFile(name).move(getFile(newName), { overwrite: true }),
   deleteFile: async (name) => getFile(name).delete(),
