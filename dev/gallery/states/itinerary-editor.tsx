@@ -22,6 +22,7 @@ const ACTIONS: PageActions = {
   openSettings: ignoreEvent,
   exportItinerary: ignoreEvent,
   saveItinerary: ignoreEvent,
+  shareItinerary: ignoreEvent,
   duplicateItinerary: ignoreEvent,
   deleteItinerary: ignoreEvent,
   replanItinerary: ignoreEvent,

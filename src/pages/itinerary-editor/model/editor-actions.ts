@@ -42,6 +42,7 @@ export type PageActions = EditActions & {
   openSettings: () => void;
   exportItinerary: () => void;
   saveItinerary: () => void;
+  shareItinerary: () => void;
   duplicateItinerary: () => void;
   deleteItinerary: () => void;
   replanItinerary: () => void;

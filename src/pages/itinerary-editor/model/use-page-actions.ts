@@ -20,6 +20,7 @@ export function usePageActions(itinerary: Itinerary, onReplan: () => void): Page
   const navigation = useNavigation();
   const startItinerary = useStartItinerary();
   const guardSaving = useCapabilityGuard('saveItineraries');
+  const guardSharing = useCapabilityGuard('community');
   const replanItinerary = useLatestCallback(onReplan);
 
   const duplicateItinerary = useLatestCallback(() => {
@@ -59,11 +60,13 @@ export function usePageActions(itinerary: Itinerary, onReplan: () => void): Page
       // The store saves a draft as soon as the tier allows it.
       saveItinerary: () =>
         openPaywall('saveItineraries', () => showToast({ message: 'Trip saved' })),
+      shareItinerary: () =>
+        guardSharing(() => navigation.navigate('ShareItinerary', { itineraryId })),
       duplicateItinerary,
       deleteItinerary: () => void confirmDeletion(),
       replanItinerary,
       goBack: () => navigation.goBack(),
     }),
-    [itineraryId, navigation, duplicateItinerary, confirmDeletion, replanItinerary],
+    [itineraryId, navigation, guardSharing, duplicateItinerary, confirmDeletion, replanItinerary],
   );
 }

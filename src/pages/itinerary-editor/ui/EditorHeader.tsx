@@ -53,7 +53,7 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactNode {
   const { itinerary, totals, isRouting } = timeline;
   return (
-    <View className="px-4">
+    <View className={`px-4 ${isCompact ? '' : 'pb-1.5'}`}>
       <View
         className={`flex-row items-center gap-1 ${isCompact ? 'border-b border-border pb-3' : 'pb-0.5'}`}
       >

@@ -1,21 +1,15 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import type { RouteWarning } from '@/entities/itinerary';
 import type { ColorName } from '@/shared/theme';
-import { Text, Touchable } from '@/shared/ui';
+import { openLink, Text, Touchable } from '@/shared/ui';
 
 type WarningSourceLinkProps = { source: NonNullable<RouteWarning['source']>; color: ColorName };
 
 export function WarningSourceLink({ source, color }: WarningSourceLinkProps): ReactNode {
   return (
-    <Touchable
-      role="link"
-      hitSlop={12}
-      className="pt-1"
-      onPress={() => void Linking.openURL(source.url)}
-    >
+    <Touchable role="link" hitSlop={12} className="pt-1" onPress={() => void openLink(source.url)}>
       <Text variant="caption" color={color}>
         <Text variant="caption" weight="medium" color={color} className="underline">
           {source.name}

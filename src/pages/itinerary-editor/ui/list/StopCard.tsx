@@ -112,6 +112,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
           aria-label={`Reorder ${stop.name}`}
           accessibilityActions={[{ name: 'activate' }, ...ACCESSIBILITY_ACTIONS]}
           onAccessibilityAction={handleAccessibilityAction}
+          onAccessibilityTap={() => actions.openSheet({ kind: 'moveStop', stopId: stop.id })}
           onStartShouldSetResponder={() => true}
           onResponderGrant={({ nativeEvent }) => onDragStart(nativeEvent.pageY)}
           className="h-[72px] w-12 touch-none select-none items-center justify-center"

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Itinerary } from '@/entities/itinerary';
+import { useDiscardGuard } from '@/shared/forms';
 import { Button, Sheet, TextField } from '@/shared/ui';
 
-import { useDiscardGuard } from '../../model/use-discard-guard';
 import type { ItinerarySheetProps } from './sheet-props';
 
 type TextFieldOptions = {

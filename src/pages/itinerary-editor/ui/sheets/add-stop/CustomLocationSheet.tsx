@@ -7,13 +7,13 @@ import {
   type Stop,
 } from '@/entities/itinerary';
 import type { Coordinates } from '@/shared/api';
+import { useDiscardGuard } from '@/shared/forms';
 import { formatCoordinates, formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Button, Sheet, TextField } from '@/shared/ui';
 
 import { parseCoordinates } from '../../../lib/parse-coordinates';
 import { describeDestination, findAdjacentStops } from '../../../model/suggestion-area';
-import { useDiscardGuard } from '../../../model/use-discard-guard';
 import type { DestinationSheetProps } from '../sheet-props';
 
 type CustomLocationFormProps = {

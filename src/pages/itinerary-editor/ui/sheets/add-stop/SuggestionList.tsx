@@ -8,7 +8,14 @@ import { CATEGORIES, CategoryChip, PlaceRow } from '@/entities/place';
 import type { Category, PlaceRead } from '@/shared/api';
 import { formatDistance, formatDuration, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Badge, EmptyState, ErrorState, SectionHeader, SkeletonRows } from '@/shared/ui';
+import {
+  Badge,
+  EmptyState,
+  ErrorState,
+  SectionHeader,
+  SkeletonRows,
+  useBottomInset,
+} from '@/shared/ui';
 
 import { useSuggestions, type Suggestion } from '../../../api/use-suggestions';
 import { shortenStopName } from '../../../lib/describe-stop';
@@ -55,6 +62,7 @@ export function SuggestionList({
   header,
   onSelect,
 }: SuggestionListProps): ReactNode {
+  const paddingBottom = useBottomInset(16);
   const [category, setCategory] = useState(initialCategory);
   const {
     data: suggestions,
@@ -84,7 +92,7 @@ export function SuggestionList({
           ))}
         </View>
       </ScrollView>
-      <View className="gap-2.5 px-4 pb-12">
+      <View className="gap-2.5 px-4" style={{ paddingBottom }}>
         {isPending && <SkeletonRows />}
         {error && !suggestions && (
           <ErrorState

@@ -76,6 +76,11 @@ export function MenuSheet({ isOpen, timeline, isDraft, actions }: ItinerarySheet
           />
         )}
         <ListRow
+          icon="account-group-outline"
+          title="Share with the community"
+          onPress={closeBefore(actions.shareItinerary)}
+        />
+        <ListRow
           icon="content-copy"
           title="Duplicate"
           trailing={null}

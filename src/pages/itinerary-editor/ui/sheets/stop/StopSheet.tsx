@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   addRestDay,
@@ -11,7 +11,7 @@ import {
 } from '@/entities/itinerary';
 import { buildMapUrl, formatCoordinates, formatDuration, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Button, ListGroup, ListRow, Sheet, Stepper } from '@/shared/ui';
+import { Button, ListGroup, ListRow, openLink, Sheet, Stepper } from '@/shared/ui';
 
 import { describeCategory, describeStopTime } from '../../../lib/describe-stop';
 import { findAdjacentDestination } from '../../../model/stop-moves';
@@ -139,7 +139,7 @@ export function StopSheet(props: StopSheetProps): ReactNode {
             icon="open-in-new"
             title="Open in Maps"
             subtitle={formatCoordinates(stop)}
-            onPress={() => void Linking.openURL(buildMapUrl(stop))}
+            onPress={() => void openLink(buildMapUrl(stop))}
           />
         ) : (
           <ListRow
