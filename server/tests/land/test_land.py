@@ -1,7 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+import shapely
 
 from saltbush.geo import Coordinates, measure_distance_km
-from saltbush.land import is_on_land, measure_coast_distance_km, measure_sea_km
+from saltbush.land import is_on_land, load_land, measure_coast_distance_km, measure_sea_km
 
 ALICE_SPRINGS = Coordinates(lat=-23.698, lng=133.881)
 LAKE_EYRE = Coordinates(lat=-28.4, lng=137.3)
@@ -47,3 +50,14 @@ def test_offshore_line_is_all_sea():
 @pytest.mark.parametrize("position", [ALICE_SPRINGS, BASS_STRAIT])
 def test_zero_length_line_has_no_sea(position):
     assert measure_sea_km(position, position) == 0
+
+
+def test_first_use_of_the_outline_is_thread_safe():
+    sea_distances_km = []
+    with ThreadPoolExecutor(6) as executor:
+        for _ in range(15):
+            shapely.destroy_prepared(load_land())
+            shapely.prepare(load_land())
+            sea_distances_km += executor.map(measure_sea_km, [ALICE_SPRINGS] * 6, [LAKE_EYRE] * 6)
+
+    assert set(sea_distances_km) == {0}

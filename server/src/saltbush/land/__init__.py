@@ -1,6 +1,7 @@
 """Land and sea tests against the bundled outline of Australia and its islands."""
 
 import lzma
+import threading
 from functools import cache
 from pathlib import Path
 
@@ -15,6 +16,9 @@ LAND_PATH = Path(__file__).with_name("land.wkt.xz")
 
 # The outline is generalised, so a real beach, jetty or headland can lie this far outside it.
 COAST_TOLERANCE_KM = 1.0
+
+# GEOS indexes a prepared geometry lazily, so concurrent predicates on it corrupt the heap.
+_land_lock = threading.Lock()
 
 
 @cache
@@ -44,8 +48,9 @@ def measure_coast_distance_km(position: Position) -> float:
 
 def is_on_land(position: Position, tolerance_km: float = COAST_TOLERANCE_KM) -> bool:
     """Returns whether `position` is on Australian land or within `tolerance_km` of it."""
-    if shapely.contains_xy(load_land(), position.lng, position.lat):
-        return True
+    with _land_lock:
+        if shapely.contains_xy(load_land(), position.lng, position.lat):
+            return True
     return measure_coast_distance_km(position) <= tolerance_km
 
 
@@ -55,5 +60,6 @@ def measure_sea_km(start: Position, end: Position) -> float:
     coast_index = _build_coast_index()
     crossed_segments = coast_index.geometries[coast_index.query(line, predicate="intersects")]
     sections = shapely.get_parts(line.difference(shapely.union_all(crossed_segments)))
-    sea_sections = sections[~shapely.contains(load_land(), shapely.centroid(sections))]
+    with _land_lock:
+        sea_sections = sections[~shapely.contains(load_land(), shapely.centroid(sections))]
     return sum(WGS84.geometry_length(section) for section in sea_sections) / 1000
