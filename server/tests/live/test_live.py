@@ -2,15 +2,14 @@
 
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 from dev.sample_itinerary import build_itinerary
+from dev.serving import serve_app
 from saltbush import lifespan
 from saltbush.app import create_app
 from saltbush.live import hub
@@ -36,13 +35,9 @@ async def wait_until_listening(context):
 async def live_url(settings, clients, context, monkeypatch):
     monkeypatch.setattr(hub, "RECONNECT_DELAY_SECONDS", 0.05)
     monkeypatch.setattr(lifespan, "JOBS", [])
-    server = uvicorn.Server(uvicorn.Config(create_app(settings, clients), log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        server_task = asyncio.create_task(server.serve([server_socket]))
+    async with serve_app(create_app(settings, clients)) as address:
         await wait_until_listening(context)
-        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/live"
-        server.should_exit = True
-        await server_task
+        yield f"ws://{address}/live"
 
 
 @pytest.fixture
