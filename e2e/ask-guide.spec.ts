@@ -21,7 +21,7 @@ async function readProposalOutline(page: Page) {
   const rows = await getProposals(page).getByRole('listitem').allInnerTexts();
   return rows
     .map((row) => row.split('\n'))
-    .flatMap((lines) => [lines[0], ...lines.at(-1).split(', ')]);
+    .flatMap((lines) => [lines[0], ...lines.at(-1).split(' · ')]);
 }
 
 test.beforeEach(async ({ page }) => {

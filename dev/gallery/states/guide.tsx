@@ -41,7 +41,7 @@ const LONG_MESSAGES = buildMessages(`${REQUEST} ${REQUEST}`, {
   proposal: buildProposal(
     [Object.values(PLACES), [], ...Array.from({ length: 12 }, () => [PLACES.longName])],
     {
-      title: `Gloucester to ${PLACES.longName}`.slice(0, 80),
+      title: `Gloucester to ${PLACES.longName.name}`.slice(0, 80),
       notes: ['We know of no fuel for 612 km between Gloucester and Scone. Carry extra.'],
     },
   ),

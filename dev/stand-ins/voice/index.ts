@@ -5,6 +5,7 @@ import type { Capture, CaptureOptions, MicrophonePermission, VoiceAdapters } fro
 import { showSystemDialog } from '../export/system-dialog';
 
 const PERMISSION_KEY = 'dev-microphone-permission';
+const PROMPT_DELAY_MS = 500;
 const TICK_INTERVAL_MS = 100;
 const TICKS_PER_WORD = 2;
 const GUIDE_UTTERANCE = 'Three days over Barrington Tops with a swim';
@@ -16,6 +17,8 @@ async function getPermission(): Promise<MicrophonePermission> {
 }
 
 async function requestPermission(): Promise<MicrophonePermission> {
+  // The browser follows a tap with a click, which would otherwise land on the new dialog.
+  await new Promise((resolve) => setTimeout(resolve, PROMPT_DELAY_MS));
   const isAllowed = await showSystemDialog({
     title: '“Saltbush” would like to access the microphone',
     message: 'The preview uses no microphone: it dictates a sample phrase.',

@@ -50,7 +50,7 @@ AREA_NAMES = [*STATES_BY_NAME, *REGIONS_BY_NAME]
 
 def get_max_edit_count(phrase: str) -> int:
     """Returns the number of typos that a name of this length may contain."""
-    return 0 if len(phrase) < 4 else 1 if len(phrase) < 9 else 2
+    return 0 if len(phrase) < 4 else 1 if len(phrase) < 8 else 2
 
 
 def correct_area_name(phrase: str) -> str | None:

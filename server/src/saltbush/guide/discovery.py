@@ -34,7 +34,6 @@ TOWN_SEARCH_MARGIN_KM = 300
 # The usual stops are the catalogue's highlights, and whatever many travellers have reviewed.
 MAX_IMPORTANCE = 72
 MAX_RATING_COUNT = 10
-CURATED_PENALTY = 50
 MIN_TOWN_DISTANCE_KM = 10
 MAX_SCORED_TOWN_DISTANCE_KM = 60
 MIN_SPACING_KM = 8
@@ -50,11 +49,11 @@ class RemotePlace:
     @property
     def score(self) -> float:
         remoteness = min(self.town_distance_km, MAX_SCORED_TOWN_DISTANCE_KM)
-        return remoteness + self.place.importance - CURATED_PENALTY * self.place.is_curated
+        return remoteness + self.place.importance
 
 
 async def rank_by_remoteness(turn: Turn, places: Sequence[Candidate]) -> list[RemotePlace]:
-    """Returns those of `places` that lie away from any town: the model's first, then the best."""
+    """Returns those of `places` that lie away from any town: the model's first, curated last."""
     if not places:
         return []
     lats, lngs = [place.lat for place in places], [place.lng for place in places]
@@ -74,7 +73,11 @@ async def rank_by_remoteness(turn: Turn, places: Sequence[Candidate]) -> list[Re
     ]
     return sorted(
         (each for each in remote_places if each.town_distance_km >= MIN_TOWN_DISTANCE_KM),
-        key=lambda each: (each.place not in turn.verification.places, -each.score),
+        key=lambda each: (
+            each.place not in turn.verification.places,
+            each.place.is_curated,
+            -each.score,
+        ),
     )
 
 

@@ -37,7 +37,7 @@ function DayRow({ day, dayNumber }: { day: PlanDay; dayNumber: number }): ReactN
         )}
       </View>
       <Text variant="label" color={isRestDay ? 'textSecondary' : 'text'} className="flex-1">
-        {isRestDay ? 'Rest day' : day.stops.map(({ place }) => place.name).join(', ')}
+        {isRestDay ? 'Rest day' : joinDetails(...day.stops.map(({ place }) => place.name))}
       </Text>
     </View>
   );
@@ -52,7 +52,12 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
   const placeCount = new Set(days.flatMap(({ stops }) => stops.map(({ place }) => place.id))).size;
   return (
     <Card role="group" aria-label={`Proposed trip: ${title}`} className="overflow-hidden">
-      <CoverArt {...cover} className="h-32" />
+      <CoverArt
+        landscape={cover.landscape}
+        // This wide crop would cut off the figure on the lookout.
+        category={cover.category === 'lookout' ? 'track' : cover.category}
+        className="h-32"
+      />
       <View className="absolute right-2.5 top-2.5">
         <Badge
           size="large"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CATEGORY_LABELS } from '@/entities/place';
 import type { RecommendedPlace } from '@/shared/api';
+import { joinDetails } from '@/shared/lib';
 import { Badge, Button, Card, Icon, Text, Thumbnail, Touchable } from '@/shared/ui';
 
 type RecommendationCardProps = RecommendedPlace & {
@@ -10,6 +11,15 @@ type RecommendationCardProps = RecommendedPlace & {
   onOpen: () => void;
   onAdd: () => void;
 };
+
+function StatusBadge({
+  place,
+  dayLabel,
+}: Pick<RecommendationCardProps, 'place' | 'dayLabel'>): ReactNode {
+  if (dayLabel !== undefined) return <Badge label={dayLabel} tone="success" />;
+  if (place.origin === 'ai') return <Badge label="Discovered" icon="creation" tone="accent" />;
+  return <Badge label="Verified" icon="check-decagram-outline" />;
+}
 
 export function RecommendationCard({
   place,
@@ -27,18 +37,13 @@ export function RecommendationCard({
             {place.name}
           </Text>
           <Text variant="label" color="textSecondary">
-            {reason}
+            {joinDetails(CATEGORY_LABELS[place.category], reason)}
           </Text>
         </View>
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       <View className="flex-row flex-wrap items-center gap-1.5 pb-1.5 pl-2.5">
-        {place.origin === 'ai' && <Badge label="Discovered" icon="creation" tone="accent" />}
-        {dayLabel === undefined ? (
-          <Badge label={CATEGORY_LABELS[place.category]} />
-        ) : (
-          <Badge label={dayLabel} tone="success" />
-        )}
+        <StatusBadge place={place} dayLabel={dayLabel} />
         <Button
           label="Add to itinerary"
           icon="plus"

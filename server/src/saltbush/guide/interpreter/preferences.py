@@ -96,10 +96,11 @@ def is_negated(match: re.Match[str]) -> bool:
     suffix = match.string[match.end() :]
     # A comma continues a list only if a conjunction ends it: "no towns, tracks or lookouts".
     conjunction = "(or|and)" if item == NAME else "or"
-    is_in_list = re.match(rf"( , {item})* {conjunction} ", suffix)
-    separator = "(or|nor|and|,)" if is_in_list else "(or|nor|and)"
-    earlier_items = rf"(( {item} (or|nor|and|,)){{0,6}} {item} {separator}( the)?)?"
     prefix = match.string[: match.start()]
+    is_last_item = ends_with_phrase(conjunction, prefix)
+    is_in_list = is_last_item or re.match(rf"( , {item})* {conjunction} ", suffix)
+    separator = "(or|nor|and|,)" if is_in_list else "(or|nor|and)"
+    earlier_items = f"( {item} {separator}( the)?){{0,7}}"
     return ends_with_phrase(
         f"({NEGATION})( ({NEGATION_FILLER})){{0,6}}{earlier_items}", prefix
     ) or (
