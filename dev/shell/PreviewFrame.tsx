@@ -30,6 +30,8 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
   }, []);
   return (
     <View style={styles.page}>
+      {/* Scroll anchoring would shift a list when a drag starts. A native list has none. */}
+      <style>{'* { overflow-anchor: none; }'}</style>
       <View style={[{ width, height }, isFramed && styles.frame]}>
         <SafeAreaFrameContext value={frame}>
           <SafeAreaInsetsContext value={isFramed ? FRAMED_INSETS : UNFRAMED_INSETS}>
