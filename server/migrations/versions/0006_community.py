@@ -35,6 +35,13 @@ def build_post_columns() -> list[sa.Column[Any]]:
     ]
 
 
+def build_state_indexes(name: str, *columns: str) -> list[sa.Index]:
+    return [
+        sa.Index(f"{name}_{state.lower()}", *columns, postgresql_where=f"states && '{{{state}}}'")
+        for state in ("NSW", "VIC", "QLD", "WA", "SA", "TAS", "NT", "ACT")
+    ]
+
+
 def create_user_tables() -> None:
     op.create_table(
         "community_memberships",
@@ -85,7 +92,8 @@ def create_post_tables() -> None:
         sa.UniqueConstraint("itinerary_id", "user_id"),
         sa.Index("ix_shared_itineraries_newest", "created_at", "id"),
         sa.Index("ix_shared_itineraries_rating", "rating_avg", "rating_count", "id"),
-        sa.Index("ix_shared_itineraries_states", "states", postgresql_using="gin"),
+        *build_state_indexes("ix_shared_itineraries_newest", "created_at", "id"),
+        *build_state_indexes("ix_shared_itineraries_rating", "rating_avg", "rating_count", "id"),
     )
     op.create_table(
         "itinerary_ratings",
@@ -159,6 +167,9 @@ def upgrade() -> None:
     create_moderation_tables()
     is_submission = sa.text("source = 'submission'")
     op.create_index(
+        "ix_places_submission_states", "places", ["state"], postgresql_where=is_submission
+    )
+    op.create_index(
         "ix_places_newest_submissions",
         "places",
         ["status", "created_at", "id"],
@@ -175,6 +186,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_places_top_rated_submissions")
     op.drop_index("ix_places_newest_submissions")
+    op.drop_index("ix_places_submission_states")
     for table_name in (
         "reports",
         "moderation_cases",

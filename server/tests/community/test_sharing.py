@@ -65,6 +65,15 @@ async def test_publishes_stops_from_the_places_table(author, campsite, create_pl
     assert [stop["name"] for stop in share["itinerary"]["days"][0]["stops"]] == [campsite.name] * 2
 
 
+async def test_a_hidden_place_leaves_a_shared_itinerary(reader, moderator, campsite, shared_id):
+    await reader.post_report("place", campsite.id)
+
+    await moderator.post_decision(campsite.id, "hide")
+
+    share = await reader.get_json(f"/shared-itineraries/{shared_id}")
+    assert [stop["name"] for stop in share["itinerary"]["days"][0]["stops"]] == ["Scone"]
+
+
 async def test_the_distance_leaves_out_private_stops(reader, shared_id):
     share = await reader.get_json(f"/shared-itineraries/{shared_id}")
 

@@ -1,6 +1,7 @@
 export { sendWithTerms } from './api/send-with-terms';
 export { useCommunityAction, useCommunityInvalidation } from './api/use-community-action';
 export { usePagedList, type PagedList } from './api/use-paged-list';
+export { useRefetchOnFocus } from './api/use-refetch-on-focus';
 export { useUnshare } from './api/use-unshare';
 export { REPORT_REASON_LABELS, REPORT_TARGET_NOUNS } from './config/reports';
 export { describeSharedItinerary } from './lib/describe-shared-itinerary';

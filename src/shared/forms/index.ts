@@ -1,2 +1,3 @@
 export { useDiscardGuard, useLeaveGuard } from './discard-guards';
+export { SortMenu } from './SortMenu';
 export { TextFormSheet } from './TextFormSheet';

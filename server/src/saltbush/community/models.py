@@ -11,6 +11,7 @@ from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 from saltbush.auth.models import User
 from saltbush.community.schemas import CommentTargetType, PostStatus
 from saltbush.database import Base
+from saltbush.geo import State
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category, Landscape, PlaceSource
 
@@ -67,6 +68,14 @@ class Review(Post):
     place: Mapped[Place] = relationship(lazy="raise")
 
 
+def build_state_indexes(name: str, *columns: str) -> list[Index]:
+    """Returns a partial index per state, because a GIN index on `states` cannot order rows."""
+    return [
+        Index(f"{name}_{state.lower()}", *columns, postgresql_where=f"states && '{{{state}}}'")
+        for state in State
+    ]
+
+
 class SharedItinerary(Post):
     """A published copy of an itinerary. Later edits stay private until it is shared again."""
 
@@ -75,7 +84,8 @@ class SharedItinerary(Post):
         UniqueConstraint("itinerary_id", "user_id"),
         Index("ix_shared_itineraries_newest", "created_at", "id"),
         Index("ix_shared_itineraries_rating", "rating_avg", "rating_count", "id"),
-        Index("ix_shared_itineraries_states", "states", postgresql_using="gin"),
+        *build_state_indexes("ix_shared_itineraries_newest", "created_at", "id"),
+        *build_state_indexes("ix_shared_itineraries_rating", "rating_avg", "rating_count", "id"),
     )
 
     # Not a foreign key: a device may share an itinerary before its first sync.
@@ -134,6 +144,7 @@ class Comment(Post):
 
 IS_SUBMISSION = Place.source == PlaceSource.SUBMISSION
 
+Index("ix_places_submission_states", Place.state, postgresql_where=IS_SUBMISSION)
 Index(
     "ix_places_newest_submissions",
     Place.status,

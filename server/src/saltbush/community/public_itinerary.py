@@ -95,6 +95,17 @@ async def build_public_itinerary(
     )
 
 
+async def refresh_places(session: AsyncSession, itinerary: ItineraryDocument) -> ItineraryDocument:
+    """Returns the public `itinerary` with current place data, less any place since unlisted."""
+    selection = ShareSelection(
+        itinerary=itinerary,
+        includes_dates=True,
+        includes_custom_locations=True,
+        includes_notes=True,
+    )
+    return await build_public_itinerary(session, selection)
+
+
 def list_waypoints(itinerary: ItineraryDocument) -> list[Waypoint]:
     waypoints: list[Waypoint] = []
     for stop in list_stops(itinerary):

@@ -14,6 +14,7 @@ from saltbush.community.models import ItineraryRating, SharedItinerary
 from saltbush.community.pagination import fetch_page, get_sort_columns
 from saltbush.community.posting import require_posting_rights
 from saltbush.community.posts import PostNotFoundError, lock_rows, select_visible_posts
+from saltbush.community.public_itinerary import refresh_places
 from saltbush.community.ratings import recompute_itinerary_ratings
 from saltbush.community.schemas import (
     FeedQuery,
@@ -85,7 +86,7 @@ async def read_share(
     rating = await session.get(ItineraryRating, (share.id, viewer.id))
     return SharedItineraryRead(
         **dict(SharedItinerarySummary.model_validate(share)),
-        itinerary=ItineraryDocument.model_validate(document),
+        itinerary=await refresh_places(session, ItineraryDocument.model_validate(document)),
         own_stars=rating.stars if rating else None,
         own_itinerary_id=share.itinerary_id if share.user_id == viewer.id else None,
     )

@@ -56,7 +56,8 @@ async def report_comment(
     session: AsyncSession, user: User, comment: Comment, body: ReportCreate
 ) -> None:
     # A comment cannot be edited, so a repeated report never overturns a moderator's approval.
-    if comment.status is PostStatus.HIDDEN or await session.get(Report, (comment.id, user.id)):
+    earlier_report = await session.get(Report, (comment.id, user.id))
+    if earlier_report or comment.status is PostStatus.HIDDEN:
         return
     await open_case(session, body.target_type, comment.id)
     await upsert_report(session, user, comment.id, body)

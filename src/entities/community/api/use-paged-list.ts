@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
+import { useRefetchOnFocus } from './use-refetch-on-focus';
 
 type Page = { items: unknown[]; nextCursor: string | null };
 
@@ -23,9 +24,8 @@ export function usePagedList<LoadedPage extends Page>(
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    // Resubscribing refetches stale data each time that the screen regains focus.
-    subscribed: useIsFocused(),
   });
+  useRefetchOnFocus(query);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   return {
     items,

@@ -14,16 +14,19 @@ type RatingCardProps = PropsWithChildren<{
 /** An item's average rating, above the control in `children` with which the viewer rates it. */
 export function RatingCard({ item, noun, children }: RatingCardProps): ReactNode {
   const average = item.ratingAvg.toFixed(1);
-  const isRated = item.ratingCount > 0;
   return (
     <Card className="px-3.5">
-      <View className="flex-row flex-wrap items-center gap-x-3 py-3">
-        {isRated && <Text variant="display">{average}</Text>}
-        <StarRow stars={Number(average)} size={19} />
-        <Text variant="label" color="textSecondary" className="grow text-right">
-          {isRated ? formatCount(item.ratingCount, noun) : `No ${noun}s yet`}
-        </Text>
-      </View>
+      {item.ratingCount > 0 ? (
+        <View className="flex-row flex-wrap items-center gap-x-3 py-3">
+          <Text variant="display">{average}</Text>
+          <StarRow stars={Number(average)} size={19} />
+          <Text variant="label" color="textSecondary" className="grow text-right">
+            {formatCount(item.ratingCount, noun)}
+          </Text>
+        </View>
+      ) : (
+        <Text color="textSecondary" className="py-3 text-center">{`No ${noun}s yet`}</Text>
+      )}
       {children && (
         <View className="items-center gap-0.5 border-t border-border pb-2 pt-3">{children}</View>
       )}

@@ -7,7 +7,7 @@ import {
 } from '@/entities/community';
 import { apiSchemas, createReport, type ReportReason, type ReportTargetType } from '@/shared/api';
 import { TextFormSheet } from '@/shared/forms';
-import { ListGroup, ListRow, showToast } from '@/shared/ui';
+import { ListGroup, ListRow, showToast, type IconName } from '@/shared/ui';
 
 export type ReportTarget =
   | { targetType: Exclude<ReportTargetType, 'guideReply'>; targetId: string }
@@ -20,6 +20,15 @@ const REASONS_BY_TARGET_TYPE: Record<ReportTargetType, ReportReason[]> = {
   place: ['inaccurate', 'restricted', 'offensive', 'other'],
   user: ['offensive', 'spam', 'privacy', 'other'],
   guideReply: ['inaccurate', 'offensive', 'other'],
+};
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  offensive: 'emoticon-angry-outline',
+  spam: 'bullhorn-outline',
+  inaccurate: 'alert-outline',
+  restricted: 'gate',
+  privacy: 'card-account-details-outline',
+  other: 'help-circle-outline',
 };
 
 type ReportSheetProps = {
@@ -50,7 +59,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
     <TextFormSheet
       isOpen={target !== null}
       title={`Report this ${REPORT_TARGET_NOUNS[targetType]}`}
-      subtitle="Only moderators see your report."
+      subtitle="Choose a reason. Only moderators see it."
       field={{
         label: 'Anything to add? (optional)',
         characterLimit: apiSchemas.createReportBodyDetailsMax,
@@ -64,7 +73,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
         {REASONS_BY_TARGET_TYPE[targetType].map((value) => (
           <ListRow
             key={value}
-            icon={value === reason ? 'radiobox-marked' : 'radiobox-blank'}
+            icon={REASON_ICONS[value]}
             title={REPORT_REASON_LABELS[value]}
             isSelected={value === reason}
             onPress={() => setReason(value)}

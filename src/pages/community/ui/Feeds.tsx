@@ -1,18 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { PagedFlatList, type PagedList } from '@/entities/community';
-import { chooseStateCover, PlaceRow, StateChips } from '@/entities/place';
+import { describeSharedItinerary, PagedFlatList, type PagedList } from '@/entities/community';
+import { chooseStateCover, describePlace } from '@/entities/place';
 import type { PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
-import { Button, Chip, EmptyState, Text, useTabBarInset } from '@/shared/ui';
+import { useUnits } from '@/shared/preferences';
+import { Button, EmptyState, useTabBarInset } from '@/shared/ui';
 
 import type { FeedFilters } from '../model/feed-filters';
-import { SharedItineraryCard } from './SharedItineraryCard';
-
-const SORT_OPTIONS = [
-  { sort: 'newest', label: 'Newest', icon: 'clock-outline' },
-  { sort: 'topRated', label: 'Top rated', icon: 'star-outline' },
-] as const;
+import { FeedCard } from './FeedCard';
+import { FeedHeader } from './FeedHeader';
 
 export type FeedControls = {
   filters: FeedFilters;
@@ -37,25 +33,6 @@ function Feed<Item extends { id: string }>({
 }): ReactNode {
   const bottomInset = useTabBarInset();
   const isFiltered = filters.state.length > 0;
-  const header = (
-    <View className="gap-2 pb-1">
-      <StateChips
-        states={filters.state}
-        onChange={(state) => onFiltersChange({ ...filters, state })}
-      />
-      <View role="radiogroup" aria-label="Sort by" className="flex-row flex-wrap gap-1.5">
-        {SORT_OPTIONS.map(({ sort, ...chip }) => (
-          <Chip
-            key={sort}
-            {...chip}
-            role="radio"
-            isSelected={sort === filters.sort}
-            onPress={() => onFiltersChange({ ...filters, sort })}
-          />
-        ))}
-      </View>
-    </View>
-  );
   const emptyState = (
     <EmptyState
       cover={chooseStateCover(filters.state)}
@@ -77,7 +54,13 @@ function Feed<Item extends { id: string }>({
     <PagedFlatList
       list={list}
       pluralNoun={pluralNoun}
-      header={header}
+      header={
+        <FeedHeader
+          title={`Travellers’ ${pluralNoun}`}
+          filters={filters}
+          onChange={onFiltersChange}
+        />
+      }
       emptyState={emptyState}
       bottomInset={bottomInset}
       renderItem={renderItem}
@@ -86,33 +69,42 @@ function Feed<Item extends { id: string }>({
 }
 
 export function ItineraryFeed(props: FeedProps<SharedItinerarySummary>): ReactNode {
+  const units = useUnits();
   return (
     <Feed
       {...props}
       pluralNoun="trips"
       addLabel="Share a trip"
       renderItem={(share) => (
-        <SharedItineraryCard share={share} onPress={() => props.onOpen(share.id)} />
+        <FeedCard
+          item={share}
+          cover={{ landscape: share.landscape, category: share.coverCategory }}
+          title={share.title}
+          subtitle={describeSharedItinerary(share, units)}
+          text={share.summary}
+          onPress={() => props.onOpen(share.id)}
+        />
       )}
     />
   );
 }
 
 export function PlaceFeed(props: FeedProps<PlaceSubmission>): ReactNode {
+  const units = useUnits();
   return (
     <Feed
       {...props}
       pluralNoun="spots"
       addLabel="Submit a spot"
       renderItem={(place) => (
-        <PlaceRow
-          place={place}
+        <FeedCard
+          item={place}
+          cover={{ landscape: place.landscape, category: place.category }}
+          photoId={place.photoId}
+          title={place.name}
+          subtitle={describePlace(place, units)}
+          text={place.description}
           onPress={() => props.onOpen(place.id)}
-          badge={
-            place.author && (
-              <Text variant="label" color="textSecondary">{`by ${place.author.displayName}`}</Text>
-            )
-          }
         />
       )}
     />

@@ -1,16 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Share } from 'react-native';
+import { Share } from 'react-native';
 
 import { buildMapUrl, formatCoordinates } from '@/shared/lib';
 import { showToast } from '@/shared/ui';
 
 import type { PlaceSummary } from '../model/place-summary';
-
-export function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ message: 'We couldn’t open that link.', isError: true }),
-  );
-}
 
 export async function copyCoordinates(place: PlaceSummary): Promise<void> {
   await setStringAsync(formatCoordinates(place));

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildPhotoUrl } from '@/entities/place';
-import { CoverArt, IconButton, Text } from '@/shared/ui';
+import { CoverArt, IconButton, ScreenStatusBar, Text } from '@/shared/ui';
 
 import type { PlaceSummary } from '../model/place-summary';
 
@@ -32,6 +32,7 @@ export function CoverScrollView({
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   return (
     <View className="flex-1">
+      {!isToolbarSolid && <ScreenStatusBar style="dark" />}
       <View
         pointerEvents="box-none"
         className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 border-b px-4 ${isToolbarSolid ? 'border-border bg-background' : 'border-transparent'}`}

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { NearbyPlace, PlaceRead, PlaceSource } from '@/shared/api';
 import { formatCoordinates, formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Icon, ListGroup, Text, Touchable, type IconName } from '@/shared/ui';
+import { Icon, ListGroup, openLink, Text, Touchable, type IconName } from '@/shared/ui';
 
 import { describeFacilities } from '../lib/describe-facilities';
-import { copyCoordinates, openLink } from '../lib/place-actions';
+import { copyCoordinates } from '../lib/place-actions';
 import type { PlaceSummary } from '../model/place-summary';
 
 const SOURCE_LABELS: Record<PlaceSource, string> = {

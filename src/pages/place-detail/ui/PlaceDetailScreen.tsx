@@ -4,10 +4,10 @@ import { toZonedTime } from '@/entities/itinerary';
 import type { SeaSnapshot, SnapshotState, WeatherSnapshot } from '@/entities/weather';
 import type { ApiError, NearbyPlace, PlaceRead } from '@/shared/api';
 import { buildMapUrl } from '@/shared/lib';
-import { ActionBar, Button, IconButton, Notice, Screen, Text } from '@/shared/ui';
+import { ActionBar, Button, IconButton, Notice, openLink, Screen, Text } from '@/shared/ui';
 
 import { needsCrocodileWarning } from '../lib/crocodile-warning';
-import { openLink, sharePlace } from '../lib/place-actions';
+import { sharePlace } from '../lib/place-actions';
 import type { PlaceSummary } from '../model/place-summary';
 import { CoverScrollView } from './CoverScrollView';
 import { FactsCard } from './FactsCard';

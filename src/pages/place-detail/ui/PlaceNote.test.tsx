@@ -20,5 +20,5 @@ it('asks before discarding typed text', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
 });

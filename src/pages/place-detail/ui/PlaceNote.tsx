@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { MAX_NOTE_LENGTH } from '@/entities/itinerary';
-import { Button, confirmAction, ListGroup, ListRow, Sheet, TextField } from '@/shared/ui';
+import { useDiscardGuard } from '@/shared/forms';
+import { Button, ListGroup, ListRow, Sheet, TextField } from '@/shared/ui';
 
 type NoteFormProps = {
   initialText: string;
@@ -44,24 +45,11 @@ type PlaceNoteProps = {
 
 export function PlaceNote({ note, onSave }: PlaceNoteProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
-  const draftRef = useRef(note);
+  const { setIsDirty, requestClose } = useDiscardGuard(() => setIsEditing(false));
 
   function openEditor(): void {
-    draftRef.current = note;
+    setIsDirty(false);
     setIsEditing(true);
-  }
-
-  async function closeEditor(): Promise<void> {
-    const canClose =
-      draftRef.current.trim() === note ||
-      (await confirmAction({
-        title: 'Discard your changes?',
-        message: 'This note hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) setIsEditing(false);
   }
 
   function saveNote(text: string): boolean {
@@ -84,11 +72,11 @@ export function PlaceNote({ note, onSave }: PlaceNoteProps): ReactNode {
         isOpen={isEditing}
         title="Private note"
         subtitle="Kept on this phone, for you alone."
-        onClose={() => void closeEditor()}
+        onClose={requestClose}
       >
         <NoteForm
           initialText={note}
-          onChangeText={(text) => (draftRef.current = text)}
+          onChangeText={(text) => setIsDirty(text.trim() !== note)}
           onSave={saveNote}
         />
       </Sheet>

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 
 import type { ZonedTime } from '@/entities/itinerary';
 import type { SnapshotState } from '@/entities/weather';
-import { Icon, IconButton, Text, Touchable, type IconName } from '@/shared/ui';
+import { Icon, IconButton, openLink, Text, Touchable, type IconName } from '@/shared/ui';
 
 import { formatFetchTime } from '../lib/local-time';
-import { openLink } from '../lib/place-actions';
 
 const CREDIT_LINKS = [
   { label: 'Data by Open-Meteo.com', url: 'https://open-meteo.com/' },

@@ -124,7 +124,7 @@ export function DetailsScreen(props: DetailsScreenProps): ReactNode {
         <TextField
           multiline
           label="Description"
-          placeholder="The way in, what’s there, and what to watch for"
+          placeholder="The way in, and what’s there"
           characterLimit={MAX_DESCRIPTION_LENGTH}
           value={form.description}
           error={isValidated && !form.description.trim() ? 'Say what’s there.' : null}

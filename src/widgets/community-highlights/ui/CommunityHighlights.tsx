@@ -1,7 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRefetchOnFocus } from '@/entities/community';
 import { openPaywall, useHasCapability } from '@/entities/entitlement';
 import { useListPlaceSubmissions, useListSharedItineraries, type State } from '@/shared/api';
 import { SectionHeader } from '@/shared/ui';
@@ -15,10 +16,10 @@ type HighlightsProps = { states: State[] };
 function UnlockedHighlights({ states }: HighlightsProps): ReactNode {
   const navigation = useNavigation();
   const params = { sort: 'topRated', state: states, limit: 4 } as const;
-  // Resubscribing refetches stale data each time that the tab regains focus.
-  const options = { query: { subscribed: useIsFocused() } };
-  const shares = useListSharedItineraries(params, options);
-  const places = useListPlaceSubmissions(params, options);
+  const shares = useListSharedItineraries(params);
+  const places = useListPlaceSubmissions(params);
+  useRefetchOnFocus(shares);
+  useRefetchOnFocus(places);
 
   function openHighlight({ id, kind }: Highlight): void {
     if (kind === 'place') navigation.navigate('PlaceDetail', { placeId: id });
