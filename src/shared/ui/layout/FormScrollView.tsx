@@ -12,6 +12,7 @@ export function FormScrollView({
   return (
     <KeyboardAwareScrollView
       bottomOffset={72}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,10 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
-import { useBottomInset } from '../layout/use-bottom-inset';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/use-theme';
 import { useShownSheetRegistration } from './ModalBackground';
+import { SheetScrollView } from './SheetScrollView';
 import { hideToast } from './toast';
 import { useBackHandler } from './use-back-handler';
 
@@ -17,7 +17,7 @@ export const SHEET_ANIMATION_MS = 220;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const MARGIN = 16;
+const TOP_MARGIN = 16;
 // By default a pan in any direction drags the sheet, which blocks horizontal scrolling on Android.
 const PAN_ACTIVATION_OFFSET_Y: [number, number] = [-8, 8];
 
@@ -42,7 +42,6 @@ export function SheetPanel({
 }: SheetContentProps & { isShown: boolean }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset(MARGIN);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const availableHeight = useSafeAreaFrame().height - insets.top - keyboardHeight;
   const sheetRef = useRef<BottomSheet>(null);
@@ -110,8 +109,8 @@ export function SheetPanel({
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         // When the keyboard resizes the container, the library skips a move to its very top, which
         // would leave a tall sheet behind the keyboard. The margin therefore lies inside it.
-        maxDynamicContentSize={availableHeight - MARGIN}
-        topInset={insets.top + (isFullHeight ? MARGIN : 0)}
+        maxDynamicContentSize={availableHeight - TOP_MARGIN}
+        topInset={insets.top + (isFullHeight ? TOP_MARGIN : 0)}
         bottomInset={keyboardHeight}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
@@ -130,15 +129,10 @@ export function SheetPanel({
             {children}
           </>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              className="gap-4 px-4"
-              style={{ paddingBottom: keyboardHeight > 0 ? MARGIN : bottomInset }}
-            >
-              {header}
-              {children}
-            </View>
-          </BottomSheetScrollView>
+          <SheetScrollView>
+            {header}
+            {children}
+          </SheetScrollView>
         )}
       </BottomSheet>
     </View>
