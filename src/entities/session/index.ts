@@ -7,5 +7,5 @@ export {
   startSession,
   updateSessionUser,
 } from './model/session-lifecycle';
-export { getSession, subscribeToSession, useSession } from './model/session-store';
+export { getSession, useSession } from './model/session-store';
 export { actionAfterSignIn, resumeAfterSignIn, useSignInGuard } from './model/sign-in-guard';

@@ -12,7 +12,7 @@ export type Offer = {
 };
 
 /** `pending` awaits approval in the store. `unconfirmed` is paid for, but has not reached the server. */
-export type PurchaseResult =
+type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
   | { status: 'pending' | 'unconfirmed' | 'cancelled' };
 

@@ -50,7 +50,7 @@ function findChanges(previous: Partial<PageState>, next: PageState): Partial<Pag
   );
 }
 
-/** Runs the Leaflet page, keeps it in step with `state`, and reads archives on its behalf. */
+/** Runs the Leaflet page, synchronises it with `state`, and reads archives on its behalf. */
 export function PageHost({
   state,
   accessibilityLabel,

@@ -4,17 +4,8 @@ export {
   downloadArchive,
   useDownloadedArchive,
 } from './archive/downloaded-archive';
-export { getBounds, getRouteBounds, getStateBounds } from './bounds';
+export { getBounds, getStateBounds } from './bounds';
 export { MAP_ATTRIBUTION } from './credits';
 export { MapView, type MapViewProps } from './MapView';
-export type {
-  MapBounds,
-  MapOverlay,
-  MapPin,
-  MapPlacePin,
-  MapRouteLine,
-  MapStopPin,
-  MapViewport,
-} from './overlay';
-export type { MapViewHandle } from './PageHost';
+export type { MapBounds, MapOverlay, MapPin, MapRouteLine } from './overlay';
 export { useStaticMapRenderer, type StaticMapRenderer } from './use-static-map-renderer';

@@ -12,7 +12,7 @@ export class RetryTimer {
     const ceilingMs = Math.min(FIRST_DELAY_MS * 2 ** this.failureCount, MAX_DELAY_MS);
     this.failureCount += 1;
     clearTimeout(this.timer);
-    // Jitter keeps devices from all returning at once after an outage.
+    // Jitter keeps devices from all retrying at once after an outage.
     this.timer = setTimeout(this.retry, ceilingMs * (0.75 + Math.random() / 4));
   }
 

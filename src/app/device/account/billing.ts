@@ -99,7 +99,7 @@ function createBilling(store: Store, getModule: () => StoreBillingModule): Billi
   };
 }
 
-/** `getModule` is called on first use, because the native module is missing from Expo Go. */
+/** `getModule` is called on first use, so that a replaced adapter never loads the native module. */
 export function createBillingAdapters(
   store: Store,
   getModule: () => StoreBillingModule,

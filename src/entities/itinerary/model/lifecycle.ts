@@ -35,7 +35,7 @@ function updateStoredRequests(state: RecordState, previous: RecordState): void {
   legRouter.setStoredRequests(itineraries.flatMap(listLegRequests), { isEdit });
 }
 
-/** Routes missing legs after edits, on reconnection and on foregrounding. Returns the stopper. */
+/** Routes missing legs after edits, on reconnection and on foregrounding. Returns the stop function. */
 export function startRouting(): () => void {
   const unsubscribers = [
     itineraryStore.state.subscribe((state, previous) => {

@@ -1,8 +1,8 @@
 import type { Itinerary } from './itinerary';
 import { countStops } from './selectors';
 
-export const MAX_DAY_COUNT = 400;
-export const MAX_STOP_COUNT = 1500;
+const MAX_DAY_COUNT = 400;
+const MAX_STOP_COUNT = 1500;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_STOP_NAME_LENGTH = 80;

@@ -8,7 +8,7 @@ import { syncApi } from '../api/sync-api';
 import { SyncEngine } from './sync-engine';
 import { syncState } from './sync-state';
 
-/** Keeps the itineraries of `accountId` in sync with the server. Returns the stopper. */
+/** Keeps the itineraries of `accountId` in sync with the server. Returns the stop function. */
 export function startSync(accountId: string): () => void {
   const engine = new SyncEngine({
     accountId,

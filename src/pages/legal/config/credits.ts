@@ -18,6 +18,12 @@ export const CREDITS: Record<string, Credit[]> = {
       url: 'https://www.geonames.org/',
     },
     {
+      name: 'Gazetteer of Australia',
+      description:
+        'The positions of some waterfalls and gorges. © Commonwealth of Australia (Geoscience Australia) 2013, CC\u00a0BY\u00a03.0\u00a0AU.',
+      url: 'https://www.ga.gov.au/',
+    },
+    {
       name: 'Natural Earth',
       description: 'The overview map. Public domain.',
       url: 'https://www.naturalearthdata.com/',
@@ -36,7 +42,11 @@ export const CREDITS: Record<string, Credit[]> = {
   'Software and design': [
     { name: 'OSRM', description: 'Routing. BSD 2-Clause.', url: 'https://project-osrm.org/' },
     { name: 'Leaflet', description: 'The map view. BSD 2-Clause.', url: 'https://leafletjs.com/' },
-    { name: 'Protomaps', description: 'Map drawing. BSD 3-Clause.', url: 'https://protomaps.com/' },
+    {
+      name: 'PMTiles',
+      description: 'The map’s file format, by Protomaps. BSD 3-Clause.',
+      url: 'https://github.com/protomaps/PMTiles',
+    },
     {
       name: 'Inter',
       description: 'The typeface. SIL Open Font License.',
@@ -58,6 +68,11 @@ export const CREDITS: Record<string, Credit[]> = {
       name: 'CC BY 4.0',
       description: 'Creative Commons Attribution 4.0',
       url: 'https://creativecommons.org/licenses/by/4.0/',
+    },
+    {
+      name: 'CC BY 3.0 AU',
+      description: 'Creative Commons Attribution 3.0 Australia',
+      url: 'https://creativecommons.org/licenses/by/3.0/au/',
     },
   ],
 };

@@ -32,7 +32,7 @@ function createArchive(id: string, readBytes: ByteReader, onFailure: () => void)
   return {
     id,
     async readBytes(offset, length) {
-      // Failing at once spares a PDF of many maps one timeout for each.
+      // Failing fast avoids one timeout per map in a PDF.
       if (failure) throw failure;
       try {
         return await readBytes(offset, length);
