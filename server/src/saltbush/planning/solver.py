@@ -13,6 +13,8 @@ START_NODE = 0
 END_NODE = 1
 UNCONNECTED_MIN = 1e6
 REQUIRED_PRIZE_MIN = 1e5
+# Two optional search operators have cubic cost, and barely improve a path of more nodes than this.
+MAX_CUBIC_SEARCH_NODE_COUNT = 50
 
 
 @dataclass(frozen=True)
@@ -87,9 +89,10 @@ def solve_path(problem: PathProblem, required_nodes: Sequence[int] = ()) -> list
     parameters = pywrapcp.DefaultRoutingSearchParameters()
     strategies = routing_enums_pb2.FirstSolutionStrategy
     parameters.first_solution_strategy = strategies.PARALLEL_CHEAPEST_INSERTION
-    operators = parameters.local_search_operators
-    operators.use_extended_swap_active = optional_boolean_pb2.BOOL_TRUE
-    operators.use_relocate_and_make_active = optional_boolean_pb2.BOOL_TRUE
+    if node_count <= MAX_CUBIC_SEARCH_NODE_COUNT:
+        operators = parameters.local_search_operators
+        operators.use_extended_swap_active = optional_boolean_pb2.BOOL_TRUE
+        operators.use_relocate_and_make_active = optional_boolean_pb2.BOOL_TRUE
     model.CloseModelWithParameters(parameters)
 
     results: list[tuple[int, list[int]]] = []

@@ -18,9 +18,11 @@ from saltbush.places.visibility import build_visibility_filter
 from saltbush.routing.legs import RoadPath
 from saltbush.routing.projection import LineMatch, match_to_line
 from saltbush.routing.schemas import LegFuelStop, Surface
-from saltbush.routing.sections import join_points, measure_cumulative_km, sum_distances
+from saltbush.routing.sections import join_cumulative_km, join_points, sum_distances
 
 MAX_OFFSET_KM = 3
+# Exceeds MAX_OFFSET_KM at every Australian latitude.
+MAX_OFFSET_DEGREES = 0.05
 # A leg lists one fuel stop per interval, or a drive across a city would list hundreds.
 INTERVAL_KM = 10
 # Legs are cached for every viewer, so they hold only places that every viewer may see.
@@ -78,11 +80,14 @@ def find_fuel_stops(path: RoadPath, places: Sequence[FuelPlace]) -> list[LegFuel
     """Returns the fuel stops beside the roads of `path`, in driving order."""
     if not path.sections:
         return []
-    points = join_points(path.sections)
+    points, cumulative_km = join_points(path.sections), join_cumulative_km(path.sections)
+    west, south = (points.min(axis=0) - MAX_OFFSET_DEGREES).tolist()
+    east, north = (points.max(axis=0) + MAX_OFFSET_DEGREES).tolist()
+    nearby_places = [x for x in places if west <= x.lng <= east and south <= x.lat <= north]
     section_starts_km = np.cumsum([section.distance_km for section in path.sections[:-1]])
     matches = [
         match
-        for match in match_to_line(places, points, measure_cumulative_km(points), MAX_OFFSET_KM)
+        for match in match_to_line(nearby_places, points, cumulative_km, MAX_OFFSET_KM)
         if path.sections[section_starts_km.searchsorted(match.measure)].surface != Surface.FERRY
     ]
     matches.sort(key=lambda match: match.measure)

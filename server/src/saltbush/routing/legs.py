@@ -15,8 +15,8 @@ from saltbush.routing.osrm import FloatArray, OsrmRoute
 from saltbush.routing.schemas import ApproximateReason, Leg, LegFuelStop, LegRoad, LegSegment
 from saltbush.routing.sections import (
     RoadSection,
+    join_cumulative_km,
     join_points,
-    measure_cumulative_km,
     split_step,
     sum_distances,
 )
@@ -88,7 +88,7 @@ def split_road(sections: Sequence[RoadSection]) -> Iterator[LegRoad]:
     if length_km < MIN_ROAD_STRETCH_KM:
         return
     points = join_points(sections)
-    cumulative_km = measure_cumulative_km(points)
+    cumulative_km = join_cumulative_km(sections)
     stretch_count = math.ceil(length_km / MAX_ROAD_STRETCH_KM)
     for start_km, end_km in pairwise(np.linspace(0, length_km, stretch_count + 1).tolist()):
         before, after = sum_distances(sections, start_km), sum_distances(sections, end_km)

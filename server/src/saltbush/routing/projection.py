@@ -48,7 +48,8 @@ def match_to_line[Item: Position](
         np.cumulative_sum(edge_lengths, include_initial=True),
         measures,
     )
-    offsets_km = shapely.distance(line, points[indexes])
+    # Unlike `distance`, `shortest_line` uses the index of a prepared line.
+    offsets_km = shapely.length(shapely.shortest_line(line, points[indexes]))
     return [
         LineMatch(items[int(index)], float(offset_km), float(measure))
         for index, offset_km, measure in zip(indexes, offsets_km, matched_measures, strict=True)

@@ -17,13 +17,17 @@ class RoadSection:
     surface: Surface
     is_track: bool
     lng_lat_points: FloatArray
+    edge_lengths_km: FloatArray
     distance_km: float
+
+
+def measure_edges_km(lng_lat_points: FloatArray) -> FloatArray:
+    return np.asarray(WGS84.line_lengths(lng_lat_points[:, 0], lng_lat_points[:, 1])) / 1000
 
 
 def measure_cumulative_km(lng_lat_points: FloatArray) -> FloatArray:
     """Returns the distance of each point from the first, along the line."""
-    lengths_m = WGS84.line_lengths(lng_lat_points[:, 0], lng_lat_points[:, 1])
-    return np.cumulative_sum(np.divide(lengths_m, 1000), include_initial=True)
+    return np.cumulative_sum(measure_edges_km(lng_lat_points), include_initial=True)
 
 
 def split_step(step: OsrmStep) -> Iterator[RoadSection]:
@@ -41,13 +45,14 @@ def split_step(step: OsrmStep) -> Iterator[RoadSection]:
     index_ranges = pairwise([*start_indexes, len(coordinates) - 1])
     for classes, (start_index, end_index) in zip(class_lists, index_ranges, strict=True):
         points = np.array(coordinates[start_index : end_index + 1], dtype=float)
-        if len(points) > 1 and (distance_km := float(measure_cumulative_km(points)[-1])):
+        if len(points) > 1 and (edge_lengths_km := measure_edges_km(points)).any():
             yield RoadSection(
                 name=step["name"] or None,
                 surface=next((each for each in Surface if each in classes), Surface.SEALED),
                 is_track="track" in classes,
                 lng_lat_points=points,
-                distance_km=distance_km,
+                edge_lengths_km=edge_lengths_km,
+                distance_km=float(edge_lengths_km.sum()),
             )
 
 
@@ -55,6 +60,12 @@ def join_points(sections: Sequence[RoadSection]) -> FloatArray:
     """Returns the line of consecutive `sections`, with each shared end point once."""
     first_point = sections[0].lng_lat_points[:1]
     return np.concatenate([first_point, *(each.lng_lat_points[1:] for each in sections)])
+
+
+def join_cumulative_km(sections: Sequence[RoadSection]) -> FloatArray:
+    """Returns the distance of each point of `join_points(sections)` from the first."""
+    edge_lengths_km = np.concatenate([section.edge_lengths_km for section in sections])
+    return np.cumulative_sum(edge_lengths_km, include_initial=True)
 
 
 def sum_distances(sections: Sequence[RoadSection], limit_km: float = np.inf) -> RoadDistances:
