@@ -5,10 +5,13 @@ import logging
 import httpx
 from fastapi import FastAPI
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from saltbush.app import create_app
 from saltbush.clients import create_clients
 from saltbush.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 def load_settings() -> Settings:
@@ -20,7 +23,9 @@ def load_settings() -> Settings:
             f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
             for problem in error.errors()
         ]
-        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+        logger.error("Invalid settings:\n%s", "\n".join(problems))
+        # uvicorn would restart a worker that exits with any other code, without end.
+        raise SystemExit(STARTUP_FAILURE) from None
 
 
 def create_production_app() -> FastAPI:

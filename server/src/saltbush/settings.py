@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from pydantic import Field
 from pydantic_settings import BaseSettings
 
 from saltbush.auth.settings import AuthSettings
@@ -12,7 +13,7 @@ from saltbush.routing.settings import RoutingSettings
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
 
 
 class GeodataSettings(DatabaseSettings):
