@@ -1,6 +1,6 @@
 """Builds itinerary templates from their definitions, the stored places and the routed legs."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from itertools import islice
 
 from saltbush.catalogue.schemas import ItineraryTemplate
@@ -47,12 +47,10 @@ def build_day(definition: DayDefinition, arrivals: list[tuple[PlanStop, Leg | No
     )
 
 
-async def build_template(
-    context: AppContext, template_id: str, definition: TemplateDefinition, stops: list[PlanStop]
+def build_template(
+    template_id: str, definition: TemplateDefinition, stops: list[PlanStop], legs: Iterable[Leg]
 ) -> ItineraryTemplate:
-    leg_points = list_leg_points([stop.waypoint for stop in stops])
-    route = await route_legs(context, leg_points, ROAD_PREFERENCE)
-    arrivals = zip(stops, [None, *route.legs], strict=True)
+    arrivals = zip(stops, [None, *legs], strict=True)
     days = [build_day(day, list(islice(arrivals, len(day.stops)))) for day in definition.days]
     return ItineraryTemplate(
         **definition.model_dump(exclude={"days"}),
@@ -71,9 +69,19 @@ async def build_templates(
     """Returns a template for each of `definitions` whose places are all stored and visible."""
     slugs = {slug for definition in definitions.values() for slug in definition.slugs}
     places = await fetch_places_by_slug(context, slugs)
-    templates = []
-    for template_id, definition in definitions.items():
-        if all(slug in places for slug in definition.slugs):
-            stops = build_stops([places[slug] for slug in definition.slugs])
-            templates.append(await build_template(context, template_id, definition, stops))
-    return templates
+    stops_by_id = {
+        template_id: build_stops([places[slug] for slug in definition.slugs])
+        for template_id, definition in definitions.items()
+        if all(slug in places for slug in definition.slugs)
+    }
+    # One call routes every template, because each call checks the data versions.
+    leg_points = [
+        points
+        for stops in stops_by_id.values()
+        for points in list_leg_points([stop.waypoint for stop in stops])
+    ]
+    legs = iter((await route_legs(context, leg_points, ROAD_PREFERENCE)).legs)
+    return [
+        build_template(template_id, definitions[template_id], stops, islice(legs, len(stops) - 1))
+        for template_id, stops in stops_by_id.items()
+    ]
