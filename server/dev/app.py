@@ -5,26 +5,19 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import printing, weather
-from dev.accounts.settings import get_account_settings
 from dev.accounts.stand_ins import AccountStandIns
 from dev.options import DevOptions
 from dev.routing import RoutingServers
 from dev.scripted_model import ScriptedModel
+from dev.settings import build_dev_settings
 from saltbush.app import create_app
 from saltbush.clients import create_clients
-from saltbush.settings import Settings
 
 
 def create_dev_app(
     options: DevOptions, routing_servers: RoutingServers, account_stand_ins: AccountStandIns
 ) -> FastAPI:
-    settings = Settings(
-        database_url=options.database_url,
-        geodata_directory=options.geodata_directory,
-        media_directory=options.media_directory,
-        **routing_servers.settings.model_dump(),
-        **get_account_settings(options),
-    )
+    settings = build_dev_settings(options, routing_servers.settings)
     clients = account_stand_ins.replace_clients(create_clients(settings, httpx.AsyncClient()))
     app = create_app(settings, clients)
     account_stand_ins.add_routes(app)
