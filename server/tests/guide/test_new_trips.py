@@ -61,12 +61,12 @@ async def test_asks_which_of_two_namesakes_is_meant(conversation, create_place):
 
 
 async def test_offers_the_days_that_a_trip_needs(conversation):
-    question = await conversation.send_message("Sydney to Broken Hill in a day")
+    question = await conversation.send_message("Sydney to Cobar in a day")
 
     reply = await conversation.send_message(question["quickReplies"][0])
 
     assert question["proposal"] is None
-    assert list_names(reply["proposal"])[-1] == "Broken Hill"
+    assert list_names(reply["proposal"])[-1] == "Cobar"
 
 
 async def test_does_not_know_a_pending_submission(conversation, create_place):

@@ -16,6 +16,7 @@ from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
     describe_unsupported_interests,
     format_count,
+    format_distance,
     format_region,
     join_sentences,
     join_words,
@@ -36,6 +37,8 @@ from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import MAX_DAILY_DRIVE_MIN, MAX_NOTE_COUNT, MAX_PLAN_DAY_COUNT, Plan
 from saltbush.planning.service import plan_trip
 from saltbush.routing.schemas import RoadPreference
+
+MIN_NOTED_UNSEALED_KM = 10
 
 
 async def run_planner(context: AppContext, settings: ProposalSettings) -> Plan:
@@ -64,7 +67,7 @@ def convert_plan_error(error: PlanError) -> ClarificationError:
         replies = [f"Make it {error.required_day_count} days", "Drive up to 10 hours a day"]
         return ClarificationError(
             "length",
-            f"{reason}. Would you like more days, or longer ones?",
+            f"{reason.replace('needs', 'needs at least')}. More days, or longer ones?",
             replies if error.required_day_count <= MAX_PLAN_DAY_COUNT else replies[1:],
         )
     if isinstance(error, DailyLimitTooLowError):
@@ -137,6 +140,13 @@ async def build_proposal_reply(
     check_excluded_areas(turn, schedule)
     legs = await fetch_legs_between(turn.context, schedule.visits, plan.road_preference)
     notes = [*list_notes(turn, plan, schedule, settings), *plan.notes]
+    unsealed_km = sum(leg.unsealed_km for leg in legs)
+    if (
+        plan.road_preference is RoadPreference.PREFER_SEALED
+        and unsealed_km >= MIN_NOTED_UNSEALED_KM
+    ):
+        distance = format_distance(unsealed_km, turn.request.units)
+        notes.append(f"{distance} of this trip is still unsealed. Check it suits your vehicle.")
     for day_number, day_legs in enumerate(schedule.group_by_day(legs), start=1):
         drive_min = sum((leg.duration_min or 0) - leg.ferry_min for leg in day_legs)
         if drive_min > settings.request.max_daily_drive_min:
@@ -144,7 +154,7 @@ async def build_proposal_reply(
     proposal = Proposal(
         **dict(plan) | {"notes": notes[:MAX_NOTE_COUNT]},
         settings=settings,
-        unsealed_km=round(sum(leg.unsealed_km for leg in legs), 2),
+        unsealed_km=round(unsealed_km, 2),
     )
     is_new_trip = turn.intent.kind is IntentKind.PLAN
     reply = join_sentences(

@@ -140,7 +140,8 @@ class ScheduleEditor:
             )
         else:
             route = "this route" if day_number is None else "that day's route"
-            self.sentences.append(f"I couldn't find a {noun} to add near {route}.")
+            article = "another" if any(each.place.category is category for each in path) else "a"
+            self.sentences.append(f"I couldn't find {article} {noun} near {route}.")
 
     async def swap_place(self, old: Candidate, new: Candidate) -> None:
         self.schedule = schedules.remove_daytime_visits(self.schedule, new)

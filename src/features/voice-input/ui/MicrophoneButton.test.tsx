@@ -36,7 +36,10 @@ async function renderMicrophone(adapters, { canTranscribe = false } = {}) {
 
 async function fireTouch(eventName, pageX = 300) {
   await act(async () =>
-    fireEvent(screen.getByLabelText('Talk'), eventName, { nativeEvent: { pageX } }),
+    fireEvent(screen.getByLabelText('Talk'), eventName, {
+      nativeEvent: { pageX },
+      preventDefault: jest.fn(),
+    }),
   );
 }
 

@@ -55,6 +55,13 @@ export function MicrophoneButton({
     return startXRef.current - nativeEvent.pageX > CANCEL_DISTANCE;
   }
 
+  function handleRelease(event: GestureResponderEvent): void {
+    // The touch is consumed here, so that it does not also dismiss a dialog that it opened.
+    event.preventDefault();
+    if (isSlidAway(event)) voice.cancelListening();
+    else voice.stopListening();
+  }
+
   return (
     <View
       accessible
@@ -75,9 +82,7 @@ export function MicrophoneButton({
         voice.startListening();
       }}
       onResponderMove={(event) => voice.setIsCancelling(isSlidAway(event))}
-      onResponderRelease={(event) =>
-        isSlidAway(event) ? voice.cancelListening() : voice.stopListening()
-      }
+      onResponderRelease={handleRelease}
       onResponderTerminate={voice.cancelListening}
       className={`select-none flex-row items-center justify-center gap-1.5 rounded-full ${isCompact ? 'h-[38px] w-[38px]' : 'min-h-10 min-w-32 px-3.5'} ${appearance.className}`}
       style={{ pointerEvents: 'box-only' }}
