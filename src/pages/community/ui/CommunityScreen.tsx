@@ -55,7 +55,7 @@ export function CommunityScreen({
           {
             icon: 'map-marker-plus-outline',
             title: 'Submit a spot',
-            subtitle: 'A camp, track or swim that isn’t on the map',
+            subtitle: 'A camp, track or swim we’re missing',
             onPress: handlers.onSubmitPlace,
           },
         ]}

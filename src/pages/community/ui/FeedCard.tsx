@@ -1,15 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AuthorLine, formatTimeAgo } from '@/entities/community';
 import { buildPhotoUrl, RatingSummary } from '@/entities/place';
 import type { PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import type { Cover } from '@/shared/artwork';
-import { Card, Text, TitledCover } from '@/shared/ui';
-
-// Covers the artwork of `TitledCover`, down to its title band.
-const PHOTO_STYLE = { position: 'absolute', width: '100%', aspectRatio: 400 / 193 } as const;
+import { Card, CoverArt, Text, TitledCover } from '@/shared/ui';
 
 type FeedCardProps = {
   item: SharedItinerarySummary | PlaceSubmission;
@@ -20,6 +17,29 @@ type FeedCardProps = {
   text: string;
   onPress: () => void;
 };
+
+type PhotoCoverProps = Pick<FeedCardProps, 'cover' | 'title' | 'subtitle'> & { photoId: string };
+
+function PhotoCover({ cover, title, subtitle, photoId }: PhotoCoverProps): ReactNode {
+  return (
+    <>
+      <View>
+        <CoverArt {...cover} style={{ aspectRatio: 16 / 9 }} />
+        <Image
+          aria-hidden
+          source={buildPhotoUrl(photoId, 'full')}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View className="px-[15px] pt-3">
+        <Text variant="section">{title}</Text>
+        <Text variant="label" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+    </>
+  );
+}
 
 export function FeedCard({
   item,
@@ -32,9 +52,10 @@ export function FeedCard({
   return (
     <Card onPress={onPress} className="mb-1.5">
       <View className="-m-px overflow-hidden rounded-t-card">
-        <TitledCover {...coverProps} />
-        {photoId && (
-          <Image aria-hidden source={buildPhotoUrl(photoId, 'full')} style={PHOTO_STYLE} />
+        {photoId ? (
+          <PhotoCover {...coverProps} photoId={photoId} />
+        ) : (
+          <TitledCover {...coverProps} />
         )}
       </View>
       <View className="gap-2.5 px-3.5 py-3">
