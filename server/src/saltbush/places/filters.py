@@ -47,28 +47,38 @@ def build_query_filters(query: PlaceQuery) -> dict[FilterName, Filter]:
     return filters
 
 
-def format_tsquery(phrase: str) -> str:
+def list_tsquery_terms(phrase: str) -> list[str]:
     """Requires each word of `phrase` as a prefix or, if it is an abbreviation, written out."""
     words = split_words(phrase)
-    return " & ".join(
+    return [
         f"({word}:* | {ABBREVIATIONS[word].replace(' ', ' & ')})"
         if word in ABBREVIATIONS
         else f"{word}:*"
         for word in words
         # The last word may be unfinished: "in" starts Innamincka.
         if word not in STOP_WORDS or word == words[-1]
-    )
+    ]
+
+
+def format_tsquery(alternatives: Sequence[list[str]]) -> str:
+    """Requires every term of one of `alternatives`.
+
+    The index is scanned once per occurrence of a term, so terms that all share are written once.
+    """
+    shared_terms = set(alternatives[0]).intersection(*alternatives)
+    remainders = [" & ".join(sorted(set(terms) - shared_terms)) for terms in alternatives]
+    choice = [f"({' | '.join(remainders)})"] if all(remainders) else []
+    return " & ".join([*choice, *sorted(shared_terms)])
 
 
 def build_rank_filters(phrases: Sequence[str]) -> list[Filter]:
     """Returns the ways in which a place can match one of `phrases`, best first."""
     # A phrase that extends another adds no match, only cost.
-    tsquery_text = " | ".join(
-        format_tsquery(phrase) for phrase in phrases if phrase[:-1] not in phrases
-    )
-    if not tsquery_text:
+    shortest_phrases = [phrase for phrase in phrases if phrase[:-1] not in phrases]
+    alternatives = [terms for terms in map(list_tsquery_terms, shortest_phrases) if terms]
+    if not alternatives:
         return [false()]
-    tsquery = cast(tsquery_text, TSQUERY)
+    tsquery = cast(format_tsquery(alternatives), TSQUERY)
     return [
         Place.normalised_name.in_([normalise_name(phrase) for phrase in phrases]),
         *(build_region_filter(region) for region in map(find_region, phrases) if region),

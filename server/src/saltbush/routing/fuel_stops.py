@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import Text, cast, false, func, or_, select
+from sqlalchemy import false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.geo import State
@@ -43,7 +43,7 @@ class FuelPlace(NamedTuple):
 
 async def fetch_fuel_checksum(session: AsyncSession) -> int:
     """Returns a number that changes when a place that sells fuel is added, moved or removed."""
-    row_hash = func.hashtextextended(cast(Place.id, Text), func.hashfloat8(Place.lat + Place.lng))
+    row_hash = func.uuid_hash_extended(Place.id, func.hashfloat8(Place.lat + Place.lng))
     return int(await session.scalar(select(func.bit_xor(row_hash)).where(IS_PUBLIC_FUEL)) or 0)
 
 
