@@ -8,11 +8,13 @@ import {
   setDepartureMinute,
 } from '@/entities/itinerary';
 import { createEditActions } from '@/pages/itinerary-editor/model/edit-actions';
-import type { PageActions } from '@/pages/itinerary-editor/model/editor-actions';
+import type { EditorActions, PageActions } from '@/pages/itinerary-editor/model/editor-actions';
 import { ItineraryEditorScreen } from '@/pages/itinerary-editor/ui/ItineraryEditorScreen';
+import { EditorSheets } from '@/pages/itinerary-editor/ui/sheets/EditorSheets';
 import { MissingItineraryScreen } from '@/widgets/route-overview';
 
 import { buildLongItinerary, buildSampleTimeline, ITINERARIES } from '../fixtures/itineraries';
+import { PLACES } from '../fixtures/places';
 import { ignoreEvent, type GalleryStates } from '../gallery-state';
 
 const ACTIONS: PageActions = {
@@ -45,6 +47,26 @@ function Editor(props: Partial<ComponentProps<typeof ItineraryEditorScreen>>): R
   );
 }
 
+const SHEET_ACTIONS: EditorActions = {
+  ...ACTIONS,
+  openSheet: ignoreEvent,
+  closeSheet: ignoreEvent,
+  selectDay: ignoreEvent,
+  startPinDrop: ignoreEvent,
+  endPinDrop: ignoreEvent,
+};
+
+const SHORT_RANGE_VEHICLE = { fuelRangeKm: 100, fuelReservePercent: 15 };
+const dayId = 'day-0';
+const stopId = PLACES.cobark.name;
+
+function renderSheet(sheet: EditorSheet): ReactNode {
+  const timeline = buildSampleTimeline(setDepartureMinute(barrington, dayId, 930), {
+    vehicle: SHORT_RANGE_VEHICLE,
+  });
+  return <EditorSheets sheet={sheet} timeline={timeline} isDraft actions={SHEET_ACTIONS} />;
+}
+
 export const states: GalleryStates = {
   full: () => <Editor />,
   empty: () => <Editor timeline={buildSampleTimeline(ITINERARIES.empty)} />,
@@ -61,7 +83,7 @@ export const states: GalleryStates = {
   'fuel-gap': () => (
     <Editor
       timeline={buildSampleTimeline(barrington, {
-        vehicle: { fuelRangeKm: 100, fuelReservePercent: 15 },
+        vehicle: SHORT_RANGE_VEHICLE,
       })}
     />
   ),
@@ -82,4 +104,19 @@ export const states: GalleryStates = {
   ),
   '600-stops': () => <Editor timeline={buildSampleTimeline(buildLongItinerary(100, 6))} />,
   missing: () => <MissingItineraryScreen onBack={ignoreEvent} />,
+  'sheet-options': () => renderSheet({ kind: 'options' }),
+  'sheet-title': () => renderSheet({ kind: 'title' }),
+  'sheet-start-date': () => renderSheet({ kind: 'startDate' }),
+  'sheet-road-preference': () => renderSheet({ kind: 'roadPreference' }),
+  'sheet-fuel-plan': () => renderSheet({ kind: 'fuelPlan' }),
+  'sheet-warnings': () => renderSheet({ kind: 'warnings' }),
+  'sheet-day': () => renderSheet({ kind: 'day', dayId }),
+  'sheet-departure': () => renderSheet({ kind: 'departure', dayId }),
+  'sheet-move-day': () => renderSheet({ kind: 'moveDay', dayId }),
+  'sheet-split-day': () => renderSheet({ kind: 'splitDay', dayId }),
+  'sheet-stop': () => renderSheet({ kind: 'stop', stopId }),
+  'sheet-move-stop': () => renderSheet({ kind: 'moveStop', stopId }),
+  'sheet-leg': () => renderSheet({ kind: 'leg', stopId }),
+  'sheet-add-stop': () => renderSheet({ kind: 'addStop', destination: { dayId } }),
+  'sheet-custom-location': () => renderSheet({ kind: 'customLocation', destination: { dayId } }),
 };

@@ -5,7 +5,7 @@ import {
 } from '@/pages/itinerary-planner/ui/ItineraryPlannerScreen';
 
 import { PLACES } from '../fixtures/places';
-import { ignoreEvent, OFFLINE_ERROR, type GalleryStates } from '../gallery-state';
+import { ignoreEvent, OFFLINE_ERROR, SERVER_ERROR, type GalleryStates } from '../gallery-state';
 
 const props: ItineraryPlannerScreenProps = {
   form: createPlanForm(['NSW'], 2),
@@ -17,6 +17,8 @@ const props: ItineraryPlannerScreenProps = {
 
 export const states: GalleryStates = {
   full: () => <ItineraryPlannerScreen {...props} />,
+  empty: () => <ItineraryPlannerScreen {...props} form={createPlanForm([], 2)} />,
+  failed: () => <ItineraryPlannerScreen {...props} errorMessage={SERVER_ERROR.message} />,
   loading: () => <ItineraryPlannerScreen {...props} isPlanning />,
   offline: () => <ItineraryPlannerScreen {...props} errorMessage={OFFLINE_ERROR.message} />,
   'long-names': () => (
