@@ -8,7 +8,11 @@ import {
   setDepartureMinute,
 } from '@/entities/itinerary';
 import { createEditActions } from '@/pages/itinerary-editor/model/edit-actions';
-import type { EditorActions, PageActions } from '@/pages/itinerary-editor/model/editor-actions';
+import type {
+  EditorActions,
+  EditorSheet,
+  PageActions,
+} from '@/pages/itinerary-editor/model/editor-actions';
 import { ItineraryEditorScreen } from '@/pages/itinerary-editor/ui/ItineraryEditorScreen';
 import { EditorSheets } from '@/pages/itinerary-editor/ui/sheets/EditorSheets';
 import { MissingItineraryScreen } from '@/widgets/route-overview';

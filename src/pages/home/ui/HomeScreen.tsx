@@ -67,7 +67,7 @@ export function HomeScreen({
         <View className="gap-3 px-4 pt-1.5">
           <View className="flex-row items-center gap-2.5">
             <AppIcon size={32} />
-            <Text role="heading" variant="display" numberOfLines={1} className="flex-1">
+            <Text role="heading" variant="display" allowFontScaling={false} className="flex-1">
               Saltbush
             </Text>
             {isOffline && (

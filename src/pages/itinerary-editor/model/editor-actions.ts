@@ -8,7 +8,7 @@ import type { Coordinates } from '@/shared/api';
 import type { IconName } from '@/shared/ui';
 
 type ItinerarySheetKind =
-  'menu' | 'title' | 'notes' | 'startDate' | 'roadPreference' | 'fuelPlan' | 'warnings';
+  'options' | 'title' | 'notes' | 'startDate' | 'roadPreference' | 'fuelPlan' | 'warnings';
 type DaySheetKind = 'day' | 'dayNote' | 'departure' | 'moveDay' | 'splitDay' | 'optimiseDay';
 type StopSheetKind =
   'stop' | 'stopNote' | 'stopName' | 'moveStop' | 'replaceStop' | 'addStopBefore' | 'leg';

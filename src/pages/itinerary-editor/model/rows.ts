@@ -1,15 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type {
-  Day,
-  Stop,
-  Timeline,
-  TimelineDay,
-  TimelineStop,
-  ZonedTime,
-} from '@/entities/itinerary';
-
-export type Night = { number: number; stopName: string; sunrise: ZonedTime | null };
+import type { Day, Timeline, TimelineDay, TimelineStop, ZonedTime } from '@/entities/itinerary';
+import { getNight, getStopDetails, type Night, type StopDetails } from '@/widgets/route-overview';
 
 type RowBase = { key: string; dayId: string; dayIndex: number };
 
@@ -31,34 +23,17 @@ export type EmptyDayRow = RowBase & {
 };
 
 /** A stop with the leg that ends at it. */
-export type StopRow = RowBase &
-  Omit<TimelineStop, 'stop' | 'distanceFromStartKm'> & {
-    kind: 'stop';
-    stop: Omit<Stop, 'order'>;
-    dayDeparture: ZonedTime | null;
-    isLastOfDay: boolean;
-  };
+export type StopRow = RowBase & StopDetails & { kind: 'stop' };
 
 /** Each row holds only what it displays, so that an edit elsewhere leaves it equal. */
 export type EditorRow = DayRow | EmptyDayRow | StopRow;
 
-export function getNight(timelineDay: TimelineDay | undefined): Night | null {
-  if (!timelineDay?.overnightStop) return null;
-  const { day, overnightStop, nextSunrise } = timelineDay;
-  return { number: day.index + 1, stopName: overnightStop.name, sunrise: nextSunrise };
-}
-
-function buildStopRow(entry: TimelineStop, { day, departure }: TimelineDay): StopRow {
-  const { distanceFromStartKm, ...displayedFields } = entry;
-  const { order, ...stop } = entry.stop;
+function buildStopRow(entry: TimelineStop, timelineDay: TimelineDay): StopRow {
   return {
-    ...displayedFields,
+    ...getStopDetails(entry, timelineDay),
     kind: 'stop',
-    key: stop.id,
-    dayId: day.id,
-    stop,
-    dayDeparture: departure,
-    isLastOfDay: order === day.stops.length - 1,
+    key: entry.stop.id,
+    dayId: timelineDay.day.id,
   };
 }
 

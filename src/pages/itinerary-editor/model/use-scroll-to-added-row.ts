@@ -1,6 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatListProps } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { EditorRow } from './rows';
 
@@ -17,6 +18,7 @@ export function useScrollToAddedRow(
   listRef: RefObject<FlatList<EditorRow> | null>,
 ): ScrollFailureHandler {
   const rowsRef = useRef(rows);
+  const animated = !useReducedMotion();
 
   useEffect(() => {
     const previousKeys = new Set(rowsRef.current.map(({ key }) => key));
@@ -26,10 +28,10 @@ export function useScrollToAddedRow(
     if (addedKey === undefined || addedRows.length > MAX_ADDED_ROW_COUNT) return;
     setTimeout(() => {
       const index = rowsRef.current.findIndex(({ key }) => key === addedKey);
-      if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated });
     }, LAYOUT_DELAY_MS);
-  }, [rows, listRef]);
+  }, [rows, listRef, animated]);
 
   return ({ index, averageItemLength }) =>
-    listRef.current?.scrollToOffset({ offset: index * averageItemLength });
+    listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated });
 }

@@ -32,11 +32,11 @@ function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => 
     <Touchable
       aria-label={`Route summary: ${summary}`}
       accessibilityHint="Opens the route map"
-      hitSlop={{ top: 8, bottom: 16 }}
+      hitSlop={{ top: 8, bottom: 18 }}
       className="flex-row items-center"
       onPress={() => onPress()}
     >
-      <Text variant="label" color="textSecondary" numberOfLines={1} className="shrink">
+      <Text variant="label" color="textSecondary" numberOfLines={2} className="shrink">
         {summary}
       </Text>
       <Icon name="chevron-right" size={17} color="textSecondary" />
@@ -94,7 +94,7 @@ export function EditorHeader({
           icon="dots-horizontal"
           label="Trip options"
           className="-mr-2"
-          onPress={() => actions.openSheet({ kind: 'menu' })}
+          onPress={() => actions.openSheet({ kind: 'options' })}
         />
       </View>
       {!isCompact && (

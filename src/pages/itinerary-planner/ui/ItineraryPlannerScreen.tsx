@@ -69,7 +69,8 @@ export function ItineraryPlannerScreen({
           <ListRow
             icon={icon}
             title={title}
-            value={place?.name ?? 'Anywhere'}
+            subtitle={place?.name}
+            value={place ? undefined : 'Anywhere'}
             trailing={place ? null : undefined}
             onPress={() => setOpenEndpoint(endpoint)}
           />
@@ -95,7 +96,9 @@ export function ItineraryPlannerScreen({
         <View className="flex-row items-center gap-3">
           <Thumbnail landscape={landscape} category={category} size={56} />
           <View className="flex-1">
-            <Text variant="section">{viaPlace ? `Around ${viaPlace.name}` : 'Where to?'}</Text>
+            <Text role="heading" variant="section" numberOfLines={2}>
+              {viaPlace ? `Around ${viaPlace.name}` : 'Where to?'}
+            </Text>
             <Text variant="label" color="textSecondary">
               {viaPlace || form.states.length > 0
                 ? 'You can change every stop afterwards.'

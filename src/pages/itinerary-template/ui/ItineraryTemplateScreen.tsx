@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { buildMapOverlay, formatSurface, formatTotals, type Timeline } from '@/entities/itinerary';
-import { formatCount, joinDetails } from '@/shared/lib';
-import { useUnits } from '@/shared/preferences';
-import { ActionBar, Button, IconButton, Notice, Text } from '@/shared/ui';
-import { ItineraryOutline } from '@/widgets/itinerary-outline';
+import { buildMapOverlay, type Timeline } from '@/entities/itinerary';
+import { formatCount } from '@/shared/lib';
+import { ActionBar, Badge, Button, IconButton, Notice, Text } from '@/shared/ui';
 import { MapSheet } from '@/widgets/map-sheet';
+import { ItineraryOutline, RouteSummaryBar } from '@/widgets/route-overview';
 
 type ItineraryTemplateScreenProps = {
   timeline: Timeline;
@@ -25,11 +24,7 @@ export function ItineraryTemplateScreen({
   onPlacePress,
   onBack,
 }: ItineraryTemplateScreenProps): ReactNode {
-  const units = useUnits();
   const overlay = useMemo(() => buildMapOverlay(timeline), [timeline]);
-  const routeDetails = timeline.isRouting
-    ? ['Working out the route…']
-    : [formatTotals(timeline.totals, units), formatSurface(timeline.totals, units)];
   return (
     <MapSheet
       map={{ overlay }}
@@ -43,13 +38,20 @@ export function ItineraryTemplateScreen({
         />
       }
       sheetHeader={
-        <View className="px-4 pb-2">
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {timeline.itinerary.title}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {joinDetails(formatCount(timeline.days.length, 'day'), ...routeDetails)}
-          </Text>
+        <View className="gap-2.5 px-4 pb-1.5">
+          <View className="flex-row items-center gap-3">
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              className="flex-1"
+            >
+              {timeline.itinerary.title}
+            </Text>
+            <Badge label={formatCount(timeline.days.length, 'day')} tone="accent" />
+          </View>
+          <RouteSummaryBar totals={timeline.totals} isRouting={timeline.isRouting} />
         </View>
       }
       footer={
@@ -61,7 +63,7 @@ export function ItineraryTemplateScreen({
       <ItineraryOutline
         timeline={timeline}
         onPlacePress={onPlacePress}
-        header={<Text>{summary}</Text>}
+        header={<Text className="pt-1.5">{summary}</Text>}
         footer={
           <View className="gap-2 pt-2">
             {notes.map((note) => (

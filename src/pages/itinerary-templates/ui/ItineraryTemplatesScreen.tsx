@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { TemplateCard } from '@/entities/itinerary-template';
 import type { ApiError, ItineraryTemplateSummary } from '@/shared/api';
-import { ErrorState, Header, Screen, Skeleton } from '@/shared/ui';
+import { ErrorState, Header, Screen, Skeleton, useBottomInset } from '@/shared/ui';
 
 type ItineraryTemplatesScreenProps = {
   /** Undefined until loaded. */
@@ -21,6 +21,7 @@ export function ItineraryTemplatesScreen({
   onOpen,
   onBack,
 }: ItineraryTemplatesScreenProps): ReactNode {
+  const paddingBottom = useBottomInset(16);
   const skeletons = (
     <View accessible role="progressbar" aria-label="Loading" className="gap-6">
       <Skeleton className="h-60 rounded-[20px]" />
@@ -47,7 +48,7 @@ export function ItineraryTemplatesScreen({
             skeletons
           )
         }
-        contentContainerClassName="gap-6 px-4 pb-12 pt-1"
+        contentContainerStyle={{ gap: 24, paddingHorizontal: 16, paddingTop: 4, paddingBottom }}
       />
     </Screen>
   );

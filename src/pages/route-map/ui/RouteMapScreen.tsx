@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatDayDate, listStates, type Stop, type Timeline } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
-import { getBounds } from '@/shared/map';
 import { useUnits } from '@/shared/preferences';
 import { EmptyState, Screen, Text } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
@@ -16,6 +15,7 @@ import {
 } from '@/widgets/route-overview';
 
 import { describePin } from '../lib/describe-pin';
+import { getSurroundingBounds } from '../lib/get-surrounding-bounds';
 import { RouteStopRow } from './RouteStopRow';
 import { SelectedPinCard } from './SelectedPinCard';
 
@@ -76,7 +76,7 @@ export function RouteMapScreen({
         initialSnapPoint={timeline.stops.length > 0 ? 'collapsed' : 'half'}
         map={{
           overlay,
-          focus: focusedStop && getBounds([focusedStop]),
+          focus: focusedStop && getSurroundingBounds(focusedStop),
           focusKey: focusedStop?.id ?? String(dayIndex),
           accessibilityLabel: 'Route map',
           locationButton: { fallbackStates: listStates(timeline.itinerary) },
@@ -102,7 +102,7 @@ export function RouteMapScreen({
               />
             ) : (
               <>
-                <Text role="heading" variant="title" numberOfLines={1}>
+                <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {title}
                 </Text>
                 <RouteSummaryBar totals={totals} isRouting={timeline.isRouting} />

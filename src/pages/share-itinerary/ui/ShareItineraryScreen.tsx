@@ -22,7 +22,7 @@ import {
   Text,
   TextField,
 } from '@/shared/ui';
-import { ItineraryOutline } from '@/widgets/itinerary-outline';
+import { ItineraryOutline } from '@/widgets/route-overview';
 
 import {
   countUnlistedPlaces,

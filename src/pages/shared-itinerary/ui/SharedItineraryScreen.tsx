@@ -9,8 +9,8 @@ import type { SharedItineraryRead } from '@/shared/api';
 import { formatCount, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { ActionBar, Button, IconButton, Notice, SegmentedControl, Text } from '@/shared/ui';
-import { ItineraryOutline } from '@/widgets/itinerary-outline';
 import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
+import { ItineraryOutline } from '@/widgets/route-overview';
 
 const SECTION_OPTIONS = [
   { value: 'days', label: 'Day by day' },

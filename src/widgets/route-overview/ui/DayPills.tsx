@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, IconButton } from '@/shared/ui';
 
@@ -21,12 +22,13 @@ export function DayPills({
   onAddDay,
 }: DayPillsProps): ReactNode {
   const listRef = useRef<FlatList<number | null>>(null);
+  const animated = !useReducedMotion();
   const dayIndexes = [null, ...Array.from({ length: dayCount }, (_, index) => index)];
 
   useEffect(() => {
     const index = selectedDayIndex === null ? 0 : selectedDayIndex + 1;
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [selectedDayIndex]);
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+  }, [selectedDayIndex, animated]);
 
   return (
     <View className={`-my-2.5 flex-row items-center pl-4 ${onAddDay ? 'pr-4' : ''}`}>
@@ -50,7 +52,7 @@ export function DayPills({
           />
         )}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: (index - 1) * averageItemLength })
+          listRef.current?.scrollToOffset({ offset: (index - 1) * averageItemLength, animated })
         }
       />
       {onAddDay && (

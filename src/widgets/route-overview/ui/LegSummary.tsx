@@ -19,24 +19,28 @@ function describeSurface(leg: TimelineLeg, units: Units): string {
   return leg.distanceKm - leg.unsealedKm < 1 ? track : `${surface}\n${track}`;
 }
 
-/** One line with a leg's distance, drive time and surfaces. */
+/** A leg's distance, drive time and surfaces. The surfaces wrap as a whole when space is short. */
 export function LegSummary({ leg }: { leg: TimelineLeg }): ReactNode {
   const units = useUnits();
   const shares = listSurfaceShares(leg);
   return (
     <View className="min-h-[34px] flex-row items-center gap-1.5 py-1.5 pl-2">
       <Icon name={leg.ferryKm > 0 ? 'ferry' : 'car-estate'} size={17} color="textSecondary" />
-      <Text variant="caption" weight="medium" className="max-w-[55%]">
-        {formatTotals(leg, units)}
-      </Text>
-      {leg.status === 'pending' ? (
-        <Skeleton className="ml-auto h-2 w-[92px] rounded-full" />
-      ) : (
-        <Text variant="caption" color="textSecondary" className="ml-auto shrink text-right">
-          {describeSurface(leg, units)}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1.5">
+        <Text variant="caption" weight="medium">
+          {formatTotals(leg, units)}
         </Text>
-      )}
-      {shares.length > 0 && <SurfaceBar shares={shares} className="min-w-7 max-w-[60px] flex-1" />}
+        {leg.status === 'pending' ? (
+          <Skeleton className="h-2 w-[92px] rounded-full" />
+        ) : (
+          <View className="shrink flex-row items-center gap-1.5">
+            <Text variant="caption" color="textSecondary" className="shrink">
+              {describeSurface(leg, units)}
+            </Text>
+            {shares.length > 0 && <SurfaceBar shares={shares} className="w-9" />}
+          </View>
+        )}
+      </View>
     </View>
   );
 }

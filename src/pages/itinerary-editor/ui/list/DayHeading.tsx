@@ -5,14 +5,16 @@ import { formatClockTime, formatDayDate, formatTotals } from '@/entities/itinera
 import { joinDetails, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Badge, Icon, Text, Touchable } from '@/shared/ui';
+import {
+  DetailLine,
+  NightDivider,
+  shortenStopName,
+  TargetWarnings,
+} from '@/widgets/route-overview';
 
-import { shortenStopName } from '../../lib/describe-stop';
 import { getStopCountChange, useDragStore } from '../../model/drag-store';
 import type { EditorActions } from '../../model/editor-actions';
 import type { DayRow } from '../../model/rows';
-import { WarningStrip } from '../WarningStrip';
-import { DetailLine } from './DetailLine';
-import { NightDivider } from './NightDivider';
 
 type DayHeadingProps = { row: DayRow; actions: EditorActions };
 
@@ -64,7 +66,7 @@ export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingP
             </View>
           )}
         </View>
-        {note !== '' && <DetailLine icon="note-text-outline" text={note} />}
+        {note !== '' && <DetailLine icon="note-text-outline" text={note} numberOfLines={2} />}
         {departure && (
           <View className="flex-row items-center gap-2.5 pt-0.5">
             <View className="h-6 w-6 items-center justify-center rounded-full bg-surfaceVariant">
@@ -76,14 +78,7 @@ export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingP
           </View>
         )}
       </Touchable>
-      {warnings.map((warning) => (
-        <WarningStrip
-          key={warning.id}
-          warning={warning}
-          onFix={actions.applyFix}
-          className="mb-2 rounded-button"
-        />
-      ))}
+      <TargetWarnings target="day" warnings={warnings} onFix={actions.applyFix} />
     </View>
   );
 });

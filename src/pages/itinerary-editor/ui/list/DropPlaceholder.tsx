@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/shared/ui';
-import { StopNumber } from '@/widgets/route-overview';
+import { Rail, StopNumber } from '@/widgets/route-overview';
 
 import { useDragStore } from '../../model/drag-store';
-import { Rail } from './Rail';
 
 export function DropPlaceholder(): ReactNode {
   const { drop, isOverRemoveTarget } = useDragStore();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Icon, Text } from '@/shared/ui';
+import { shortenStopName } from '@/widgets/route-overview';
 
-import { shortenStopName } from '../../lib/describe-stop';
 import type { EditorActions } from '../../model/editor-actions';
 import type { EmptyDayRow } from '../../model/rows';
 

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { formatSurface, formatTotals, type TimelineLeg } from '@/entities/itinerary';
 import { useUnits } from '@/shared/preferences';
 import { Icon, Touchable } from '@/shared/ui';
-import { LegSummary } from '@/widgets/route-overview';
+import { LegSummary, TargetWarnings } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../../model/editor-actions';
 import type { StopRow } from '../../model/rows';
-import { WarningStrip } from '../WarningStrip';
 
 type LegConnectorProps = { row: StopRow; leg: TimelineLeg; actions: EditorActions };
 
@@ -36,16 +35,7 @@ export function LegConnector({ row, leg, actions }: LegConnectorProps): ReactNod
         >
           <LegSummary leg={leg} />
         </Touchable>
-        {row.warnings
-          .filter(({ target }) => target === 'leg')
-          .map((warning) => (
-            <WarningStrip
-              key={warning.id}
-              warning={warning}
-              onFix={actions.applyFix}
-              className="mb-2 rounded-button"
-            />
-          ))}
+        <TargetWarnings target="leg" warnings={row.warnings} onFix={actions.applyFix} />
       </View>
     </View>
   );

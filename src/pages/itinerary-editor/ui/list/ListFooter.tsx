@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import type { Timeline } from '@/entities/itinerary';
 import { Button, ListGroup, ListRow } from '@/shared/ui';
+import { getNight, NightDivider } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../../model/editor-actions';
-import { getNight } from '../../model/rows';
 import { RouteChecks } from '../RouteChecks';
 import { SaveStatus } from '../SaveStatus';
-import { NightDivider } from './NightDivider';
 
 type ListFooterProps = {
   timeline: Timeline;

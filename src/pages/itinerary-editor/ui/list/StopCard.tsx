@@ -5,14 +5,18 @@ import { formatZoneShift } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { SHADOWS } from '@/shared/theme';
-import { Badge, Icon, Text, Thumbnail, Touchable } from '@/shared/ui';
+import { Icon, Touchable } from '@/shared/ui';
+import {
+  describeStop,
+  describeStopTime,
+  DetailLine,
+  StopSummary,
+  TargetWarnings,
+} from '@/widgets/route-overview';
 
-import { describeStop, describeStopTime } from '../../lib/describe-stop';
 import { useDragStore } from '../../model/drag-store';
 import type { EditorActions } from '../../model/editor-actions';
 import type { StopRow } from '../../model/rows';
-import { WarningStrip } from '../WarningStrip';
-import { DetailLine } from './DetailLine';
 
 export type StopCardProps = {
   row: StopRow;
@@ -30,25 +34,12 @@ const ACCESSIBILITY_ACTIONS = [
 
 const DRAGGED_STYLE = { ...SHADOWS.raised, transform: [{ translateX: 6 }, { rotate: '-2deg' }] };
 
-/** The stop's time, or while it is dragged over another day, that move. */
-function StopTime({ row, isDragged }: Pick<StopCardProps, 'row' | 'isDragged'>): ReactNode {
-  const dayIndex = useDragStore(({ drop }) => (isDragged && drop ? drop : row).dayIndex);
-  if (dayIndex !== row.dayIndex) {
-    return (
-      <DetailLine
-        icon={dayIndex < row.dayIndex ? 'arrow-up' : 'arrow-down'}
-        text={`From Day ${row.dayIndex + 1} to Day ${dayIndex + 1}`}
-        color="accent"
-      />
-    );
-  }
-  const isLate = row.warnings.some(({ kind }) => kind === 'lateArrival');
-  const color = (row.arrival ?? row.departure) ? 'text' : 'textSecondary';
+function DayChange({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }): ReactNode {
   return (
     <DetailLine
-      icon="clock-outline"
-      text={describeStopTime(row)}
-      color={isLate ? 'warning' : color}
+      icon={toIndex < fromIndex ? 'arrow-up' : 'arrow-down'}
+      text={`From Day ${fromIndex + 1} to Day ${toIndex + 1}`}
+      color="accent"
     />
   );
 }
@@ -57,7 +48,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
   const { stop, number, isOvernight, zoneShiftMin } = row;
   const description = describeStop(row, useUnits());
   const zoneShift = zoneShiftMin !== 0 && formatZoneShift(zoneShiftMin);
-  const warnings = row.warnings.filter(({ target }) => target === 'stop');
+  const dropDayIndex = useDragStore(({ drop }) => (isDragged && drop ? drop : row).dayIndex);
   const spokenDetails = joinDetails(
     describeStopTime(row),
     description,
@@ -84,26 +75,18 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
           aria-label={`Stop ${number}, ${stop.name}: ${spokenDetails}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          className="flex-1 flex-row gap-3 py-2 pl-2"
+          className="flex-1 py-2 pl-2"
           onPress={() => actions.openSheet({ kind: 'stop', stopId: stop.id })}
         >
-          <Thumbnail landscape={stop.landscape} category={stop.category} size={56} />
-          <View className="flex-1">
-            <StopTime row={row} isDragged={isDragged} />
-            <Text variant="card" numberOfLines={2}>
-              {stop.name}
-            </Text>
-            <View className="min-h-5 flex-row flex-wrap content-center items-center gap-x-1">
-              <Text variant="caption" color="textSecondary" className="shrink">
-                {isOvernight && !stop.track ? `${description} ·` : description}
-              </Text>
-              {isOvernight && <Badge label="Overnight" icon="weather-night" tone="overnight" />}
-            </View>
-            {zoneShift && <DetailLine icon="earth" text={zoneShift} color="overnight" />}
-            {stop.note !== '' && (
-              <DetailLine icon="note-text-outline" text={stop.note} className="pt-0.5" />
-            )}
-          </View>
+          <StopSummary
+            details={row}
+            noteLineCount={2}
+            overline={
+              dropDayIndex === row.dayIndex ? undefined : (
+                <DayChange fromIndex={row.dayIndex} toIndex={dropDayIndex} />
+              )
+            }
+          />
         </Touchable>
         {/* A responder rather than a Touchable, whose press delay would let the list scroll first. */}
         <View
@@ -121,14 +104,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
           <Icon name="drag-horizontal-variant" color={isDragged ? 'accent' : 'textSecondary'} />
         </View>
       </View>
-      {warnings.map((warning) => (
-        <WarningStrip
-          key={warning.id}
-          warning={warning}
-          onFix={actions.applyFix}
-          className={warning === warnings.at(-1) ? 'rounded-b-[15px]' : 'mb-px'}
-        />
-      ))}
+      <TargetWarnings target="stop" warnings={row.warnings} onFix={actions.applyFix} />
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StopNumber } from '@/widgets/route-overview';
+import { Rail, StopNumber } from '@/widgets/route-overview';
 
 import { getNumberAfterDrop, useDragStore } from '../../model/drag-store';
 import { LegConnector } from './LegConnector';
-import { Rail } from './Rail';
 import { StopCard, type StopCardProps } from './StopCard';
 
 function PreviewedStopNumber({ number }: { number: number }): ReactNode {

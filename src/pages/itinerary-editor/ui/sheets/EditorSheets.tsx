@@ -10,7 +10,7 @@ import { MoveDaySheet } from './day/MoveDaySheet';
 import { OptimiseDaySheet } from './day/OptimiseDaySheet';
 import { SplitDaySheet } from './day/SplitDaySheet';
 import { FuelPlanSheet } from './itinerary/FuelPlanSheet';
-import { MenuSheet } from './itinerary/MenuSheet';
+import { OptionsSheet } from './itinerary/OptionsSheet';
 import { RoadPreferenceSheet } from './itinerary/RoadPreferenceSheet';
 import { StartDateSheet } from './itinerary/StartDateSheet';
 import { WarningsSheet } from './itinerary/WarningsSheet';
@@ -23,7 +23,7 @@ import { StopSheet } from './stop/StopSheet';
 import { DayNoteSheet, NotesSheet, StopNameSheet, StopNoteSheet, TitleSheet } from './TextSheets';
 
 const ITINERARY_SHEETS = {
-  menu: MenuSheet,
+  options: OptionsSheet,
   title: TitleSheet,
   notes: NotesSheet,
   startDate: StartDateSheet,

@@ -16,9 +16,9 @@ import {
   SkeletonRows,
   useBottomInset,
 } from '@/shared/ui';
+import { shortenStopName } from '@/widgets/route-overview';
 
 import { useSuggestions, type Suggestion } from '../../../api/use-suggestions';
-import { shortenStopName } from '../../../lib/describe-stop';
 import type { SuggestionArea } from '../../../model/suggestion-area';
 
 type SuggestionListProps = {

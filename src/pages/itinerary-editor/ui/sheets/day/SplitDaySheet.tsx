@@ -5,8 +5,8 @@ import { CATEGORY_ICONS } from '@/entities/place';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { ListGroup, ListRow, Sheet } from '@/shared/ui';
+import { describeCategory } from '@/widgets/route-overview';
 
-import { describeCategory } from '../../../lib/describe-stop';
 import type { DaySheetProps } from '../sheet-props';
 
 export function SplitDaySheet({ isOpen, timelineDay, actions }: DaySheetProps): ReactNode {

@@ -6,8 +6,8 @@ import { formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import type { ColorName } from '@/shared/theme';
 import { Button, ListGroup, Notice, Sheet, Text, useTheme, type Tone } from '@/shared/ui';
+import { WarningStrip } from '@/widgets/route-overview';
 
-import { WarningStrip } from '../../WarningStrip';
 import type { ItinerarySheetProps } from '../sheet-props';
 
 const STATUS_STYLES: Record<FuelGap['status'], { label: string; tone: Tone; color: ColorName }> = {

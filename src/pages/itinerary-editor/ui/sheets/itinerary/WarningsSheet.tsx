@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { formatDayDate, type RouteWarning, type Timeline } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { Button, EmptyState, Notice, Sheet, Text } from '@/shared/ui';
+import { WarningStrip } from '@/widgets/route-overview';
 
-import { WarningStrip } from '../../WarningStrip';
 import type { ItinerarySheetProps } from '../sheet-props';
 
 const PAGE_SIZE = 30;

@@ -10,9 +10,8 @@ import type { LegFuelStop } from '@/shared/api';
 import { formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Button, IconButton, ListGroup, ListRow, Notice, Sheet } from '@/shared/ui';
-import { SurfaceBreakdown } from '@/widgets/route-overview';
+import { SurfaceBreakdown, WarningStrip } from '@/widgets/route-overview';
 
-import { WarningStrip } from '../../WarningStrip';
 import type { StopSheetProps } from '../sheet-props';
 
 type FuelStopRowProps = {

@@ -12,8 +12,8 @@ import {
 import { buildMapUrl, formatCoordinates, formatDuration, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Button, ListGroup, ListRow, openLink, Sheet, Stepper } from '@/shared/ui';
+import { describeCategory, describeStopTime } from '@/widgets/route-overview';
 
-import { describeCategory, describeStopTime } from '../../../lib/describe-stop';
 import { findAdjacentDestination } from '../../../model/stop-moves';
 import { NoteRow } from '../NoteRow';
 import type { StopSheetProps } from '../sheet-props';

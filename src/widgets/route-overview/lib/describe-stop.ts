@@ -2,9 +2,12 @@ import { formatClockTime, formatTimeZone, type PlaceSnapshot } from '@/entities/
 import { CATEGORY_LABELS } from '@/entities/place';
 import { formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
 
-import type { StopRow } from '../model/rows';
+import type { StopDetails } from '../model/stop-details';
 
-type StopTimes = Pick<StopRow, 'stop' | 'arrival' | 'departure' | 'dayDeparture' | 'zoneShiftMin'>;
+type StopTimes = Pick<
+  StopDetails,
+  'stop' | 'arrival' | 'departure' | 'dayDeparture' | 'zoneShiftMin'
+>;
 
 /** Returns "Polblue" for "Polblue Campground". */
 export function shortenStopName(name: string): string {
@@ -21,7 +24,7 @@ export function describeCategory(place: PlaceSnapshot, units: Units): string {
 }
 
 /** Returns "Lookout · Stay 45 min". The ends of a day's drive have no length of stay. */
-export function describeStop({ stop, leg, isLastOfDay }: StopRow, units: Units): string {
+export function describeStop({ stop, leg, isLastOfDay }: StopDetails, units: Units): string {
   const hasStay = leg !== null && !isLastOfDay && stop.stayDurationMin > 0;
   return joinDetails(
     describeCategory(stop, units),

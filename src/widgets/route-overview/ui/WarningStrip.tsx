@@ -29,7 +29,8 @@ const SEVERITY_STYLES: Record<RouteWarning['severity'], { color: ColorName; back
 
 type WarningStripProps = {
   warning: RouteWarning;
-  onFix: (fix: WarningFix) => void;
+  /** Without it, the warning has no fix button. */
+  onFix?: (fix: WarningFix) => void;
   className?: string;
 };
 
@@ -41,9 +42,9 @@ export function WarningStrip({ warning, onFix, className = '' }: WarningStripPro
       className={`min-h-[54px] flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1.5 py-[9px] pl-3 pr-2 ${background} ${className}`}
     >
       <View
-        className={`grow flex-row items-center gap-2.5 ${kind === 'lateArrival' ? 'basis-36' : 'basis-full'}`}
+        className={`grow flex-row items-center gap-2 ${kind === 'lateArrival' ? 'basis-36' : 'basis-full'}`}
       >
-        <Icon name={WARNING_ICONS[kind]} size={22} color={color} />
+        <Icon name={WARNING_ICONS[kind]} size={20} color={color} />
         <View className="flex-1">
           <Text variant="label" weight="semibold" color={color}>
             {title}
@@ -54,7 +55,7 @@ export function WarningStrip({ warning, onFix, className = '' }: WarningStripPro
           {source && <WarningSourceLink source={source} color={color} />}
         </View>
       </View>
-      {fix && (
+      {fix && onFix && (
         <Button label={fix.label} variant="outline" size="small" onPress={() => onFix(fix)} />
       )}
     </View>

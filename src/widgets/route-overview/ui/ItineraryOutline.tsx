@@ -5,7 +5,12 @@ import { formatDayDate, formatTotals, type Timeline, type TimelineDay } from '@/
 import { useUnits } from '@/shared/preferences';
 import { Text } from '@/shared/ui';
 
+import { getNight } from '../model/night';
+import { getStopDetails } from '../model/stop-details';
+import { DetailLine } from './DetailLine';
+import { NightDivider } from './NightDivider';
 import { OutlineStop } from './OutlineStop';
+import { TargetWarnings } from './TargetWarnings';
 
 type ItineraryOutlineProps = {
   timeline: Timeline;
@@ -23,11 +28,14 @@ export function ItineraryOutline({
 }: ItineraryOutlineProps): ReactNode {
   const units = useUnits();
 
-  function renderDay({ day, date, stops, totals }: TimelineDay): ReactElement {
+  function renderDay(timelineDay: TimelineDay): ReactElement {
+    const { day, date, stops, totals, warnings } = timelineDay;
+    const previousNight = getNight(timeline.days[day.index - 1]);
     const emptyLabel = day.isRestDay ? 'Rest day' : 'No stops';
     return (
-      <View className="pt-3">
-        <View className="flex-row flex-wrap items-baseline gap-x-2 pb-2">
+      <View>
+        {previousNight && <NightDivider night={previousNight} />}
+        <View className="flex-row flex-wrap items-baseline gap-x-2 pb-[9px] pt-3">
           <Text role="heading" variant="section">{`Day ${day.index + 1}`}</Text>
           <Text color="textSecondary" className="grow">
             {date && formatDayDate(date, 'short')}
@@ -38,11 +46,14 @@ export function ItineraryOutline({
             </Text>
           )}
         </View>
-        {day.note !== '' && <Text className="pb-2">{day.note}</Text>}
+        {day.note !== '' && (
+          <DetailLine icon="note-text-outline" text={day.note} className="pb-2" />
+        )}
+        <TargetWarnings target="day" warnings={warnings} />
         {stops.map((timelineStop) => (
           <OutlineStop
             key={timelineStop.stop.id}
-            timelineStop={timelineStop}
+            details={getStopDetails(timelineStop, timelineDay)}
             onPlacePress={onPlacePress}
           />
         ))}
@@ -57,6 +68,7 @@ export function ItineraryOutline({
       renderItem={({ item }) => renderDay(item)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4 pb-4"
     />

@@ -4,13 +4,20 @@ import { View } from 'react-native';
 import type { ColorName } from '@/shared/theme';
 import { Icon, Text, type IconName } from '@/shared/ui';
 
-type DetailLineProps = { icon: IconName; text: string; color?: ColorName; className?: string };
+type DetailLineProps = {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+  numberOfLines?: number;
+  className?: string;
+};
 
 /** A small icon and caption. Any colour but the default also emphasises the text. */
 export function DetailLine({
   icon,
   text,
   color = 'textSecondary',
+  numberOfLines,
   className = '',
 }: DetailLineProps): ReactNode {
   return (
@@ -22,7 +29,7 @@ export function DetailLine({
         variant="caption"
         weight={color === 'textSecondary' ? 'regular' : 'semibold'}
         color={color}
-        numberOfLines={2}
+        numberOfLines={numberOfLines}
         className="shrink"
       >
         {text}

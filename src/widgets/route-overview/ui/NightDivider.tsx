@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { formatClockTime } from '@/entities/itinerary';
 import { Icon, Text } from '@/shared/ui';
 
-import { shortenStopName } from '../../lib/describe-stop';
-import type { Night } from '../../model/rows';
+import { shortenStopName } from '../lib/describe-stop';
+import type { Night } from '../model/night';
 
 export function NightDivider({ night }: { night: Night }): ReactNode {
   return (

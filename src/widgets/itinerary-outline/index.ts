@@ -1,1 +1,0 @@
-export { ItineraryOutline } from './ui/ItineraryOutline';
