@@ -20,6 +20,14 @@ async def test_says_what_it_understood(conversation):
     assert reply["reply"].startswith("Here's a 2-day loop from Scone. It keeps to sealed roads")
 
 
+async def test_says_when_a_loop_has_no_other_fuel(conversation):
+    text = "a weekend loop from Gloucester via Polblue, 2 hours a day"
+
+    reply = await conversation.send_message(text)
+
+    assert reply["reply"].endswith("I know of no other fuel on this loop.")
+
+
 async def test_drives_every_section_of_a_famous_track(conversation):
     reply = await conversation.send_message("the Oodnadata Track in 5 days")
 

@@ -13,7 +13,7 @@ from saltbush.guide.wording import format_distance, format_region, join_categori
 from saltbush.places.columns import STATE_NAMES
 from saltbush.places.regions import find_region
 from saltbush.planning.errors import format_hours
-from saltbush.planning.fuel import list_fuel_points
+from saltbush.planning.fuel import SAME_FILL_KM, list_fuel_points
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import PlanRequest
 from saltbush.routing.schemas import Leg, RoadPreference
@@ -98,4 +98,9 @@ def describe_longest_fuel_gap(schedule: Schedule, legs: Sequence[Leg], units: Un
     distance = format_distance(gap_km, units)
     if end is points[-1] and not schedule.visits[-1].place.sells_fuel:
         return f"{advice}: I know of no fuel in the last {distance}."
+    is_loop = schedule.start == schedule.visits[-1]
+    if is_loop and points[-1].distance_km - gap_km < 2 * SAME_FILL_KM:
+        return f"{advice}: I know of no other fuel on this loop."
+    if start.name == end.name:
+        return f"{advice}: I know of no fuel until you're back there, {distance} on."
     return f"{advice}: the next fuel is {end.name}, {distance} on."

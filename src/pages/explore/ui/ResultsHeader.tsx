@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListPlacesSort, type PlacePins } from '@/shared/api';
-import { Icon, MenuSheet, Text, Touchable } from '@/shared/ui';
+import type { ListPlacesSort, PlacePins } from '@/shared/api';
+import { SortMenu } from '@/shared/forms';
+import { Text } from '@/shared/ui';
 
 import { buildResultsTitle, formatResultCount } from '../lib/describe-results';
 import type { Filters } from '../model/filters';
@@ -25,7 +26,6 @@ export function ResultsHeader({
   sort,
   onSortChange,
 }: ResultsHeaderProps): ReactNode {
-  const [isChoosingSort, setIsChoosingSort] = useState(false);
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2">
       <View className="flex-1">
@@ -38,26 +38,7 @@ export function ResultsHeader({
           </Text>
         )}
       </View>
-      <Touchable
-        aria-label={`Sort: ${SORT_LABELS[sort]}`}
-        className="min-h-11 flex-row items-center gap-0.5"
-        onPress={() => setIsChoosingSort(true)}
-      >
-        <Text variant="label" weight="semibold" color="textSecondary">
-          {SORT_LABELS[sort]}
-        </Text>
-        <Icon name="chevron-down" size={18} color="textSecondary" />
-      </Touchable>
-      <MenuSheet
-        isOpen={isChoosingSort}
-        title="Sort by"
-        items={Object.values(ListPlacesSort).map((option) => ({
-          title: SORT_LABELS[option],
-          isSelected: option === sort,
-          onPress: () => onSortChange(option),
-        }))}
-        onClose={() => setIsChoosingSort(false)}
-      />
+      <SortMenu labels={SORT_LABELS} sort={sort} onChange={onSortChange} />
     </View>
   );
 }
