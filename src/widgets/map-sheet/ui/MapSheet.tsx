@@ -31,7 +31,7 @@ type MapSheetProps = PropsWithChildren<{
   map: Omit<MapViewProps, 'padding' | 'className' | 'isInteractive'>;
   /** Floats over the map below the status bar. The expanded sheet stops beneath it. */
   header: ReactNode;
-  /** Floats centred below `header` without changing the layout. */
+  /** Floats centred below `header`. A route is fitted beneath it. */
   mapAction?: ReactNode;
   /** Shows the Fuel button. `map.overlay.fuelPins` are hidden while it is off. */
   fuelToggle?: { isOn: boolean; onToggle: () => void };
@@ -72,6 +72,7 @@ export function MapSheet({
   const [snapPoint, setSnapPoint] = useState(initialSnapPoint);
   const [screenHeight, measureScreen] = useHeight(useSafeAreaFrame().height);
   const [headerHeight, measureHeader] = useHeight(0);
+  const [actionHeight, measureAction] = useHeight(0);
   const [handleHeight, measureHandle] = useHeight(SHEET_RADIUS);
   const [footerHeight, measureFooter] = useHeight(0);
 
@@ -105,6 +106,8 @@ export function MapSheet({
   }
 
   const isExpanded = snapPoint === 'expanded';
+  // Only a route makes room. Elsewhere the action follows a pan, which a padding change would undo.
+  const actionPadding = map.overlay?.stopPins?.length ? actionHeight : 0;
   return (
     <View className="flex-1 overflow-hidden bg-background" onLayout={measureScreen}>
       <MapView
@@ -112,7 +115,7 @@ export function MapSheet({
         overlay={fuelToggle?.isOn === false ? { ...map.overlay, fuelPins: [] } : map.overlay}
         // The expanded sheet hides the map, which stays as it was at half height.
         padding={{
-          top: headerTop + headerHeight,
+          top: headerTop + headerHeight + actionPadding,
           bottom: snapPoint === 'collapsed' ? collapsedHeight : halfHeight,
         }}
         controls={
@@ -139,7 +142,7 @@ export function MapSheet({
         <View pointerEvents="box-none" onLayout={measureHeader}>
           {header}
         </View>
-        <View className="items-center" pointerEvents="box-none">
+        <View className="items-center" pointerEvents="box-none" onLayout={measureAction}>
           {!isExpanded && mapAction}
         </View>
       </View>
