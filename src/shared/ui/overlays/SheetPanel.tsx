@@ -105,6 +105,7 @@ export function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        activeOffsetY={PAN_ACTIVATION_OFFSET_Y}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         // When the keyboard resizes the container, the library skips a move to its very top, which
