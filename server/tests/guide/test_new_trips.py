@@ -28,6 +28,12 @@ async def test_says_when_a_loop_has_no_other_fuel(conversation):
     assert reply["reply"].endswith("I know of no other fuel on this loop.")
 
 
+async def test_says_that_a_date_is_checked_in_the_editor(conversation):
+    reply = await conversation.send_message("A Barrington Tops weekend in July")
+
+    assert "set the start date in the editor" in reply["reply"]
+
+
 async def test_drives_every_section_of_a_famous_track(conversation):
     reply = await conversation.send_message("the Oodnadata Track in 5 days")
 

@@ -92,6 +92,14 @@ async def test_asks_when_a_revision_cannot_be_applied(conversation, text):
     assert reply["reply"].count("?") == 1
 
 
+async def test_offers_a_new_trip_for_a_distant_place(conversation):
+    question = await conversation.send_message("the Gibb River Road")
+
+    reply = await conversation.send_message(question["quickReplies"][0])
+
+    assert reply["reply"] == "How many days do you have?"
+
+
 async def test_omits_a_stop_that_is_not_in_the_database(conversation):
     conversation.proposal["days"][0]["stops"][1]["place"]["id"] = str(uuid4())
 

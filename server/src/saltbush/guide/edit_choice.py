@@ -48,7 +48,7 @@ def require_edit(edits: Sequence[Edit], place: Candidate) -> Edit:
         name = get_base_name(place)
         question = (
             f"{name} would add {format_hours(edit.added_min)} of driving. "
-            "Shall I replan the trip around it?"
+            "Shall I start a new trip, or replan this one?"
         )
-        raise ClarificationError("other", question, [f"Replan via {name}"])
+        raise ClarificationError("other", question, [f"New trip: {name}", f"Replan via {name}"])
     return edit

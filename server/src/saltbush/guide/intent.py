@@ -82,6 +82,7 @@ class Intent(ApiModel):
     is_anywhere: bool = False
     is_loop: bool | None = None
     is_quiet: bool = False
+    has_date: bool = False
     interests: list[Interest] = Field(default=[], max_length=MAX_ITEM_COUNT, fail_fast=True)
     unsupported_interests: list[UnsupportedInterest] = Field(
         default=[], max_length=MAX_ITEM_COUNT, fail_fast=True

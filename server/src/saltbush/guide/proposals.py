@@ -14,6 +14,7 @@ from saltbush.guide.schemas import GuideReply, Proposal, ProposalSettings
 from saltbush.guide.summaries import describe_longest_fuel_gap, format_state
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
+    describe_date_handling,
     describe_unsupported_interests,
     format_count,
     format_distance,
@@ -160,6 +161,7 @@ async def build_proposal_reply(
     reply = join_sentences(
         *sentences,
         describe_unsupported_interests(turn.intent),
+        describe_date_handling(turn.intent),
         describe_longest_fuel_gap(schedule, legs, turn.request.units) if is_new_trip else None,
     )
     return GuideReply(reply=reply, proposal=proposal, quick_replies=list_quick_replies(settings))

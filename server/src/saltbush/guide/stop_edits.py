@@ -12,6 +12,7 @@ from saltbush.guide.schedule_editor import ScheduleEditor
 from saltbush.guide.schemas import GuideReply, ProposalSettings
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
+    describe_date_handling,
     describe_unsupported_interests,
     join_categories,
     join_sentences,
@@ -179,6 +180,7 @@ async def answer_with_edits(
         question = join_sentences(
             *editor.sentences,
             describe_unsupported_interests(turn.intent),
+            describe_date_handling(turn.intent),
             f"What {'else ' if editor.sentences else ''}would you like to change?",
         )
         raise ClarificationError("other", question, list_quick_replies(settings))

@@ -72,6 +72,12 @@ def qualify_noun(noun: str, facilities: Sequence[Facility]) -> str:
     return " ".join([*adjectives, noun]) + (f" with {amenities}" if amenities else "")
 
 
+def describe_date_handling(intent: Intent) -> str | None:
+    if not intent.has_date:
+        return None
+    return "I don't plan by date: set the start date in the editor to check closures and sunset."
+
+
 def describe_unsupported_interests(intent: Intent) -> str | None:
     if not intent.unsupported_interests:
         return None

@@ -45,6 +45,10 @@ QUIET = (
     r"|(no|without|avoid\w*|from|not|less|fewer)( the| too)? (crowd\w+|people|tourist\w*|busy)"
     "|nobody|no 1"
 )
+CALENDAR_DATE = (
+    "january|february|march|april|june|july|august|september|october|november|december|summer"
+    r"|autumn|winter|easter|christmas|(wet|dry) season|(in|this|next|of|\d+\w*) (may|spring)"
+)
 ANYWHERE = "anywhere|wherever|surprise (me|us)|you (pick|choose)|dont (mind|care) where|australia"
 TRIP = "trip|roadtrip|plan|itinerary|route|loop|circuit|tour|getaway|holiday|lap|take (me|us)"
 NEW_TRIP = "new (trip|plan)|start (over|again)|from scratch|^plan|forget (that|it)"
@@ -130,6 +134,7 @@ def parse_intent(message: MaskedMessage, *, has_proposal: bool) -> Intent:
         ),
         directions=preferences.list_affirmed_keys(preferences.DIRECTION_PATTERNS, text),
         is_anywhere=has_phrase(ANYWHERE, text),
+        has_date=has_phrase(CALENDAR_DATE, text),
         is_loop=route.is_loop,
         is_quiet=preferences.is_affirmed(QUIET, text),
         interests=preferences.parse_interests(text)[:MAX_ITEM_COUNT],
