@@ -6,7 +6,7 @@ import { formatDayDate, listStates, type Stop, type Timeline } from '@/entities/
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { EmptyState, Screen, Text } from '@/shared/ui';
-import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
+import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
 import {
   DayPills,
   RouteSummaryBar,
@@ -39,6 +39,7 @@ export function RouteMapScreen({
   const [selectedDayIndex, setSelectedDayIndex] = useState(initialDayIndex);
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
   const [focusedStop, setFocusedStop] = useState<Stop>();
+  const [snapPoint, setSnapPoint] = useState<SheetSnapPoint>();
   const [showsFuel, setShowsFuel] = useState(false);
   const day = selectedDayIndex === null ? undefined : timeline.days[selectedDayIndex];
   const dayIndex = day?.day.index ?? null;
@@ -77,12 +78,14 @@ export function RouteMapScreen({
         map={{
           overlay,
           focus: focusedStop && getSurroundingBounds(focusedStop),
-          focusKey: focusedStop?.id ?? String(dayIndex),
+          // The snap point is part of the key, so that the stop stays centred above the sheet.
+          focusKey: focusedStop ? `${focusedStop.id}-${snapPoint}` : String(dayIndex),
           accessibilityLabel: 'Route map',
           locationButton: { fallbackStates: listStates(timeline.itinerary) },
           onPinPress: setSelectedPinId,
           onPress: () => setSelectedPinId(null),
         }}
+        onSnapPointChange={setSnapPoint}
         fuelToggle={{ isOn: showsFuel, onToggle: () => setShowsFuel(!showsFuel) }}
         header={
           <DayPills
@@ -124,10 +127,7 @@ export function RouteMapScreen({
           )}
           ListHeaderComponent={<SurfaceBreakdown totals={totals} />}
           ListEmptyComponent={
-            <EmptyState
-              title="No stops yet"
-              message="Go back and add a stop to see the route here."
-            />
+            <EmptyState title="No stops yet" message="Go back and add one to see the route." />
           }
           contentContainerStyle={{ padding: 16, paddingTop: 4, paddingBottom: insets.bottom + 16 }}
         />

@@ -25,8 +25,7 @@ export function ItineraryRow({ itinerary, onPress, trailing }: ItineraryRowProps
   const units = useUnits();
   const totals = useRouteTotals(itinerary);
   const details = joinDetails(
-    formatDateRange(itinerary),
-    formatCount(itinerary.days.length, 'day'),
+    formatDateRange(itinerary) ?? formatCount(itinerary.days.length, 'day'),
     countStops(itinerary) === 0
       ? 'No stops yet'
       : !totals.isRouting && formatRouteDistance(totals, units),

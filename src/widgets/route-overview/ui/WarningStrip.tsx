@@ -41,11 +41,9 @@ export function WarningStrip({ warning, onFix, className = '' }: WarningStripPro
     <View
       className={`min-h-[54px] flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1.5 py-[9px] pl-3 pr-2 ${background} ${className}`}
     >
-      <View
-        className={`grow flex-row items-center gap-2 ${kind === 'lateArrival' ? 'basis-36' : 'basis-full'}`}
-      >
+      <View className="max-w-full grow flex-row items-center gap-2">
         <Icon name={WARNING_ICONS[kind]} size={20} color={color} />
-        <View className="flex-1">
+        <View className="shrink">
           <Text variant="label" weight="semibold" color={color}>
             {title}
           </Text>

@@ -60,13 +60,13 @@ export function AddStopSheet({
           onSelect={(dayId) => setDestination({ dayId })}
         />
       )}
-      <View className="flex-row gap-2.5 px-4">
+      <View className="flex-row flex-wrap gap-2.5 px-4">
         <Button
           label="Drop a pin"
           icon="map-marker-plus-outline"
           variant="outline"
           size="medium"
-          className="flex-1"
+          className="grow"
           onPress={() => actions.startPinDrop(destination)}
         />
         <Button
@@ -74,7 +74,7 @@ export function AddStopSheet({
           icon="crosshairs"
           variant="outline"
           size="medium"
-          className="flex-1"
+          className="grow"
           onPress={() => actions.openSheet({ kind: 'customLocation', destination })}
         />
       </View>

@@ -47,6 +47,7 @@ export function DepartureSheet({ isOpen, timelineDay, actions }: DaySheetProps):
             role="radio"
             label={formatMinuteOfDay(start).replace(':00', '')}
             isSelected={start === hourStart}
+            isCompact
             className="grow basis-[22%]"
             onPress={() => setSelectedMinute(start + minuteOfHour)}
           />

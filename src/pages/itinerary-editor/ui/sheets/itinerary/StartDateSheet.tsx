@@ -41,7 +41,11 @@ export function StartDateSheet({ isOpen, timeline, actions }: ItinerarySheetProp
         <ThemeProvider
           theme={{
             ...paperTheme,
-            colors: { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface },
+            colors: {
+              ...paperTheme.colors,
+              surface: paperTheme.colors.background,
+              onSurfaceVariant: paperTheme.colors.onSurface,
+            },
           }}
         >
           <Calendar

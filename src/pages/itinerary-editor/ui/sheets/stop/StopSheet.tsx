@@ -107,14 +107,14 @@ export function StopSheet(props: StopSheetProps): ReactNode {
           />
         )}
       </ListGroup>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         {MOVE_STEPS.map(({ step, ...buttonProps }) => (
           <Button
             key={step}
             {...buttonProps}
             variant="outline"
             size="medium"
-            className="flex-1"
+            className="min-w-[48%] grow"
             isDisabled={!findAdjacentDestination(timeline.itinerary, stopId, step)}
             onPress={() => {
               actions.closeSheet();
