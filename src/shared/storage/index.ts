@@ -1,5 +1,6 @@
 export {
   createPersistedStore,
+  erasePersistedUserData,
   hydratePersistedStores,
   resetPersistedStores,
   subscribeToWriteErrors,

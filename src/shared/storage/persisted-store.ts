@@ -9,9 +9,11 @@ type PersistedStoreOptions<State> = {
   /** Parses the stored state of this and every earlier version into the current shape. */
   schema: z.ZodType<State>;
   initialState: State;
+  /** For a store that accounts share: returns `state` without the data of `userId`. */
+  omitUserData?: (state: State, userId: string) => State;
 };
 
-const registeredStores: { hydrate: () => unknown; reset: () => void }[] = [];
+const registeredStores: { hydrate: () => unknown; reset: (userId?: string) => void }[] = [];
 const writeErrorListeners = new Set<() => void>();
 /** The rows whose last read failed. A write would replace their data with the initial state. */
 const unreadKeys = new Set<string>();
@@ -70,9 +72,13 @@ export function createPersistedStore<State extends object>(
   );
   registeredStores.push({
     hydrate: useStore.persist.rehydrate,
-    reset: () => {
-      unreadKeys.delete(key);
-      useStore.setState(options.initialState, true);
+    reset: (userId) => {
+      if (userId && options.omitUserData) {
+        useStore.setState(options.omitUserData(useStore.getState(), userId), true);
+      } else {
+        unreadKeys.delete(key);
+        useStore.setState(options.initialState, true);
+      }
       void AsyncStorage.removeItem(`${key}:quarantined`);
     },
   });
@@ -82,6 +88,11 @@ export function createPersistedStore<State extends object>(
 /** Loads every persisted store. The app awaits this before it renders. */
 export async function hydratePersistedStores(): Promise<void> {
   await Promise.all(registeredStores.map((store) => store.hydrate()));
+}
+
+/** Resets every store, keeping only the data that belongs to accounts other than `userId`. */
+export function erasePersistedUserData(userId: string): void {
+  registeredStores.forEach((store) => store.reset(userId));
 }
 
 export function resetPersistedStores(): void {

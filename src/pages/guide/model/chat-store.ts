@@ -28,6 +28,11 @@ const useChatStore = createPersistedStore<{ messagesByUserId: Record<string, Cha
   version: 1,
   schema: z.object({ messagesByUserId: z.record(z.string(), z.array(messageSchema)) }),
   initialState: { messagesByUserId: {} },
+  omitUserData: ({ messagesByUserId }, userId) => ({
+    messagesByUserId: Object.fromEntries(
+      Object.entries(messagesByUserId).filter(([ownerId]) => ownerId !== userId),
+    ),
+  }),
 });
 
 /** Drops the oldest messages beyond `MAX_HISTORY_LENGTH` characters, but never the newest. */

@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { resetPersistedStores } from '@/shared/storage';
+import { erasePersistedUserData, resetPersistedStores } from '@/shared/storage';
 
 import { savePlaceNote, usePlaceNote } from './place-notes';
 
@@ -25,6 +25,15 @@ it('keeps a note written while signed out after signing in', () => {
   savePlaceNote({ placeId, ownerId: null }, 'Bring wood');
 
   expect(readNote('user')).toBe('Site 4\n\nBring wood');
+});
+
+it('erases only the notes of a deleted account', () => {
+  savePlaceNote({ placeId, ownerId: 'user' }, 'Site 4');
+  savePlaceNote({ placeId, ownerId: 'other-user' }, 'Site 9');
+
+  erasePersistedUserData('user');
+
+  expect([readNote('user'), readNote('other-user')]).toEqual(['', 'Site 9']);
 });
 
 it('deletes a note that is saved blank', () => {

@@ -20,6 +20,9 @@ const useNoteStore = createPersistedStore<{ notes: PlaceNote[] }>({
   version: 1,
   schema: z.object({ notes: z.array(placeNoteSchema) }),
   initialState: { notes: [] },
+  omitUserData: ({ notes }, userId) => ({
+    notes: notes.filter(({ ownerId }) => ownerId !== null && ownerId !== userId),
+  }),
 });
 
 function matchesKey(note: PlaceNote, { placeId, ownerId }: NoteKey): boolean {
