@@ -72,5 +72,5 @@ export async function requestSignInLink(page: Page) {
   await page.getByRole('button', { name: 'Send link' }).tap();
   await page.getByRole('heading', { name: 'Check your email' }).waitFor();
   const emails = await (await page.request.get(`${API_URL}/dev/mailbox`)).json();
-  return emails.find(({ recipient }) => recipient === address);
+  return emails.find(({ recipient }: { recipient: string }) => recipient === address);
 }
