@@ -24,6 +24,14 @@ it('turns a pin at the top edge into the view', () => {
   expect(getHeadCentre(tip, pose, OPTIONS.radius).y).toBeGreaterThanOrEqual(OPTIONS.radius);
 });
 
+it('gives no pose to a colliding pin when maxAngle is 0', () => {
+  const tip = { x: 100, y: 100 };
+
+  const poses = layOutPins([tip, tip], { ...OPTIONS, leaderLengths: [0], maxAngle: 0 });
+
+  expect(poses).toEqual([UPRIGHT_POSE, undefined]);
+});
+
 it('never overlaps two heads', () => {
   const coordinate = fc.integer({ min: 70, max: 130 });
   const property = fc.property(

@@ -21,15 +21,22 @@ function isClearOf(points: Point[], { x, y }: Point, distance: number): boolean 
   return points.every((point) => (point.x - x) ** 2 + (point.y - y) ** 2 >= distance ** 2);
 }
 
-type PinLayoutOptions = { radius: number; leaderLengths: number[]; visibleBox: Box };
+type PinLayoutOptions = {
+  radius: number;
+  leaderLengths: number[];
+  visibleBox: Box;
+  /** The largest rotation in degrees. Default: any. */
+  maxAngle?: number;
+};
 
 /** Returns a pose for each of `tips` such that no heads overlap, or undefined where none fits. */
 export function layOutPins(
   tips: Point[],
-  { radius, leaderLengths, visibleBox }: PinLayoutOptions,
+  { radius, leaderLengths, visibleBox, maxAngle = 180 }: PinLayoutOptions,
 ): (PinPose | undefined)[] {
+  const angles = ANGLES.filter((angle) => Math.abs(angle) <= maxAngle);
   const poses = leaderLengths.flatMap((leaderLength) =>
-    ANGLES.map((angle) => ({ angle, leaderLength })),
+    angles.map((angle) => ({ angle, leaderLength })),
   );
   const heads: Point[] = [];
   return tips.map((tip) => {

@@ -115,9 +115,8 @@ export class Camera {
       (fraction * Math.min(bottom - top, right - left)) / (MARGIN.top + bottomMargin),
     );
     return {
-      paddingTopLeft: point(MARGIN.side, MARGIN.top).multiplyBy(scale).add([left, top]),
-      paddingBottomRight: point(MARGIN.side, bottomMargin)
-        .multiplyBy(scale)
+      paddingTopLeft: point(MARGIN.side, MARGIN.top * scale).add([left, top]),
+      paddingBottomRight: point(MARGIN.side, bottomMargin * scale)
         .add(this.map.getSize())
         .subtract([right, bottom]),
       // Undefined lets Leaflet animate only the moves that are short enough to follow.

@@ -42,6 +42,8 @@ const RADII = {
 const Z_INDEXES = { ring: 0, place: 1, userLocation: 2, stop: 3, selected: 4 };
 // Beyond this many, full-size pins would hide the route.
 const MAX_FULL_SIZE_PIN_COUNT = 8;
+// Beyond this many near the view, a pin that collides becomes a ring instead of rotating.
+const MAX_ROTATABLE_PIN_COUNT = 12;
 const NAME_SIZE = 13;
 const MAX_NAME_LENGTH = 30;
 
@@ -133,7 +135,8 @@ function drawStops(stopPins: MapStopPin[], visibleBox: Box, context: PinContext)
   const tips = numberedPins.map((pin) => projectPosition(pin, view));
   const pinCount = state.stopPins.filter((pin) => !pin.isDimmed).length;
   const radius = pinCount > MAX_FULL_SIZE_PIN_COUNT ? RADII.compactStop : RADII.stop;
-  const poses = layOutPins(tips, { radius, leaderLengths: [0], visibleBox });
+  const maxAngle = tips.length > MAX_ROTATABLE_PIN_COUNT ? 0 : undefined;
+  const poses = layOutPins(tips, { radius, leaderLengths: [0], visibleBox, maxAngle });
   const posesByPin = new Map(numberedPins.map((pin, index) => [pin, poses[index]]));
 
   return stopPins
