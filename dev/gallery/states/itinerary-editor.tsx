@@ -106,6 +106,7 @@ export const states: GalleryStates = {
       timeline={buildSampleTimeline(ITINERARIES.longNames)}
     />
   ),
+  '30-stops': () => <Editor isDraft timeline={buildSampleTimeline(buildLongItinerary(10, 3))} />,
   '600-stops': () => <Editor timeline={buildSampleTimeline(buildLongItinerary(100, 6))} />,
   missing: () => <MissingItineraryScreen onBack={ignoreEvent} />,
   'sheet-options': () => renderSheet({ kind: 'options' }),

@@ -8,9 +8,9 @@ import { IconButton, showToast, useTheme } from '@/shared/ui';
 import { locateDevice, type LocationFailure } from './locate-device';
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
-  denied: "Location is off for Saltbush. You can allow it in your phone's settings.",
+  denied: 'Location is off for Saltbush. You can allow it in your phone’s settings.',
   unavailable:
-    "We couldn't find your location. Check that location is on, then try under open sky.",
+    'We couldn’t find your location. Check that location is on, then try under open sky.',
   outsideAustralia: 'You seem to be outside Australia, which is all this map covers.',
 };
 

@@ -108,7 +108,7 @@ export function MapView({
         >
           <Icon name="map-outline" size={28} color="textSecondary" />
           <Text variant="card" className="text-center">
-            {"The map didn't load"}
+            The map didn’t load
           </Text>
           <Button
             label="Reload map"
@@ -146,7 +146,7 @@ export function MapView({
               <Text
                 variant="badge"
                 weight="regular"
-                maxFontSizeMultiplier={1.2}
+                allowFontScaling={false}
                 style={{ color: mapColors.label, fontSize: 10 }}
               >
                 {MAP_ATTRIBUTION}

@@ -15,7 +15,7 @@ export function LoadErrorNotice({ error, pluralNoun, onRetry }: LoadErrorNoticeP
       tone="neutral"
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       message={isOffline ? `You’re offline. The latest ${pluralNoun} need a signal.` : message}
-      action={{ label: 'Reload', onPress: onRetry }}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }

@@ -7,6 +7,9 @@ import { Chip } from '@/shared/ui';
 
 import { STATE_NAMES, STATES } from '../config/labels';
 
+// Large text wraps the chips into two equal rows.
+const STATE_GROUPS = [STATES.slice(0, 4), STATES.slice(4)];
+
 export function StateChips({
   states,
   onChange,
@@ -15,17 +18,21 @@ export function StateChips({
   onChange: (states: State[]) => void;
 }): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-1">
-      {STATES.map((state) => (
-        <Chip
-          key={state}
-          label={state}
-          accessibilityHint={STATE_NAMES[state]}
-          isCompact
-          isSelected={states.includes(state)}
-          onPress={() => onChange(toggleItem(states, state))}
-          className="grow"
-        />
+    <View className="flex-row flex-wrap gap-x-[3px] gap-y-2">
+      {STATE_GROUPS.map((group, index) => (
+        <View key={index} className="grow flex-row gap-[3px]">
+          {group.map((state) => (
+            <Chip
+              key={state}
+              label={state}
+              accessibilityHint={STATE_NAMES[state]}
+              isCompact
+              isSelected={states.includes(state)}
+              onPress={() => onChange(toggleItem(states, state))}
+              className="min-w-9 grow"
+            />
+          ))}
+        </View>
       ))}
     </View>
   );

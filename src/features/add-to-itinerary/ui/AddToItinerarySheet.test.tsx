@@ -30,7 +30,7 @@ it('says which day of a trip the place is already in', async () => {
   seedItinerary(buildItinerary([['A'], ['scone']]));
   renderSheet();
 
-  await pressText('Change trip');
+  await pressText('Change');
 
   expect(screen.getByText('In Day 2')).toBeOnTheScreen();
 });

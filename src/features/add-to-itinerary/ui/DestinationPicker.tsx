@@ -76,7 +76,7 @@ export function DestinationPicker({
       <Card>
         <ItineraryOption itinerary={selected} onPress={() => setSelectedId(null)}>
           <Text variant="label" weight="semibold" color="accent">
-            Change trip
+            Change
           </Text>
         </ItineraryOption>
       </Card>
@@ -87,14 +87,12 @@ export function DestinationPicker({
             title={formatDayTitle(selected, day)}
             subtitle={describeDay(day)}
             onPress={() => onSelectDay(selected, day)}
-            trailing={
-              <>
-                {day.stops.some((stop) => stop.placeId === placeId) && (
-                  <Badge label="Already here" tone="success" />
-                )}
-                <Icon name="plus" color="accent" />
-              </>
+            badge={
+              day.stops.some((stop) => stop.placeId === placeId) && (
+                <Badge label="Already here" tone="success" />
+              )
             }
+            trailing={<Icon name="plus" color="accent" />}
           />
         ))}
         <ListRow

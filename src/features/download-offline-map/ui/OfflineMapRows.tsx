@@ -9,8 +9,8 @@ import type { DownloadState } from '../model/download';
 
 const SERVER_STATUS_MESSAGES = {
   loading: 'Checking for a download…',
-  offline: "You're offline. Download it when you have a signal.",
-  failed: "We couldn't check for a download.",
+  offline: 'You’re offline. Download it when you have a signal.',
+  failed: 'We couldn’t check for a download.',
   unavailable: 'Not available to download yet.',
 };
 
@@ -94,8 +94,8 @@ export function OfflineMapRows(props: OfflineMapRowsProps): ReactNode {
   const message = {
     downloading: undefined,
     idle: hasUpdate ? `A newer map is ready (${formatMegabytes(offered.sizeBytes)}).` : undefined,
-    failed: `The download didn't finish. ${downloaded ? 'Your current map is safe.' : 'Try again, on Wi-Fi if you can.'}`,
-    outOfSpace: "There isn't enough room on this phone. Free up some space, then try again.",
+    failed: `The download didn’t finish. ${downloaded ? 'Your current map is safe.' : 'Try again, on Wi-Fi if you can.'}`,
+    outOfSpace: 'There isn’t enough room on this phone. Free up some space, then try again.',
   }[download.status];
 
   return (

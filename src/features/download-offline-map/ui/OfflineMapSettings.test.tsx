@@ -85,7 +85,7 @@ it('reports no failure for a cancelled download', async () => {
   await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Download' });
-  expect(screen.queryByText(/didn't finish/)).toBeNull();
+  expect(screen.queryByText(/didn’t finish/)).toBeNull();
 });
 
 it('refuses a download that the device has no space for', async () => {
@@ -93,7 +93,7 @@ it('refuses a download that the device has no space for', async () => {
 
   await pressButton('Download');
 
-  expect(await screen.findByText(/isn't enough room/)).toBeVisible();
+  expect(await screen.findByText(/isn’t enough room/)).toBeVisible();
 });
 
 it('deletes the archive after confirmation', async () => {

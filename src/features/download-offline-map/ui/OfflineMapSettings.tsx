@@ -27,7 +27,7 @@ export function OfflineMapSettings(): ReactNode {
       showToast({ message: 'The detailed map now works with no signal', icon: 'check' });
     }
     if (outcome === 'failed') {
-      showToast({ message: "The detailed map wasn't downloaded", isError: true });
+      showToast({ message: 'The detailed map wasn’t downloaded', isError: true });
       // The server may have replaced the archive since it was offered.
       void detailedMap.refetch();
     }
@@ -37,13 +37,13 @@ export function OfflineMapSettings(): ReactNode {
     const isConfirmed = await confirmAction({
       title: 'Delete the detailed map?',
       message:
-        "With no signal you'll see only the overview map. Your trips and routes stay on this phone.",
+        'With no signal you’ll see only the overview map. Your trips and routes stay on this phone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteDownloadedArchive(mapFiles).catch(() =>
-      showToast({ message: "We couldn't delete the map", isError: true }),
+      showToast({ message: 'We couldn’t delete the map', isError: true }),
     );
   }
 

@@ -29,7 +29,7 @@ export function ResultsHeader({
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2">
       <View className="flex-1">
-        <Text role="heading" variant="section" numberOfLines={1}>
+        <Text role="heading" variant="section" numberOfLines={2}>
           {buildResultsTitle(filters)}
         </Text>
         {pins && (

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Linking, ScrollView, View, type TextInput } from 'react-native';
+import { Linking, ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { ListeningPanel, MicrophoneButton, type VoiceInput } from '@/features/voice-input';
 import { Chip, Icon, IconButton, Input, Notice, Text, Touchable } from '@/shared/ui';
@@ -73,6 +73,7 @@ export function Composer({
   ...props
 }: ComposerProps): ReactNode {
   const hasDraft = draft.trim() !== '';
+  const hasLargeText = useWindowDimensions().fontScale > 1.1;
   const showsQuickReplies = props.quickReplies.length > 0 && !isOffline && voice.status === 'idle';
   const prompt = props.isAnswering ? 'Type your answer' : 'Describe your trip';
 
@@ -110,7 +111,11 @@ export function Composer({
           style={{ lineHeight: 20 }}
         />
         <View className="min-h-[50px] flex-row items-center gap-1.5">
-          <MicrophoneButton voice={voice} label="Hold to talk" isCompact={hasDraft} />
+          <MicrophoneButton
+            voice={voice}
+            label="Hold to talk"
+            isCompact={hasDraft || hasLargeText}
+          />
           {hasDraft && (
             <IconButton
               icon="arrow-up"

@@ -37,7 +37,7 @@ export function GuideHeader({
               className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5 ${isOn ? 'bg-secondaryContainer' : 'bg-surfaceVariant'}`}
             >
               <Icon name={isOn ? 'volume-high' : 'volume-off'} size={17} color={color} />
-              <Text variant="label" weight="semibold" color={color} maxFontSizeMultiplier={1.2}>
+              <Text variant="label" weight="semibold" color={color} maxFontSizeMultiplier={1.1}>
                 Voice replies {isOn ? 'on' : 'off'}
               </Text>
             </Touchable>

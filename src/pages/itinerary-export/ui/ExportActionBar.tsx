@@ -89,7 +89,7 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View aria-live="polite" className="flex-row items-center justify-center gap-1.5">
       <Icon name={icon} size={15} color="textSecondary" />
-      <Text variant="label" color="textSecondary" className="shrink">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} className="shrink">
         {text}
       </Text>
     </View>

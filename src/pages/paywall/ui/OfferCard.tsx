@@ -31,9 +31,10 @@ export function OfferCard({ offer, isSelected, isCurrent, onPress }: OfferCardPr
           color={isSelected ? 'accent' : 'textSecondary'}
         />
       </View>
-      <Text variant="label" color="textSecondary">
-        <Text variant="title">{offer.displayPrice}</Text> a {offer.period}
-      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Text variant="title">{offer.displayPrice}</Text>
+        <Text variant="label" color="textSecondary">{`a ${offer.period}`}</Text>
+      </View>
     </Touchable>
   );
 }

@@ -89,7 +89,7 @@ export function TierComparison(props: TierComparisonProps): ReactNode {
               variant="caption"
               weight="semibold"
               color={tier === props.selectedTier ? 'accent' : 'textSecondary'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
               {TIER_LABELS[tier]}
             </Text>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { STORE_NAME, TIER_LABELS } from '@/entities/entitlement';
 import type { Entitlement, Tier, UserRead } from '@/shared/api';
 import type { Preferences } from '@/shared/preferences';
-import { Button, FormScrollView, Header, ListGroup, ListRow, Screen, Text } from '@/shared/ui';
+import { FormScrollView, Header, ListGroup, ListRow, Screen, Text } from '@/shared/ui';
 
 import { describeSubscription } from '../model/subscription-status';
 import { AccountCard, SignInCard } from './AccountCard';
@@ -61,16 +61,8 @@ export function SettingsScreen(props: SettingsScreenProps): ReactNode {
             icon="star-four-points-outline"
             title={`${TIER_LABELS[tier]} plan`}
             subtitle={describeSubscription(tier, entitlement)}
-            trailing={
-              <Button
-                label="See plans"
-                variant="tonal"
-                size="small"
-                className="max-w-[45%]"
-                onPress={props.onShowPlans}
-              />
-            }
           />
+          <ListRow icon="format-list-checks" title="See plans" onPress={props.onShowPlans} />
           {Boolean(entitlement?.expiresAt) && (
             <ListRow
               icon="credit-card-outline"

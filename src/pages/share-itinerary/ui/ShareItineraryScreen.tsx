@@ -111,8 +111,7 @@ export function ShareItineraryScreen(props: ShareItineraryScreenProps): ReactNod
       <View className="gap-1 pt-1">
         <SectionHeader title="What others will see" />
         <Text variant="label" color="textSecondary">
-          Everything below, plus your start times and lengths of stay. Later edits stay private
-          until you update it.
+          Everything below. Later edits stay private until you update it.
         </Text>
       </View>
       {unlistedCount > 0 && (

@@ -56,11 +56,11 @@ function Footer({ share, onCopy, onUpdate, onUnshare }: SharedItineraryScreenPro
     <ActionBar>
       {ownItineraryId ? (
         <>
-          <Button label="Stop sharing" variant="outline" className="flex-1" onPress={onUnshare} />
-          <Button label="Update" className="flex-1" onPress={() => onUpdate(ownItineraryId)} />
+          <Button label="Stop sharing" variant="outline" className="grow" onPress={onUnshare} />
+          <Button label="Update" className="grow" onPress={() => onUpdate(ownItineraryId)} />
         </>
       ) : (
-        <Button label="Copy to my trips" icon="content-copy" className="flex-1" onPress={onCopy} />
+        <Button label="Copy to my trips" icon="content-copy" className="grow" onPress={onCopy} />
       )}
     </ActionBar>
   );
@@ -101,10 +101,15 @@ export function SharedItineraryScreen(props: SharedItineraryScreenProps): ReactN
       }
       sheetHeader={
         <View className="px-4 pb-2">
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {share.title}
           </Text>
-          <Text variant="label" color="textSecondary" className="pb-2.5">
+          <Text
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+            className="pb-2.5"
+          >
             {joinDetails(formatCount(share.dayCount, 'day'), ...routeDetails)}
           </Text>
           <SegmentedControl

@@ -18,10 +18,26 @@ const VARIANTS = {
   disabled: { className: 'bg-border', color: 'textSecondary' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+// Large buttons share a fixed bar, which would cover the content if their labels wrapped.
 const SIZES = {
-  large: { className: 'min-h-[52px] rounded-button px-4', textVariant: 'button', iconSize: 20 },
-  medium: { className: 'min-h-11 rounded-button px-4', textVariant: 'card', iconSize: 19 },
-  small: { className: 'min-h-9 rounded-full px-3.5', textVariant: 'label', iconSize: 16 },
+  large: {
+    className: 'min-h-[52px] rounded-button px-3',
+    textVariant: 'button',
+    iconSize: 20,
+    maxFontScale: 1.3,
+  },
+  medium: {
+    className: 'min-h-11 rounded-button px-4',
+    textVariant: 'card',
+    iconSize: 19,
+    maxFontScale: 2,
+  },
+  small: {
+    className: 'min-h-9 rounded-full px-3.5',
+    textVariant: 'label',
+    iconSize: 16,
+    maxFontScale: 2,
+  },
 } as const;
 
 export type ButtonVariant = Exclude<keyof typeof VARIANTS, 'disabled'>;
@@ -49,7 +65,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { className: variantClassName, color } = VARIANTS[isDisabled ? 'disabled' : variant];
-  const { className: sizeClassName, textVariant, iconSize } = SIZES[size];
+  const { className: sizeClassName, textVariant, iconSize, maxFontScale } = SIZES[size];
   return (
     <Touchable
       aria-label={label}
@@ -65,7 +81,13 @@ export function Button({
         style={{ opacity: isLoading ? 0 : 1 }}
       >
         {icon && <Icon name={icon} size={iconSize} color={color} />}
-        <Text variant={textVariant} weight="semibold" color={color} className="shrink text-center">
+        <Text
+          variant={textVariant}
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={maxFontScale}
+          className="shrink text-center"
+        >
           {label}
         </Text>
       </View>

@@ -26,12 +26,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="items-center gap-4 px-6 py-6">
+    <View className={`items-center px-6 ${cover ? 'gap-4 py-6' : 'gap-2.5 py-3'}`}>
       {cover ? (
         <CoverArt {...cover} crop="thumbnail" className="h-48 w-48 rounded-full" />
       ) : (
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-surfaceVariant">
-          <Icon name={icon} size={30} color="textSecondary" />
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-surfaceVariant">
+          <Icon name={icon} size={26} color="textSecondary" />
         </View>
       )}
       <View className="max-w-full gap-1.5">

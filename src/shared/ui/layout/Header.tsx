@@ -15,6 +15,7 @@ export function Header({ title, onBack, trailing }: HeaderProps): ReactNode {
         role="heading"
         variant={onBack ? 'title' : 'display'}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         className="flex-1"
       >
         {title}

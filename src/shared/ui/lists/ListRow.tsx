@@ -8,6 +8,8 @@ import { Touchable } from '../primitives/Touchable';
 export type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Shown below the subtitle. */
+  badge?: ReactNode;
   icon?: IconName;
   value?: string;
   /** Replaces the chevron of a pressable row. Null removes it. */
@@ -22,6 +24,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  badge,
   icon,
   value,
   trailing,
@@ -46,6 +49,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {badge && <View className="flex-row pt-0.5">{badge}</View>}
       </View>
       {value !== undefined && (
         <Text color="textSecondary" numberOfLines={2} className="max-w-[50%] text-right">

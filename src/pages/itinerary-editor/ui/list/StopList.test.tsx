@@ -28,7 +28,7 @@ jest.mock('./StopListItem', () => ({
   StopListItem: jest.fn(jest.requireActual('./StopListItem').StopListItem),
 }));
 
-function renderList(itinerary: Itinerary) {
+async function renderList(itinerary: Itinerary) {
   seedItinerary(itinerary);
   const actions = createEditActions(itinerary.id) as EditorActions;
   function ConnectedList() {
@@ -44,6 +44,8 @@ function renderList(itinerary: Itinerary) {
     );
   }
   renderWithProviders(<ConnectedList />);
+  // Flushes the state updates of the icons' asynchronous font loading.
+  await act(async () => {});
   jest.mocked(StopListItem).mockClear();
   return actions;
 }
@@ -55,16 +57,16 @@ function listRenderedStopIds() {
 beforeEach(resetItineraries);
 
 describe('StopList in a 600-stop itinerary', () => {
-  it('re-renders only the edited row after a note changes', () => {
-    const actions = renderList(buildLongItinerary(150, 4));
+  it('re-renders only the edited row after a note changes', async () => {
+    const actions = await renderList(buildLongItinerary(150, 4));
 
     act(() => void actions.applyEdit((itinerary) => setStopNote(itinerary, 'stop-1', 'Lunch')));
 
     expect(listRenderedStopIds()).toEqual(['stop-1']);
   });
 
-  it('re-renders only the rest of that day after a stay duration changes', () => {
-    const actions = renderList(buildLongItinerary(150, 4));
+  it('re-renders only the rest of that day after a stay duration changes', async () => {
+    const actions = await renderList(buildLongItinerary(150, 4));
 
     act(() => void actions.applyEdit((itinerary) => setStayDuration(itinerary, 'stop-2', 90)));
 
@@ -77,9 +79,9 @@ describe('StopList screen-reader actions', () => {
     ['moveEarlier', [['B', 'A'], ['C']]],
     ['moveLater', [['A'], ['B', 'C']]],
     ['remove', [['A'], ['C']]],
-  ])('applies %s', (actionName, expected) => {
+  ])('applies %s', async (actionName, expected) => {
     const itinerary = buildItinerary([['A', 'B'], ['C']]);
-    renderList(itinerary);
+    await renderList(itinerary);
 
     fireEvent(screen.getByLabelText(/^Stop 2, B/), 'accessibilityAction', {
       nativeEvent: { actionName },
