@@ -41,4 +41,5 @@ export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
 export { ThemeScope } from './theme/ThemeScope';
 export type { Tone } from './theme/tones';
+export { useHasLargeText } from './theme/use-has-large-text';
 export { useTheme } from './theme/use-theme';

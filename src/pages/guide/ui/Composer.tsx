@@ -1,8 +1,17 @@
 import type { ReactNode, Ref } from 'react';
-import { Linking, ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Linking, ScrollView, View, type TextInput } from 'react-native';
 
 import { ListeningPanel, MicrophoneButton, type VoiceInput } from '@/features/voice-input';
-import { Chip, Icon, IconButton, Input, Notice, Text, Touchable } from '@/shared/ui';
+import {
+  Chip,
+  Icon,
+  IconButton,
+  Input,
+  Notice,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from '@/shared/ui';
 
 import { MAX_MESSAGE_LENGTH } from '../model/guide-request';
 
@@ -73,7 +82,7 @@ export function Composer({
   ...props
 }: ComposerProps): ReactNode {
   const hasDraft = draft.trim() !== '';
-  const hasLargeText = useWindowDimensions().fontScale > 1.1;
+  const hasLargeText = useHasLargeText();
   const showsQuickReplies = props.quickReplies.length > 0 && !isOffline && voice.status === 'idle';
   const prompt = props.isAnswering ? 'Type your answer' : 'Describe your trip';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { RouteTotals } from '@/entities/itinerary';
 import { formatDistance, formatDuration, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Icon, Skeleton, Text, Touchable } from '@/shared/ui';
+import { Icon, Skeleton, Text, Touchable, useHasLargeText } from '@/shared/ui';
 
 import { formatUnsealedRange } from '../lib/summarise-surface';
 
@@ -24,15 +24,16 @@ function listStatistics(totals: RouteTotals, units: Units): Statistic[] {
 
 export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarProps): ReactNode {
   const statistics = listStatistics(totals, useUnits());
+  const hasLargeText = useHasLargeText();
   const description = statistics.map(({ label, value }) => `${label} ${value ?? 'unknown'}`);
   const barProps = {
     'aria-label': `Route summary: ${description.join(', ')}`,
     className:
       'flex-row items-center gap-2.5 rounded-button bg-surfaceVariant py-[9px] pl-3.5 pr-2',
   };
-  const content = statistics.map(({ label, value }, index) => (
+  const columns = statistics.map(({ label, value }, index) => (
     <Fragment key={index}>
-      {index > 0 && <View className="w-px self-stretch bg-outline" />}
+      {index > 0 && !hasLargeText && <View className="w-px self-stretch bg-outline" />}
       <View className="shrink grow">
         {value === null && isRouting ? (
           <Skeleton className="my-1 h-3 w-14 rounded-full" />
@@ -47,6 +48,11 @@ export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarP
       </View>
     </Fragment>
   ));
+  const content = (
+    <View className={`flex-1 flex-row gap-x-2.5 gap-y-1 ${hasLargeText ? 'flex-wrap' : ''}`}>
+      {columns}
+    </View>
+  );
 
   if (!onPress) {
     return (

@@ -43,7 +43,7 @@ export function StartDateSheet({ isOpen, timeline, actions }: ItinerarySheetProp
             ...paperTheme,
             colors: {
               ...paperTheme.colors,
-              surface: paperTheme.colors.background,
+              elevation: { ...paperTheme.colors.elevation, level3: paperTheme.colors.background },
               onSurfaceVariant: paperTheme.colors.onSurface,
             },
           }}
