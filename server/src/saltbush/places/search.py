@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from saltbush.places.filters import Filter, build_query_filters, build_rank_filters
 from saltbush.places.models import Place
 from saltbush.places.names import normalise_name
+from saltbush.places.regions import find_region
 from saltbush.places.schemas import (
     FilterName,
     PagedPlaceQuery,
@@ -24,6 +25,7 @@ from saltbush.places.typos import find_corrections, find_unknown_word
 from saltbush.places.visibility import build_visibility_filter
 
 MAX_PIN_COUNT = 1000
+MIN_SELECTIVE_LENGTH = 2
 IMPORTANCE_COLUMNS = (Place.importance, Place.id)
 RATING_COLUMNS = (Place.rating_avg, *IMPORTANCE_COLUMNS)
 
@@ -93,12 +95,16 @@ class PlaceSearch:
         is_by_rating = query.sort == "rating"
         rank_filters = [or_(*self.rank_filters)] if is_by_rating else self.rank_filters
         sort_columns = RATING_COLUMNS if is_by_rating else IMPORTANCE_COLUMNS
+        # Adding 0 stops PostgreSQL from scanning the sort index until it has a page of matches,
+        # which reads most of the table for the name of a minor place, such as a fuel brand.
+        is_selective = len(self.text) >= MIN_SELECTIVE_LENGTH and not find_region(self.text)
+        order_columns = (sort_columns[0] + 0, *sort_columns[1:]) if is_selective else sort_columns
         results: list[tuple[Cursor, Place]] = []
         for rank in range(after.rank if after else 0, len(rank_filters)):
             statement = (
                 select(Place)
                 .where(*self.get_filters(), rank_filters[rank], *map(not_, rank_filters[:rank]))
-                .order_by(*map(desc, sort_columns))
+                .order_by(*map(desc, order_columns))
                 .limit(query.limit + 1 - len(results))
             )
             if after and rank == after.rank:
