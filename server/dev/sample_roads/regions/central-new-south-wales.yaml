@@ -66,7 +66,7 @@ highways:
   - name: Newell Highway
     points: [dubbo, gilgandra, coonabarabran, narrabri, moree, goondiwindi]
   - name: New England Highway
-    points: [scone, tamworth, armidale, glen-innes, tenterfield, warwick]
+    points: [scone, tamworth, armidale, glen-innes, tenterfield, stanthorpe, warwick]
   - name: Pacific Highway
     points: [lakes-way-turn-off, taree, kempsey, coffs-harbour, grafton, ballina, brisbane]
 

@@ -1,4 +1,5 @@
 points:
+  agnes-water: {lat: -24.2122, lng: 151.9031}
   almaden: {lat: -17.3398, lng: 144.6801}
   archer-river-roadhouse: {lat: -13.4381, lng: 142.9416}
   atherton: {lat: -17.2625, lng: 145.4772}
@@ -13,13 +14,18 @@ points:
   biloela: {lat: -24.3998, lng: 150.5142}
   black-mountain: {lat: -15.6796, lng: 145.2138}
   blackall: {lat: -24.4233, lng: 145.4648}
+  boonah: {lat: -27.9969, lng: 152.6823}
   boulia: {lat: -22.9099, lng: 139.9108}
   bowen: {lat: -20.0151, lng: 148.2214}
   bramwell-junction-roadhouse: {lat: -12.093, lng: 142.5587}
   burke-and-wills-roadhouse: {lat: -19.2269, lng: 140.3471}
+  burtons-well: {lat: -26.8349, lng: 151.552}
   cairns: {lat: -16.9206, lng: 145.7722}
   cape-tribulation: {lat: -16.079, lng: 145.469}
   carlo-sandblow: {lat: -25.9105, lng: 153.0961}
+  carnarvon-gorge: {lat: -25.0687, lng: 148.2456}
+  carrs-lookout: {lat: -28.2933, lng: 152.4173}
+  castle-rock-camping-area: {lat: -28.8356, lng: 151.9381}
   charlie-moreland-campground: {lat: -26.6157, lng: 152.6506}
   charters-towers: {lat: -20.0709, lng: 146.2705}
   chillagoe: {lat: -17.1542, lng: 144.5231}
@@ -37,6 +43,7 @@ points:
   daintree-turn-off: {lat: -16.2841, lng: 145.3789}
   dajarra: {lat: -21.6953, lng: 139.5162}
   dalby: {lat: -27.1821, lng: 151.2636}
+  dandabah: {lat: -26.8784, lng: 151.5986}
   dimbulah: {lat: -17.1494, lng: 145.1102}
   dulhunty-river: {lat: -11.8344, lng: 142.5026}
   eliot-falls-campground: {lat: -11.3874, lng: 142.4139}
@@ -70,6 +77,7 @@ points:
   kalpowar-crossing-campground: {lat: -14.9117, lng: 144.2112}
   kalpowar-turn-off: {lat: -14.9257, lng: 144.1982}
   kenilworth: {lat: -26.5954, lng: 152.7275}
+  kingaroy: {lat: -26.5412, lng: 151.8392}
   lake-eacham: {lat: -17.2862, lng: 145.6294}
   lakeland: {lat: -15.8609, lng: 144.8577}
   laura: {lat: -15.562, lng: 144.446}
@@ -99,6 +107,7 @@ points:
   mount-perry: {lat: -25.1815, lng: 151.6451}
   mount-surprise: {lat: -18.1468, lng: 144.3189}
   mungindi: {lat: -28.9763, lng: 148.9849}
+  murgon: {lat: -26.2397, lng: 151.9413}
   musgrave-roadhouse: {lat: -14.7812, lng: 143.504}
   nifold-plain: {lat: -14.654, lng: 143.987}
   noah-beach-campground: {lat: -16.1342, lng: 145.4522}
@@ -112,6 +121,7 @@ points:
   proserpine: {lat: -20.4012, lng: 148.587}
   punsand-bay: {lat: -10.7216, lng: 142.4636}
   pyramid-campground: {lat: -20.3455, lng: 144.4606}
+  queen-mary-falls: {lat: -28.3418, lng: 152.3714}
   quilpie: {lat: -26.6153, lng: 144.2692}
   rainbow-beach: {lat: -25.9038, lng: 153.0901}
   rainbow-beach-turn-off: {lat: -25.9471, lng: 152.9347}
@@ -121,8 +131,10 @@ points:
   roma: {lat: -26.5711, lng: 148.787}
   rossville: {lat: -15.7504, lng: 145.2668}
   sailor-creek: {lat: -11.5692, lng: 142.448}
+  sandstone-park: {lat: -25.0682, lng: 148.2805}
   south-alice-creek: {lat: -11.957, lng: 142.5295}
   st-george: {lat: -28.0366, lng: 148.5807}
+  stanthorpe: {lat: -28.6558, lng: 151.9339}
   stonehenge: {lat: -24.3619, lng: 143.3146}
   sudley: {lat: -12.742, lng: 142.3694}
   tambo: {lat: -24.8838, lng: 146.2513}
@@ -135,6 +147,7 @@ points:
   windorah: {lat: -25.4205, lng: 142.6548}
   winton: {lat: -22.3845, lng: 143.0363}
   wujal-wujal: {lat: -15.9476, lng: 145.3183}
+  wyseby: {lat: -24.972, lng: 148.5289}
   yungaburra: {lat: -17.2701, lng: 145.5843}
 
 highways:
@@ -351,7 +364,7 @@ roads:
   - name: Carnarvon Highway
     road_class: trunk
     surface: paved
-    odometer_km: {roma: 0, injune: 90.7, rolleston: 263.1}
+    odometer_km: {roma: 0, injune: 90.7, wyseby: 201.4, rolleston: 263.1}
   - name: Warrego Highway
     road_class: trunk
     surface: paved
@@ -384,3 +397,31 @@ roads:
     road_class: primary
     surface: paved
     odometer_km: {morney: 0, windorah: 124.7, quilpie: 371, charleville: 582.5}
+  - name: Wyseby Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {wyseby: 0, sandstone-park: 35.8, carnarvon-gorge: 40.4}
+  - name: Spring Creek Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {warwick: 0, queen-mary-falls: 44.2, carrs-lookout: 52.5, boonah: 105}
+  - name: Ipswich-Boonah Road
+    road_class: primary
+    surface: paved
+    odometer_km: {boonah: 0, brisbane: 85.4}
+  - name: Pyramids Road
+    road_class: tertiary
+    surface: paved
+    odometer_km: {stanthorpe: 0, castle-rock-camping-area: 35.8}
+  - name: Bunya Mountains Road
+    road_class: secondary
+    surface: paved
+    odometer_km: {dalby: 0, dandabah: 62.2, burtons-well: 71, kingaroy: 119.7}
+  - name: Wide Bay Highway
+    road_class: primary
+    surface: paved
+    odometer_km: {kingaroy: 0, murgon: 45.4, gympie: 138.3}
+  - name: Round Hill Road
+    road_class: secondary
+    surface: paved
+    odometer_km: {miriam-vale: 0, agnes-water: 54.9}

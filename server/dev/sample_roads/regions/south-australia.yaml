@@ -89,6 +89,7 @@ points:
   stokes-hill-lookout: {lat: -31.4583, lng: 138.7361}
   strangways: {lat: -29.1499, lng: 136.5706}
   the-bubbler: {lat: -29.4475, lng: 136.8581}
+  tippipila-creek: {lat: -26.9959, lng: 139.0169}
   todmorden: {lat: -27.187, lng: 134.7243}
   warren-gorge: {lat: -32.1824, lng: 138.0074}
   weetootla-gorge-campground: {lat: -30.497, lng: 139.2586}
@@ -272,4 +273,4 @@ roads:
     road_class: tertiary
     surface: unpaved
     odometer_km: {marree: 0, clayton: 53.3, cooper-creek: 137.9, mungerannie-hotel: 204.5,
-      clifton-hills: 325.3, pandie-pandie: 490.9, birdsville: 518.8}
+      clifton-hills: 325.3, tippipila-creek: 337.3, pandie-pandie: 490.9, birdsville: 518.8}

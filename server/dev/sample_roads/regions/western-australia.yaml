@@ -64,6 +64,7 @@ points:
   karridale: {lat: -34.1943, lng: 115.0773}
   kojonup: {lat: -33.8343, lng: 117.1591}
   kumarina: {lat: -24.7095, lng: 119.6089}
+  kurrajong-campground: {lat: -17.3862, lng: 128.3311}
   lake-argyle-resort: {lat: -16.1127, lng: 128.7407}
   lake-argyle-turn-off: {lat: -15.9621, lng: 128.961}
   lancelin-turn-off: {lat: -31.0302, lng: 115.3812}
@@ -101,6 +102,7 @@ points:
   overlander-roadhouse: {lat: -26.4119, lng: 114.464}
   paraburdoo: {lat: -23.2007, lng: 117.6715}
   parry-beach-campground: {lat: -35.0395, lng: 117.16}
+  parry-creek-farm: {lat: -15.5976, lng: 128.2786}
   parry-turn-off: {lat: -34.9943, lng: 117.1437}
   paynes-find: {lat: -29.2658, lng: 117.6822}
   pemberton: {lat: -34.4442, lng: 116.0345}
@@ -383,3 +385,11 @@ roads:
     road_class: tertiary
     surface: paved
     odometer_km: {cape-le-grand-turn-off: 0, lucky-bay-campground: 27.8}
+  - name: Parry Creek Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {wyndham: 0, parry-creek-farm: 23.3}
+  - name: Kurrajong Campground Road
+    road_class: unclassified
+    surface: unpaved
+    odometer_km: {purnululu-visitor-centre: 0, kurrajong-campground: 6.7}

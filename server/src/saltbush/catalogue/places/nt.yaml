@@ -413,6 +413,18 @@ tennant-creek:
   osm_reference: node/1852930060
   facilities: {has_fuel: true, has_diesel: true}
 
+barkly-homestead-campground:
+  name: Barkly Homestead Campground
+  category: campsite
+  description: >-
+    Roadhouse camp that breaks the drive across the Barkly Tableland.
+  importance: 60
+  lat: -19.71196
+  lng: 135.8272
+  time_zone: Australia/Darwin
+  osm_reference: way/189601132
+  facilities: {has_toilets: true, has_showers: true}
+
 barkly-homestead:
   name: Barkly Homestead
   category: fuel

@@ -635,6 +635,18 @@ charters-towers:
   osm_reference: node/1974780324
   facilities: {has_fuel: true, has_diesel: true}
 
+belyando-crossing-campground:
+  name: Belyando Crossing Campground
+  category: campsite
+  description: >-
+    Roadhouse camp between Clermont and Charters Towers.
+  importance: 60
+  lat: -21.53167
+  lng: 146.85947
+  time_zone: Australia/Brisbane
+  osm_reference: node/1811161671
+  facilities: {has_toilets: true, has_showers: true}
+
 belyando-crossing-roadhouse:
   name: Belyando Crossing Roadhouse
   category: fuel
@@ -1012,6 +1024,18 @@ julia-creek:
   osm_reference: node/278222419
   facilities: {has_fuel: true, has_diesel: true}
 
+burke-and-wills-campground:
+  name: Burke & Wills Campground
+  category: campsite
+  description: >-
+    Roadhouse camp between Cloncurry and the Gulf.
+  importance: 60
+  lat: -19.22765
+  lng: 140.34755
+  time_zone: Australia/Brisbane
+  osm_reference: node/1811163596
+  facilities: {has_toilets: true, has_showers: true}
+
 burke-and-wills-roadhouse:
   name: Burke and Wills Roadhouse
   category: fuel
@@ -1036,6 +1060,160 @@ warwick:
   time_zone: Australia/Brisbane
   osm_reference: node/1817489924
   facilities: {has_fuel: true, has_diesel: true}
+
+boonah:
+  name: Boonah
+  category: town
+  description: >-
+    Farming town among the peaks of the Scenic Rim.
+  importance: 60
+  lat: -27.9969
+  lng: 152.68196
+  time_zone: Australia/Brisbane
+  osm_reference: node/222499640
+  facilities: {has_fuel: true, has_diesel: true}
+
+carrs-lookout:
+  name: Carr's Lookout
+  category: lookout
+  description: >-
+    Roadside view over the head of the Condamine River to Wilsons Peak. The road from Boonah is too
+    steep for caravans.
+  importance: 70
+  lat: -28.29324
+  lng: 152.41733
+  time_zone: Australia/Brisbane
+  nearest_town: Killarney
+  osm_reference: node/2515603829
+
+queen-mary-falls-lookout:
+  name: Queen Mary Falls Lookout
+  category: lookout
+  description: >-
+    A short walk to where Spring Creek drops 40 m into a rainforest gorge.
+  importance: 80
+  lat: -28.33951
+  lng: 152.37307
+  time_zone: Australia/Brisbane
+  nearest_town: Killarney
+  park_name: Main Range National Park
+  osm_reference: node/1557127475
+
+stanthorpe:
+  name: Stanthorpe
+  category: town
+  description: >-
+    Cool, high town among the vineyards and orchards of the Granite Belt.
+  importance: 70
+  lat: -28.656
+  lng: 151.93383
+  time_zone: Australia/Brisbane
+  osm_reference: node/92410551
+  facilities: {has_fuel: true, has_diesel: true}
+
+castle-rock-camping-area:
+  name: Castle Rock Camping Area
+  category: campsite
+  description: >-
+    Camp among Girraween's granite domes, at the start of the walks to Castle Rock and the Pyramid.
+  importance: 80
+  lat: -28.83569
+  lng: 151.93843
+  time_zone: Australia/Brisbane
+  nearest_town: Wallangarra
+  park_name: Girraween National Park
+  osm_reference: way/566678126
+  facilities: {has_toilets: true}
+
+dandabah-picnic-area:
+  name: Dandabah Picnic Area
+  category: other
+  description: >-
+    Wallabies on the lawn, and rainforest walks under the largest stand of bunya pines.
+  importance: 80
+  lat: -26.87856
+  lng: 151.5987
+  time_zone: Australia/Brisbane
+  nearest_town: Bunya Mountains
+  park_name: Bunya Mountains National Park
+  osm_reference: node/5483829830
+  facilities: {has_toilets: true}
+
+burtons-well-camp-area:
+  name: Burton's Well Camp Area
+  category: campsite
+  description: >-
+    Grassy tent camp high in the Bunya Mountains, below Mount Kiangarow.
+  importance: 70
+  lat: -26.8349
+  lng: 151.55202
+  time_zone: Australia/Brisbane
+  nearest_town: Bunya Mountains
+  park_name: Bunya Mountains National Park
+  osm_reference: way/570401044
+  facilities: {has_toilets: true}
+
+kingaroy:
+  name: Kingaroy
+  category: town
+  description: >-
+    Peanut-growing town on the red soil of the South Burnett.
+  importance: 60
+  lat: -26.54126
+  lng: 151.83942
+  time_zone: Australia/Brisbane
+  osm_reference: node/364652062
+  facilities: {has_fuel: true, has_diesel: true}
+
+agnes-water:
+  name: Agnes Water
+  category: town
+  description: >-
+    Surf town beside Seventeen Seventy, at the southern end of the Great Barrier Reef.
+  importance: 80
+  lat: -24.21233
+  lng: 151.90302
+  time_zone: Australia/Brisbane
+  is_coastal: true
+  osm_reference: node/316896038
+  facilities: {has_fuel: true}
+
+injune:
+  name: Injune
+  category: town
+  description: >-
+    Cattle town, and the last fuel before Carnarvon Gorge from the south.
+  importance: 60
+  lat: -25.84317
+  lng: 148.5662
+  time_zone: Australia/Brisbane
+  osm_reference: node/423605433
+  facilities: {has_fuel: true, has_diesel: true}
+
+sandstone-park:
+  name: Sandstone Park
+  category: campsite
+  description: >-
+    Ridge-top camp with a view of the cliffs at the mouth of Carnarvon Gorge.
+  importance: 80
+  lat: -25.0733
+  lng: 148.27808
+  time_zone: Australia/Brisbane
+  nearest_town: Injune
+  osm_reference: way/1183842639
+  facilities: {has_toilets: true, is_free: false}
+
+carnarvon-gorge:
+  name: Carnarvon Gorge
+  category: other
+  description: >-
+    White sandstone cliffs, fan palms and Aboriginal rock art, on walks along Carnarvon Creek.
+  importance: 90
+  lat: -25.06659
+  lng: 148.25012
+  time_zone: Australia/Brisbane
+  nearest_town: Injune
+  park_name: Carnarvon National Park
 
 gayndah:
   name: Gayndah

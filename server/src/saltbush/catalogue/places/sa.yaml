@@ -578,6 +578,19 @@ mount-dare-hotel:
   osm_reference: node/1969378170
   facilities: {has_fuel: true}
 
+purni-bore:
+  name: Purni Bore
+  category: campsite
+  description: >-
+    The last marked camp before the dunes of the Simpson Desert. A Desert Parks Pass is needed.
+  importance: 70
+  lat: -26.2845
+  lng: 136.09862
+  time_zone: Australia/Adelaide
+  park_name: Witjira National Park
+  osm_reference: node/1811192815
+  facilities: {requires_four_wheel_drive: true}
+
 french-line-western-section:
   name: 'French Line: Western Section'
   category: track
@@ -649,22 +662,61 @@ birdsville-track-marree-to-mungerannie:
       - {lat: -28.6004, lng: 138.7138}
       - {lat: -28.0192, lng: 138.6633}
 
-birdsville-track-mungerannie-to-birdsville:
-  name: 'Birdsville Track: Mungerannie to Birdsville'
+mungerannie-campground:
+  name: Mungerannie Campground
+  category: campsite
+  description: >-
+    Camp beside the hotel and its bore-fed wetland, a day up the Birdsville Track from Marree.
+  importance: 70
+  lat: -28.01803
+  lng: 138.66346
+  time_zone: Australia/Adelaide
+  osm_reference: node/1811189297
+
+birdsville-track-mungerannie-to-tippipila-creek:
+  name: 'Birdsville Track: Mungerannie to Tippipila Creek'
   category: track
   description: >-
-    A long, empty day between the dunes and Sturt Stony Desert, with no fuel on the way. Closes
+    Empty country between the dunes and Sturt Stony Desert, with no fuel before Birdsville. Closes
     after rain.
+  importance: 80
+  lat: -27.0344
+  lng: 138.9057
+  time_zone: Australia/Adelaide
+  track:
+    length_km: 132.8
+    points:
+      - {lat: -28.0192, lng: 138.6633}
+      - {lat: -27.0344, lng: 138.9057}
+      - {lat: -26.9959, lng: 139.0169}
+
+tippipila-creek-bush-camp:
+  name: Tippipila Creek Bush Camp
+  category: campsite
+  description: >-
+    Basic roadside camp that breaks the long run between Mungerannie and Birdsville.
+  importance: 60
+  lat: -26.995
+  lng: 139.01694
+  time_zone: Australia/Adelaide
+  nearest_town: Birdsville
+  osm_reference: node/1811197823
+  facilities: {has_toilets: true}
+
+birdsville-track-tippipila-creek-to-birdsville:
+  name: 'Birdsville Track: Tippipila Creek to Birdsville'
+  category: track
+  description: >-
+    Around Goyder Lagoon and over the Queensland border, with no fuel on the way. Closes after rain.
   importance: 80
   lat: -26.123
   lng: 139.4026
   time_zone: Australia/Adelaide
   nearest_town: Birdsville
   track:
-    length_km: 314.3
+    length_km: 181.5
     points:
-      - {lat: -28.0192, lng: 138.6633}
-      - {lat: -27.0344, lng: 138.9057}
+      - {lat: -26.9959, lng: 139.0169}
       - {lat: -26.123, lng: 139.4026}
       - {lat: -25.8976, lng: 139.352}
 
@@ -692,6 +744,18 @@ kimba:
   time_zone: Australia/Adelaide
   osm_reference: node/2143386970
   facilities: {has_fuel: true, has_diesel: true}
+
+nullarbor-roadhouse-caravan-park:
+  name: Nullarbor Roadhouse Caravan Park
+  category: campsite
+  description: >-
+    Open sites on the treeless plain, near the Head of Bight.
+  importance: 60
+  lat: -31.44921
+  lng: 130.89716
+  time_zone: Australia/Adelaide
+  osm_reference: way/71182808
+  facilities: {has_toilets: true, has_showers: true}
 
 nullarbor-roadhouse:
   name: Nullarbor Roadhouse

@@ -341,6 +341,18 @@ five-rivers-lookout:
   osm_reference: node/30480007
   facilities: {has_toilets: true}
 
+parry-creek-farm:
+  name: Parry Creek Farm Camping Area
+  category: campsite
+  description: >-
+    Shady camp beside a billabong, close to the bird hide at Parry Lagoons.
+  importance: 70
+  lat: -15.59757
+  lng: 128.27858
+  time_zone: Australia/Perth
+  nearest_town: Wyndham
+  osm_reference: node/1811191425
+
 kununurra:
   name: Kununurra
   category: town
@@ -376,6 +388,33 @@ warmun:
   time_zone: Australia/Perth
   osm_reference: node/1963381155
   facilities: {has_fuel: true}
+
+bungle-bungle-caravan-park:
+  name: Bungle Bungle Caravan Park
+  category: campsite
+  description: >-
+    Station camp at the Purnululu turn-off, where you can leave a van before the rough road in.
+  importance: 70
+  lat: -17.4383
+  lng: 127.99934
+  time_zone: Australia/Perth
+  nearest_town: Warmun
+  osm_reference: node/3926534451
+  facilities: {is_free: false}
+
+kurrajong-campground:
+  name: Kurrajong Campground
+  category: campsite
+  description: >-
+    Purnululu's northern camp, on the way to Echidna Chasm, with a sunset view of the range.
+  importance: 80
+  lat: -17.38619
+  lng: 128.3311
+  time_zone: Australia/Perth
+  nearest_town: Warmun
+  park_name: Purnululu National Park
+  osm_reference: node/1811181541
+  facilities: {requires_four_wheel_drive: true}
 
 purnululu-national-park-road:
   name: Purnululu National Park Road
@@ -581,6 +620,18 @@ newman:
   time_zone: Australia/Perth
   osm_reference: node/306328028
   facilities: {has_fuel: true, has_diesel: true}
+
+nanutarra-roadhouse-caravan-park:
+  name: Nanutarra Roadhouse Caravan Park
+  category: campsite
+  description: >-
+    Roadhouse camp by the Ashburton River, at the turn-off for Tom Price.
+  importance: 60
+  lat: -22.54355
+  lng: 115.50165
+  time_zone: Australia/Perth
+  osm_reference: way/257727599
+  facilities: {has_toilets: true}
 
 nanutarra-roadhouse:
   name: Nanutarra Roadhouse
@@ -988,6 +1039,18 @@ norseman:
   osm_reference: node/5432456986
   facilities: {has_fuel: true, has_diesel: true}
 
+balladonia-roadhouse-caravan-park:
+  name: Balladonia Roadhouse Caravan Park
+  category: campsite
+  description: >-
+    Roadhouse camp near the western end of the Ninety Mile Straight.
+  importance: 60
+  lat: -32.35259
+  lng: 123.61848
+  time_zone: Australia/Perth
+  osm_reference: node/2000208743
+  facilities: {has_toilets: true}
+
 balladonia-roadhouse:
   name: Balladonia Roadhouse
   category: fuel
@@ -999,6 +1062,18 @@ balladonia-roadhouse:
   time_zone: Australia/Perth
   osm_reference: node/2257597311
   facilities: {has_toilets: false, has_fuel: true, has_diesel: true}
+
+cocklebiddy-caravan-park:
+  name: Cocklebiddy Caravan Park
+  category: campsite
+  description: >-
+    Roadhouse camp on the Eyre Highway, between Balladonia and Eucla.
+  importance: 60
+  lat: -32.03808
+  lng: 126.09804
+  time_zone: Australia/Eucla
+  osm_reference: way/70810875
+  facilities: {has_toilets: true, has_showers: true}
 
 cocklebiddy-roadhouse:
   name: Cocklebiddy Roadhouse
