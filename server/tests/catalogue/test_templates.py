@@ -1,7 +1,10 @@
+import asyncio
+
 import pytest
 from pydantic import ValidationError
 
 from saltbush.catalogue.entries import load_entries
+from saltbush.catalogue.service import build_all_templates
 from saltbush.catalogue.templates import DayDefinition, load_template_definitions
 from saltbush.geo import State
 
@@ -60,3 +63,9 @@ async def test_sample_road_distances_are_within_15_percent_of_national(client, s
         for template_id, definition in DEFINITIONS.items()
     }
     assert sample_kms == pytest.approx(national_kms, rel=0.15)
+
+
+async def test_concurrent_calls_share_one_build(context, seeded_catalogue):
+    first, second = await asyncio.gather(build_all_templates(context), build_all_templates(context))
+
+    assert first is second

@@ -1,10 +1,15 @@
 """Builds itinerary templates from their definitions, the stored places and the routed legs."""
 
+import asyncio
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from itertools import islice
 
 from saltbush.catalogue.schemas import ItineraryTemplate
-from saltbush.catalogue.templates import DayDefinition, TemplateDefinition
+from saltbush.catalogue.templates import (
+    DayDefinition,
+    TemplateDefinition,
+    load_template_definitions,
+)
 from saltbush.context import AppContext
 from saltbush.places.models import Place
 from saltbush.places.schemas import PlaceRead
@@ -15,6 +20,8 @@ from saltbush.routing.schemas import Leg, RoadPreference
 from saltbush.routing.service import list_leg_points, route_legs
 
 ROAD_PREFERENCE = RoadPreference.ANY
+
+_running_builds: set[asyncio.Task[list[ItineraryTemplate]]] = set()
 
 
 async def fetch_places_by_slug(context: AppContext, slugs: Collection[str]) -> dict[str, PlaceRead]:
@@ -85,3 +92,13 @@ async def build_templates(
         build_template(template_id, definitions[template_id], stops, islice(legs, len(stops) - 1))
         for template_id, stops in stops_by_id.items()
     ]
+
+
+async def build_all_templates(context: AppContext) -> list[ItineraryTemplate]:
+    """Concurrent calls share one build, because on a cold leg cache each would route every leg."""
+    if not _running_builds:
+        build = asyncio.create_task(build_templates(context, load_template_definitions()))
+        build.add_done_callback(_running_builds.discard)
+        _running_builds.add(build)
+    [build] = _running_builds
+    return await asyncio.shield(build)
