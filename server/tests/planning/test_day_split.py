@@ -29,6 +29,10 @@ def test_better_camp_does_not_outweigh_the_limit():
     assert split_road([0, 400], {200: 0, 301: 9999}, day_count=2) == [[200], [400]]
 
 
+def test_better_camp_does_not_outweigh_doubling_back():
+    assert split_road([0, 200], {100: 0, 275: 600}, day_count=2) == [[100], [200]]
+
+
 def test_gap_between_camps_beyond_the_limit_gives_no_split():
     assert split_road([0, 500], {100: 0, 450: 0}, day_count=3) is None
 
@@ -39,8 +43,20 @@ def test_road_driven_both_ways_uses_a_camp_once():
     assert sorted(day[-1] for day in days[:-1]) == [180, 200]
 
 
+def test_camp_passed_twice_is_kept_for_the_pass_that_needs_it():
+    days = split_road([100, 400, 0], {290: 900, 380: 0}, day_count=3)
+
+    assert [day[-1] for day in days] == [380, 290, 0]
+
+
 def test_rest_day_fills_a_trip_with_too_few_camps():
     assert split_road([0, 400], {200: 0}, day_count=3) == [[200], [], [400]]
+
+
+def test_rest_days_are_shared_among_camps():
+    days = split_road([0, 600], {200: 90, 400: 0}, day_count=5)
+
+    assert days == [[200], [], [400], [], [600]]
 
 
 @given(st.sets(st.integers(1, 899), max_size=12), st.integers(1, 6))

@@ -1,15 +1,18 @@
 """Plans on what a fresh clone holds: the catalogue and the sample roads."""
 
+from itertools import product
+
 import pytest
 from sqlalchemy import select
 
 from benchmarks.plan_rules import list_stops, list_violations
 from saltbush.geo import State
 from saltbush.places.models import Place
+from saltbush.planning.errors import NoOvernightStopError, TooFewDaysError
 from saltbush.planning.schemas import PlanRequest
 from saltbush.planning.service import plan_trip
 
-APP_DEFAULT_FUEL_RANGE_KM = 595
+APP_DEFAULTS = {"fuel_range_km": 595, "max_daily_drive_min": 300}
 
 
 @pytest.fixture
@@ -22,7 +25,7 @@ def plan_valid_trip(context, seeded_catalogue):
     """Returns the plan's stop names, after checking that it has no violation or fuel gap."""
 
     async def plan_and_check(**fields):
-        request = PlanRequest(fuel_range_km=APP_DEFAULT_FUEL_RANGE_KM, **fields)
+        request = PlanRequest(**APP_DEFAULTS | fields)
         plan = await plan_trip(context, request)
         assert await list_violations(context, request, plan) == []
         assert [note for note in plan.notes if "no fuel" in note] == []
@@ -37,7 +40,7 @@ async def find_ids(session, name_pattern):
 
 @pytest.mark.parametrize(
     ("state", "day_count"),
-    [(state, 2) for state in State] + [(state, 7) for state in State if state is not State.ACT],
+    [pair for pair in product(State, (2, 4, 7)) if pair != (State.ACT, 7)],
 )
 async def test_every_state_has_a_full_plan(plan_valid_trip, state, day_count):
     names = await plan_valid_trip(day_count=day_count, states=[state])
@@ -82,3 +85,84 @@ async def test_fortnight_in_the_kimberley_stays_out_of_the_top_end(context, seed
     plan = await plan_trip(context, PlanRequest(day_count=14, region_id="kimberley"))
 
     assert max(stop.place.lng for stop in list_stops(plan)) < 131
+
+
+async def test_fortnight_in_the_kimberley_drives_the_gibb_river_road(plan_valid_trip):
+    names = await plan_valid_trip(day_count=14, region_id="kimberley")
+
+    assert sum(name.startswith("Gibb River Road") for name in names) == 5
+
+
+async def test_week_in_victoria_has_no_overnight_stop_in_melbourne(plan_valid_trip):
+    assert "Melbourne" not in await plan_valid_trip(day_count=7, states=[State.VIC])
+
+
+async def test_week_from_brisbane_has_no_very_short_day(context, seeded_catalogue, session):
+    [start_id] = await find_ids(session, "Brisbane")
+    request = PlanRequest(day_count=7, states=[State.QLD], start_place_id=start_id)
+
+    plan = await plan_trip(context, request)
+
+    assert min(day.duration_min for day in plan.days) > 60
+
+
+async def test_birdsville_track_fits_the_default_daily_limit(plan_valid_trip, session):
+    via_ids = await find_ids(session, "Birdsville Track%")
+
+    assert "Tippipila Creek Bush Camp" in await plan_valid_trip(day_count=3, via_place_ids=via_ids)
+
+
+async def test_french_line_refusal_names_the_last_camp(plan_valid_trip, session):
+    via_ids = await find_ids(session, "French Line%")
+
+    with pytest.raises(NoOvernightStopError) as refusal:
+        await plan_valid_trip(day_count=7, via_place_ids=via_ids)
+
+    assert "after Purni Bore" in refusal.value.message
+
+
+@pytest.mark.parametrize("names", [("Sydney", "Broken Hill"), ("Perth", "Cairns")], ids=str)
+async def test_advice_of_a_one_day_refusal_gives_a_plan(context, seeded_catalogue, session, names):
+    [start_id], [end_id] = [await find_ids(session, name) for name in names]
+    request = PlanRequest(day_count=1, start_place_id=start_id, end_place_id=end_id, **APP_DEFAULTS)
+    with pytest.raises(TooFewDaysError) as refusal:
+        await plan_trip(context, request)
+
+    request.day_count = refusal.value.required_day_count
+    request.max_daily_drive_min = refusal.value.required_daily_drive_min
+    plan = await plan_trip(context, request)
+
+    assert len(plan.days) == request.day_count
+
+
+@pytest.fixture
+def measure_unsealed_km(context, seeded_catalogue, fetch_legs):
+    """Returns the unsealed distance of a plan that prefers sealed roads."""
+
+    async def plan_and_measure(**fields):
+        plan = await plan_trip(context, PlanRequest(road_preference="preferSealed", **fields))
+        waypoints = [stop.waypoint.model_dump(by_alias=True) for stop in list_stops(plan)]
+        legs = await fetch_legs(*waypoints, road_preference="preferSealed")
+        return sum(leg["unsealedKm"] for leg in legs)
+
+    return plan_and_measure
+
+
+async def test_sealed_trip_to_coober_pedy_avoids_the_oodnadatta_track(measure_unsealed_km, session):
+    [start_id], [end_id] = [await find_ids(session, name) for name in ("Adelaide", "Coober Pedy")]
+
+    assert await measure_unsealed_km(day_count=7, start_place_id=start_id, end_place_id=end_id) < 20
+
+
+async def test_sealed_trip_has_no_focus_beyond_unsealed_roads(measure_unsealed_km):
+    assert await measure_unsealed_km(day_count=4, states=[State.WA]) < 20
+
+
+async def test_sealed_trip_keeps_the_stops_on_a_required_unsealed_road(plan_valid_trip, session):
+    [start_id], [end_id] = [await find_ids(session, name) for name in ("Marree", "William Creek")]
+
+    names = await plan_valid_trip(
+        day_count=2, start_place_id=start_id, end_place_id=end_id, road_preference="preferSealed"
+    )
+
+    assert {"Lake Eyre South Lookout", "Coward Springs Campground"} <= names

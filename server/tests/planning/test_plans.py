@@ -111,6 +111,12 @@ async def test_camp_for_walkers_is_not_chosen(post_plan, create_place):
     assert "Litoria Walkers Camp" not in list_values(await post_plan(2, "Westville", "Midville"))
 
 
+async def test_aboriginal_community_is_not_chosen(post_plan, create_place):
+    await create_place("Aboriginal Community", category="town", importance=100, **get_point(100))
+
+    assert "Aboriginal Community" not in list_values(await post_plan(2, "Westville", "Midville"))
+
+
 async def test_submission_is_not_offered_below_premium(post_plan, create_place):
     await create_place("Spot", "submission", category="other", importance=100, **get_point(25))
 
@@ -182,6 +188,12 @@ async def test_gap_between_camps_beyond_the_limit_says_what_limit_it_needs(post_
     response = await post_plan(9, "Camp 600", "Farville", maxDailyDriveMin=180)
 
     assert response.json()["message"].endswith("Allow 4.5 hours of driving a day.")
+
+
+async def test_refusal_names_both_the_days_and_the_limit_when_both_are_too_low(post_plan):
+    response = await post_plan(1, "Camp 600", "Farville", maxDailyDriveMin=180)
+
+    assert response.json()["message"].startswith("That trip needs 3 days at up to 4.5 hours")
 
 
 async def test_bass_strait_ferry_does_not_count_as_driving(post_plan):

@@ -18,15 +18,20 @@ from saltbush.planning.schemas import PlanRequest
 from saltbush.routing.schemas import RoadPreference
 
 TRACK_TOWN_RADIUS_KM = 400
-# OpenStreetMap often shows only by its name that a camp is for walkers or for private groups.
+# OpenStreetMap often shows only by its name that a camp is for walkers, private groups or an event.
 RESTRICTED_CAMP_NAME_PATTERN = (
     r"\m(walker|walk.in|hiker|hike.in|hiking|canoe|boat.access|scout|girl guide|school camp|youth"
-    r"|christian|conference|education|outdoor|volunteer|organiser|staff|workers|group camp)"
+    r"|christian|conference|education|outdoor|volunteer|organiser|staff|workers|group camp"
+    r"|camp.?fire|festival|bash\M)"
 )
 IS_RESTRICTED_CAMP = (
     (Place.category == Category.CAMPSITE)
     & (Place.source == PlaceSource.OPENSTREETMAP)
     & Place.name.regexp_match(RESTRICTED_CAMP_NAME_PATTERN, flags="i")
+)
+# Entering an Aboriginal community usually needs a permit or an invitation.
+IS_RESTRICTED_TOWN = (Place.category == Category.TOWN) & Place.name.regexp_match(
+    "community|outstation", flags="i"
 )
 
 
@@ -52,6 +57,10 @@ class PlanConstraints:
     @property
     def avoids_tracks(self) -> bool:
         return avoids_tracks(self.request)
+
+    @property
+    def avoids_unsealed(self) -> bool:
+        return self.avoids_tracks and self.request.road_preference is RoadPreference.PREFER_SEALED
 
     @property
     def sight_categories(self) -> set[Category]:
@@ -87,7 +96,8 @@ def avoids_tracks(request: PlanRequest) -> bool:
 
 
 def build_place_filter(request: PlanRequest, is_visible: Filter) -> Filter:
-    filters = [is_visible, ~IS_RESTRICTED_CAMP, Place.id.not_in(request.excluded_place_ids)]
+    is_restricted = IS_RESTRICTED_CAMP | IS_RESTRICTED_TOWN
+    filters = [is_visible, ~is_restricted, Place.id.not_in(request.excluded_place_ids)]
     if avoids_tracks(request):
         filters.append(~Place.facilities.contains(Facilities(requires_four_wheel_drive=True)))
     return and_(*filters)

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Callable, Sequence, Set
 from dataclasses import dataclass
+from itertools import compress
 
 import numpy as np
 import shapely
@@ -15,6 +16,7 @@ from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, Visit,
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import UnreachablePlaceError
 from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
+from saltbush.planning.outline import compute_drive_budget_min
 from saltbush.planning.scoring import score_overnight, score_sight
 from saltbush.routing.osrm import MAX_ROUTE_POINT_COUNT, FloatArray, OsrmClient
 from saltbush.routing.projection import LineMatch, match_to_line
@@ -30,6 +32,7 @@ MIN_WAYSIDE_IMPORTANCE = 32
 OVERNIGHT_INTERVALS_PER_DAY = 5
 WAYSIDE_INTERVALS_PER_DAY = 2
 MAX_INTERVAL_DAY_COUNT = 30
+MAX_EXTRA_OVERNIGHT_COUNT = 16
 OUTSIDE_STATES_PENALTY_MIN = 60
 
 
@@ -40,6 +43,13 @@ class Corridor:
     overnight_scores: dict[Visit, float]
     wayside_scores: dict[Visit, float]
     matrix: DriveMatrix
+
+    def remove_places(self, places: Set[Candidate]) -> "Corridor":
+        overnight_scores, wayside_scores = (
+            {visit: score for visit, score in scores.items() if visit.place not in places}
+            for scores in (self.overnight_scores, self.wayside_scores)
+        )
+        return Corridor(overnight_scores, wayside_scores, self.matrix)
 
 
 async def fetch_timed_line(
@@ -91,6 +101,13 @@ def select_along_line(
     return [*best_by_interval.values(), *others[:extra_count]]
 
 
+def select_beside_gaps(matches: Sequence[Match], length: float, min_gap: float) -> list[Candidate]:
+    """Returns the places on either side of each stretch of over `min_gap` that has none."""
+    ordered_matches = sorted(matches, key=lambda match: match.measure)
+    is_gap = np.diff([0, *(match.measure for match in ordered_matches), length]) > min_gap
+    return [match.item for match in compress(ordered_matches, is_gap[:-1] | is_gap[1:])]
+
+
 async def build_corridor(
     context: AppContext, constraints: PlanConstraints, tour: list[Visit], rejected: Set[Candidate]
 ) -> Corridor:
@@ -116,13 +133,17 @@ async def build_corridor(
     total_min = max(minutes[-1], 1)
     day_min = min(2 * total_min / request.day_count, request.max_daily_drive_min)
     day_min = max(day_min, total_min / MAX_INTERVAL_DAY_COUNT)
+    # An overlong day trip needs overnight stops too, to count the days that its refusal names.
+    has_nights = request.day_count > 1 or total_min > compute_drive_budget_min(request)
+    night_matches = [x for x in matches if has_nights and x.item.category in OVERNIGHT_CATEGORIES]
     overnights = await asyncio.to_thread(
         select_along_line,
-        [x for x in matches if x.item.category in OVERNIGHT_CATEGORIES and request.day_count > 1],
+        night_matches,
         score_night,
         day_min / OVERNIGHT_INTERVALS_PER_DAY,
-        extra_count=request.day_count + 2,
+        extra_count=min(request.day_count + 2, MAX_EXTRA_OVERNIGHT_COUNT),
     )
+    overnights += select_beside_gaps(night_matches, total_min, day_min / 2)
     waysides = await asyncio.to_thread(
         select_along_line,
         [x for x in matches if x.item.category not in OVERNIGHT_CATEGORIES],

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import cycle, islice, pairwise
 
 import numpy as np
 
@@ -19,6 +19,9 @@ IMBALANCE_SCALE_MIN = 90
 SHORT_DAY_DRIVE_MIN = 25
 SHORT_DAY_COST_MIN = 150
 REST_DAY_COST_MIN = 2000
+# Doubling back to a camp can even out the days, so a long detour costs more than its driving.
+LONG_DETOUR_MIN = 60
+LONG_DETOUR_COST_FACTOR = 3
 # A camp that the tour was routed through should be slept at.
 TOUR_CAMP_BONUS_MIN = 60
 
@@ -49,6 +52,10 @@ class DayGraph:
             is_in_reach = self.drive_min[:, index] <= limit_min
             day_counts[index] = day_counts[is_in_reach].min(initial=np.inf) + 1
         return day_counts
+
+    def find_last_reachable_index(self, limit_min: float) -> int:
+        """Returns the index of the furthest day end that days within `limit_min` reach."""
+        return int(np.flatnonzero(np.isfinite(self.count_days(limit_min)))[-1])
 
     def list_day_visits(self, origin: DayEnd, end: DayEnd) -> list[Visit]:
         visits = list(self.tour[origin.tour_index + 1 : end.tour_index + 1])
@@ -105,10 +112,12 @@ def build_day_costs(graph: DayGraph, day_count: int, limit_min: float) -> FloatA
     is_sight = [visit.place.category is not Category.CAMPSITE for visit in graph.tour[1:-1]]
     sight_counts = np.cumsum([0, *is_sight, 0])[[x.tour_index for x in graph.day_ends]]
     workload_min = graph.drive_min + STOP_WORKLOAD_MIN * (sight_counts - sight_counts[:, None])
+    detours_min = np.array([day_end.detour_min for day_end in graph.day_ends])
     costs: FloatArray = (
         graph.drive_min
         + (workload_min - workload_min[0, -1] / day_count) ** 2 / IMBALANCE_SCALE_MIN
         + SHORT_DAY_COST_MIN * (graph.drive_min < SHORT_DAY_DRIVE_MIN)
+        + LONG_DETOUR_COST_FACTOR * (detours_min - LONG_DETOUR_MIN).clip(min=0)
         - [day_end.score_min for day_end in graph.day_ends]
     )
     costs[graph.drive_min > limit_min] = np.inf
@@ -136,18 +145,37 @@ def find_cheapest_path(costs: FloatArray, edge_count: int) -> list[int] | None:
     return path[::-1]
 
 
+def find_repeated_indexes(graph: DayGraph, path: list[int]) -> list[int]:
+    """Returns the indexes of one overnight stop that `path` returns to, least detour first."""
+    indexes_by_visit: dict[Visit, list[int]] = {}
+    for index in sorted(set(path[1:-1]), key=lambda index: graph.day_ends[index].detour_min):
+        indexes_by_visit.setdefault(graph.day_ends[index].visit, []).append(index)
+    return next((indexes for indexes in indexes_by_visit.values() if len(indexes) > 1), [])
+
+
+def spread_rest_days(graph: DayGraph, path: list[int]) -> list[int]:
+    """Shares the repeated indexes of `path` among its overnight stops, the best first."""
+    indexes = sorted(set(path))
+    ranked_indexes = sorted(indexes[1:-1], key=lambda index: -graph.day_ends[index].score_min)
+    return sorted([*indexes, *islice(cycle(ranked_indexes), len(path) - len(indexes))])
+
+
 def split_into_days(graph: DayGraph, day_count: int, limit_min: float) -> list[list[Visit]] | None:
     """Returns each day's visits after the tour's start, or None if no split is within the limit.
 
     A day is empty, as a rest day, only when there are too few overnight stops to move on.
     """
     costs = build_day_costs(graph, day_count, limit_min)
-    while path := find_cheapest_path(costs, day_count):
-        # A road driven twice offers its camps twice. The position with the least detour stays.
-        indexes = sorted(set(path[1:-1]), key=lambda index: -graph.day_ends[index].detour_min)
-        kept_indexes = {graph.day_ends[index].visit: index for index in indexes}.values()
-        if len(kept_indexes) == len(indexes):
-            day_ends = [graph.day_ends[index] for index in path]
-            return [graph.list_day_visits(*pair) for pair in pairwise(day_ends)]
-        costs[:, [index for index in indexes if index not in kept_indexes]] = np.inf
-    return None
+    path = find_cheapest_path(costs, day_count)
+    # A road driven twice offers its camps twice. The least detour that leaves a path stays.
+    while path and (repeated_indexes := find_repeated_indexes(graph, path)):
+        for kept_index in repeated_indexes:
+            remaining_costs = costs.copy()
+            remaining_costs[:, [x for x in repeated_indexes if x != kept_index]] = np.inf
+            if path := find_cheapest_path(remaining_costs, day_count):
+                costs = remaining_costs
+                break
+    if path is None:
+        return None
+    day_ends = [graph.day_ends[index] for index in spread_rest_days(graph, path)]
+    return [graph.list_day_visits(*pair) for pair in pairwise(day_ends)]

@@ -16,8 +16,6 @@ from saltbush.routing.schemas import Leg
 
 # A fuel stop lengthens the route, which can make another one necessary.
 MAX_FUEL_PASS_COUNT = 3
-# Many campgrounds have a driveway that is mapped as a track.
-MAX_AVOIDED_TRACK_KM = 1.5
 
 
 @dataclass(frozen=True)
@@ -33,13 +31,12 @@ class Draft:
         longest_min = max(sum(day) for day in self.schedule.group_by_day(drives_min))
         return max(longest_min - self.constraints.request.max_daily_drive_min, 0)
 
-    def list_unsuitable_places(self) -> list[Candidate]:
-        """Returns the optional places that are reached by no road, or by an unwanted track."""
+    def list_unreachable_places(self) -> list[Candidate]:
+        """Returns an optional place at one end of each leg that has no road."""
         required_places = self.constraints.required_places
         places: list[Candidate] = []
         for (origin, visit), leg in zip(pairwise(self.schedule.visits), self.legs, strict=True):
-            has_track = self.constraints.avoids_tracks and leg.track_km > MAX_AVOIDED_TRACK_KM
-            if (leg.is_approximate or has_track) and origin.place not in places:
+            if leg.is_approximate and origin.place not in places:
                 places += [x.place for x in (visit, origin) if x.place not in required_places][:1]
         return places
 

@@ -14,13 +14,19 @@ class PlanError(ApiError):
 
 
 class TooFewDaysError(PlanError):
-    def __init__(self, required_day_count: int, max_daily_drive_min: int) -> None:
+    def __init__(
+        self, required_day_count: int, required_daily_drive_min: int, *, is_limit_raised: bool
+    ) -> None:
+        advice = "Add days or allow more driving."
+        if is_limit_raised:
+            advice = "Camps are far apart, so add days and allow that much driving."
         message = (
             f"That trip needs {required_day_count} days at up to "
-            f"{format_hours(max_daily_drive_min)} of driving a day. Add days or allow more driving."
+            f"{format_hours(required_daily_drive_min)} of driving a day. {advice}"
         )
         super().__init__("plan_needs_more_days", message)
         self.required_day_count = required_day_count
+        self.required_daily_drive_min = required_daily_drive_min
 
 
 class DailyLimitTooLowError(PlanError):
@@ -31,6 +37,16 @@ class DailyLimitTooLowError(PlanError):
         )
         super().__init__("plan_needs_longer_days", message)
         self.required_daily_drive_min = required_daily_drive_min
+
+
+class NoOvernightStopError(PlanError):
+    def __init__(self, origin_name: str, drive_min: float) -> None:
+        message = (
+            f"We know of no camp or town for about {format_hours(round(drive_min / 60) * 60)} of "
+            f"driving after {origin_name}. Plan a trip to there, then add the rest yourself, "
+            "with a dropped pin for each bush camp."
+        )
+        super().__init__("plan_has_no_overnight_stop", message)
 
 
 class UnreachablePlaceError(PlanError):

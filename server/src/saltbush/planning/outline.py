@@ -7,6 +7,7 @@ from random import Random
 import numpy as np
 
 from saltbush.context import AppContext
+from saltbush.geo import measure_distance_km
 from saltbush.places.filters import Filter
 from saltbush.places.models import Place
 from saltbush.places.spatial import build_radius_filter
@@ -15,6 +16,7 @@ from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import NoPlacesError
 from saltbush.planning.schemas import PlanRequest
 from saltbush.planning.scoring import score_sight
+from saltbush.planning.surfaces import has_sealed_access
 from saltbush.routing.osrm import FloatArray
 from saltbush.routing.projection import project_positions
 
@@ -23,6 +25,7 @@ FOCUS_POOL_SIZE = 300
 FOCUS_SHORTLIST_SIZE = 30
 MAX_FOCUS_SLACK_SHARE = 0.6
 CLUSTER_RADIUS_KM = 40
+MAX_FOCUS_DRAW_COUNT = 8
 
 
 def compute_drive_budget_min(request: PlanRequest) -> float:
@@ -74,7 +77,7 @@ class Outline:
         return replace(self, places=[*self.places[:index], place, *self.places[index:]])
 
 
-def choose_focus(outline: Outline, sights: Sequence[Candidate], random: Random) -> Candidate | None:
+def draw_focus(outline: Outline, sights: Sequence[Candidate], random: Random) -> Candidate | None:
     """Draws a sight within reach, favouring a famous one that has others around it."""
     request = outline.constraints.request
     scores = np.array([score_sight(sight, request) for sight in sights])
@@ -87,6 +90,19 @@ def choose_focus(outline: Outline, sights: Sequence[Candidate], random: Random) 
     if not shortlist:
         return None
     return random.choices([sights[index] for index in shortlist], weights[shortlist].tolist())[0]
+
+
+async def choose_focus(
+    context: AppContext, outline: Outline, sights: Sequence[Candidate], random: Random
+) -> Candidate | None:
+    """Draws again, elsewhere, while the focus lies beyond unsealed roads that the trip avoids."""
+    focus = draw_focus(outline, sights, random)
+    for _ in range(MAX_FOCUS_DRAW_COUNT if outline.constraints.avoids_unsealed else 0):
+        if focus is None or await has_sealed_access(context, focus):
+            break
+        sights = [x for x in sights if measure_distance_km(x, focus) > CLUSTER_RADIUS_KM]
+        focus = draw_focus(outline, sights, random) if sights else None
+    return focus
 
 
 async def fetch_focus_pool(context: AppContext, outline: Outline, area: Filter) -> list[Candidate]:
@@ -112,7 +128,7 @@ async def build_outline(context: AppContext, constraints: PlanConstraints) -> Ou
         sights = await fetch_focus_pool(context, outline, constraints.area_filter)
         if not sights:
             raise NoPlacesError
-        if focus := choose_focus(outline, sights, random):
+        if focus := await choose_focus(context, outline, sights, random):
             outline = outline.insert_place(focus)
         elif not touches_area:
             nearest_index = int(outline.measure_insertions_km(sights).min(axis=1).argmin())
@@ -122,6 +138,6 @@ async def build_outline(context: AppContext, constraints: PlanConstraints) -> Ou
     for state in random.sample(states, len(states)):
         if all(place.state != state for place in outline.places):
             sights = await fetch_focus_pool(context, outline, Place.state == state)
-            if focus := choose_focus(outline, sights, random):
+            if focus := await choose_focus(context, outline, sights, random):
                 outline = outline.insert_place(focus)
     return outline

@@ -1,25 +1,20 @@
 """Fits a tour into the requested days, dropping and adding optional stops as the days allow."""
 
-import math
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
-from itertools import count, pairwise
+from itertools import pairwise
 
-import numpy as np
-
-from saltbush.errors import ApiError
 from saltbush.geo import measure_distance_km
 from saltbush.places.schemas import Category
 from saltbush.planning.candidates import Candidate, Visit
 from saltbush.planning.corridor import Corridor
 from saltbush.planning.day_split import DayGraph, build_day_graph, split_into_days
-from saltbush.planning.errors import DailyLimitTooLowError, NoPlacesError, TooFewDaysError
 from saltbush.planning.matrix import DriveMatrix
+from saltbush.planning.refusals import explain_failure
 from saltbush.planning.schemas import PlanRequest
+from saltbush.planning.scoring import is_metropolitan
 
-# The share of the daily limit that a long drive averages, as camps are never ideally spaced.
-TYPICAL_DAILY_LIMIT_SHARE = 0.85
-DAILY_LIMIT_STEP_MIN = 30
+MAX_ISOLATION_CANDIDATE_COUNT = 5
 MAX_BACKTRACKING_MIN = 20
 MAX_BACKTRACKING_SHARE = 0.07
 MAX_IDLE_DAY_KM = 10
@@ -55,31 +50,42 @@ class Schedule:
             index += len(day)
 
 
-def explain_failure(graph: DayGraph, request: PlanRequest, margin_min: float) -> ApiError:
-    """Returns the refusal for a tour of required places that cannot be split."""
-    daily_limit_min = request.max_daily_drive_min
-    day_count = graph.count_days(daily_limit_min - margin_min)[-1]
-    if day_count <= request.day_count:
-        return NoPlacesError()
-    if math.isinf(day_count):
-        day_count = graph.drive_min[0, -1] / (TYPICAL_DAILY_LIMIT_SHARE * daily_limit_min)
-    if day_count > request.day_count:
-        return TooFewDaysError(math.ceil(day_count), daily_limit_min)
-    limits_min = count(DAILY_LIMIT_STEP_MIN, DAILY_LIMIT_STEP_MIN)
-    return DailyLimitTooLowError(
-        next(x for x in limits_min if graph.count_days(x - margin_min)[-1] <= request.day_count)
-    )
+def find_last_reachable_tour_index(graph: DayGraph, limit_min: float) -> int:
+    return graph.day_ends[graph.find_last_reachable_index(limit_min)].tour_index
+
+
+def is_connected(graph: DayGraph, limit_min: float) -> bool:
+    return find_last_reachable_tour_index(graph, limit_min) == len(graph.tour) - 1
+
+
+def build_rural_day_graph(tour: list[Visit], corridor: Corridor, limit_min: float) -> DayGraph:
+    """Omits the cities that `tour` only passes through, unless a stretch has no other stop."""
+    scores = corridor.overnight_scores
+    rural_scores = {x: scores[x] for x in scores if not is_metropolitan(x.place) or x in tour}
+    graph = build_day_graph(tour, rural_scores, corridor.matrix)
+    if len(rural_scores) == len(scores) or is_connected(graph, limit_min):
+        return graph
+    return build_day_graph(tour, scores, corridor.matrix)
 
 
 def find_isolated_visit(
-    graph: DayGraph, optional: Sequence[Visit], limit_min: float
-) -> Visit | None:
-    """Returns the optional visit nearest to a stretch that no number of days can cover."""
-    is_reachable = np.isfinite(graph.count_days(limit_min))
-    if is_reachable[-1]:
-        return None
-    blocked_index = graph.day_ends[np.flatnonzero(is_reachable)[-1]].tour_index + 1
-    return min(optional, key=lambda visit: abs(graph.tour.index(visit) - blocked_index))
+    graph: DayGraph, optional: Sequence[Visit], corridor: Corridor, limit_min: float
+) -> Visit:
+    """Returns the optional visit that causes a stretch that no number of days can cover.
+
+    It can precede the stretch: a camp at a dead end may be a day's drive in, but more to get out.
+    """
+    tour = list(graph.tour)
+    blocked_index = find_last_reachable_tour_index(graph, limit_min) + 1
+    indexes = sorted(map(tour.index, optional), key=lambda index: abs(index - blocked_index))
+
+    def is_cause(index: int) -> bool:
+        shorter_tour = tour[:index] + tour[index + 1 :]
+        shorter_graph = build_day_graph(shorter_tour, corridor.overnight_scores, corridor.matrix)
+        reached_index = find_last_reachable_tour_index(shorter_graph, limit_min)
+        return reached_index + (reached_index >= index) >= blocked_index
+
+    return tour[next(filter(is_cause, indexes[:MAX_ISOLATION_CANDIDATE_COUNT]), indexes[0])]
 
 
 def find_least_valuable_visit(
@@ -156,8 +162,10 @@ def build_schedule(
     limit_min = request.max_daily_drive_min - margin_min
     isolated_places: list[Candidate] = []
     while True:
-        graph = build_day_graph(tour, corridor.overnight_scores, corridor.matrix)
-        optional = [visit for visit in tour[1:-1] if visit.place in sight_scores]
+        if optional := [visit for visit in tour[1:-1] if visit.place in sight_scores]:
+            graph = build_rural_day_graph(tour, corridor, limit_min)
+        else:
+            graph = build_day_graph(tour, corridor.overnight_scores, corridor.matrix)
         if days := split_into_days(graph, request.day_count, limit_min):
             schedule = Schedule(tour[0], days, isolated_places)
             misplaced = list_misplaced_visits(schedule, optional, corridor.matrix)
@@ -167,8 +175,8 @@ def build_schedule(
             dropped = find_least_valuable_visit(tour, misplaced, sight_scores, corridor)
         elif not optional:
             raise explain_failure(graph, request, margin_min)
-        elif isolated_visit := find_isolated_visit(graph, optional, limit_min):
-            dropped = isolated_visit
+        elif not is_connected(graph, limit_min):
+            dropped = find_isolated_visit(graph, optional, corridor, limit_min)
             isolated_places.append(dropped.place)
         else:
             dropped = find_least_valuable_visit(tour, optional, sight_scores, corridor)

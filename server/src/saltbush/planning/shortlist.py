@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -20,6 +20,7 @@ from saltbush.planning.scoring import score_sight
 from saltbush.routing.projection import project_positions
 
 SIGHT_POOL_SIZE = 1200
+MAX_SIGHT_COUNT = 85
 GOOD_SIGHT_IMPORTANCE = 40
 OUTSIDE_AREA_FACTOR = 0.25
 REGION_MARGIN_KM_PER_DAY = 10
@@ -41,6 +42,15 @@ class Shortlist:
 
     sight_scores: dict[Candidate, float]
     gateways: list[Candidate]
+
+    def remove_sights(self, places: Container[Candidate]) -> "Shortlist":
+        scores = {place: score for place, score in self.sight_scores.items() if place not in places}
+        return Shortlist(scores, self.gateways)
+
+    def remove_places(self, places: Container[Candidate]) -> "Shortlist":
+        """Removes sights and gateways, but keeps the gateways if none would remain."""
+        gateways = [place for place in self.gateways if place not in places]
+        return Shortlist(self.remove_sights(places).sight_scores, gateways or self.gateways)
 
 
 def get_outside_area_factor(constraints: PlanConstraints, sights: Sequence[Candidate]) -> float:
@@ -91,7 +101,7 @@ def select_sights(
     line = shapely.LineString(project_positions([outline.places[0], *outline.places]))
     offsets_km = shapely.distance(line, shapely.points(project_positions(sights)))
     weights = np.array([scores[x] for x in sights]) * np.exp(-((offsets_km / spread_km) ** 2))
-    count = 22 + 3 * outline.constraints.request.day_count
+    count = min(22 + 3 * outline.constraints.request.day_count, MAX_SIGHT_COUNT)
     indexes = np.argsort(-weights, kind="stable")[:count].tolist()
     return {sights[index]: scores[sights[index]] for index in indexes if weights[index] > 0}
 

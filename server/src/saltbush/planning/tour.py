@@ -129,6 +129,15 @@ def build_required_graph(
     return TourGraph(matrix, starts, ends, matrix.list_reachable_visits(constraints.vias))
 
 
+def choose_required_tour(
+    constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
+) -> list[Visit]:
+    """Returns the quickest tour with no sights."""
+    graph = build_required_graph(constraints, shortlist, matrix)
+    problem = graph.build_problem(dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN))
+    return graph.build_tour(solve_path(problem))
+
+
 def compute_prizes(
     shortlist: Shortlist, matrix: DriveMatrix, request: PlanRequest
 ) -> dict[Candidate, float]:
