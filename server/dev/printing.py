@@ -7,19 +7,19 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from fastapi import APIRouter, Response
-from pydantic import Field
 
 from saltbush.errors import ApiError
 from saltbush.schemas import ApiModel
 
-MAX_HTML_LENGTH = 100_000_000
+# A long itinerary's HTML exceeds the API's request size limit.
+MAX_PRINT_REQUEST_BYTES = 100_000_000
 PRINT_TIMEOUT_S = 300
 
-router = APIRouter(prefix="/dev")
+router = APIRouter(prefix="/dev", max_body_size=MAX_PRINT_REQUEST_BYTES)
 
 
 class PdfCreate(ApiModel):
-    html: str = Field(max_length=MAX_HTML_LENGTH)
+    html: str
 
 
 def find_chromium() -> str:

@@ -2,7 +2,8 @@ from pathlib import Path
 
 import pytest
 
-from dev.printing import PdfCreate, build_print_command, create_pdf
+from dev.printing import PdfCreate, build_print_command, create_pdf, router
+from saltbush.api import MAX_REQUEST_BYTES
 from saltbush.errors import ApiError
 
 
@@ -26,3 +27,11 @@ def test_sandbox_is_disabled_only_for_root(monkeypatch, user_id, is_sandbox_disa
     command = build_print_command(Path("/in.html"), Path("/out.pdf"), Path("/profile"))
 
     assert ("--no-sandbox" in command) == is_sandbox_disabled
+
+
+async def test_html_above_the_api_request_limit_is_printed(app, client):
+    app.include_router(router)
+
+    response = await client.post("/dev/pdfs", json={"html": " " * (MAX_REQUEST_BYTES + 1)})
+
+    assert response.status_code == 200
