@@ -9,12 +9,10 @@ jest.mock('expo-image-picker', () => ({
 
 it('describes a photo in the form that React Native uploads', async () => {
   const uri = 'file:///cache/photo.png';
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, mimeType: 'image/png', width: 4, height: 3 }],
-    });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, mimeType: 'image/png', width: 4, height: 3 }],
+  });
 
   const photos = await photoPickerAdapters.pickPhotos(4);
 
