@@ -106,6 +106,12 @@ async def test_week_from_brisbane_has_no_very_short_day(context, seeded_catalogu
     assert min(day.duration_min for day in plan.days) > 60
 
 
+async def test_town_with_no_camp_nearby_gives_a_two_day_plan(plan_valid_trip, session):
+    via_ids = await find_ids(session, "Carnarvon")
+
+    assert "Coral Bay" in await plan_valid_trip(day_count=2, via_place_ids=via_ids)
+
+
 async def test_birdsville_track_fits_the_default_daily_limit(plan_valid_trip, session):
     via_ids = await find_ids(session, "Birdsville Track%")
 

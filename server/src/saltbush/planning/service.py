@@ -118,10 +118,15 @@ async def search_draft(context: AppContext, constraints: PlanConstraints) -> Dra
         except PlanError as error:
             # The overnight stops were collected along the sights' roads, not the direct ones.
             sights = {visit.place for visit in tour[1:-1]} & shortlist.sight_scores.keys()
-            if not sights:
+            if sights:
+                removed = sights if may_improve else shortlist.sight_scores
+                shortlist = shortlist.remove_sights(removed)
+            elif isinstance(error, NoPlacesError) and not constraints.end and tour[0] != tour[-1]:
+                # With no overnight stop between two towns, a return trip makes the second one.
+                tour, needs_new_tour = [*tour, tour[0]], False
+            else:
                 refusal = error
                 break
-            shortlist = shortlist.remove_sights(sights if may_improve else shortlist.sight_scores)
             continue
 
         attempts.append(Attempt(shortlist, tour, corridor, schedule))
