@@ -1,6 +1,8 @@
 """Translates a search query into SQL conditions."""
 
+from collections import Counter
 from collections.abc import Sequence
+from itertools import chain
 
 from sqlalchemy import ColumnElement, cast, false
 from sqlalchemy.dialects.postgresql import TSQUERY
@@ -63,12 +65,15 @@ def list_tsquery_terms(phrase: str) -> list[str]:
 def format_tsquery(alternatives: Sequence[list[str]]) -> str:
     """Requires every term of one of `alternatives`.
 
-    The index is scanned once per occurrence of a term, so terms that all share are written once.
+    The index is scanned once per occurrence of a term, so shared terms are factored out.
     """
-    shared_terms = set(alternatives[0]).intersection(*alternatives)
-    remainders = [" & ".join(sorted(set(terms) - shared_terms)) for terms in alternatives]
-    choice = [f"({' | '.join(remainders)})"] if all(remainders) else []
-    return " & ".join([*choice, *sorted(shared_terms)])
+    branches = []
+    while alternatives:
+        [(term, _)] = Counter(chain.from_iterable(alternatives)).most_common(1)
+        remainders = [[x for x in terms if x != term] for terms in alternatives if term in terms]
+        branches.append(f"{term} & ({format_tsquery(remainders)})" if all(remainders) else term)
+        alternatives = [terms for terms in alternatives if term not in terms]
+    return " | ".join(branches)
 
 
 def build_rank_filters(phrases: Sequence[str]) -> list[Filter]:

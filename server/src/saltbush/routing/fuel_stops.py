@@ -41,10 +41,25 @@ class FuelPlace(NamedTuple):
     has_diesel: bool | None
 
 
+SELECT_FUEL_PLACES = select(
+    Place.id,
+    Place.name,
+    Place.category,
+    Place.state,
+    Place.lat,
+    Place.lng,
+    Place.time_zone,
+    Place.landscape,
+    Place.facilities["has_diesel"].as_boolean(),
+).where(IS_PUBLIC_FUEL)
+SELECT_FUEL_CHECKSUM = select(
+    func.bit_xor(func.uuid_hash_extended(Place.id, func.hashfloat8(Place.lat + Place.lng)))
+).where(IS_PUBLIC_FUEL)
+
+
 async def fetch_fuel_checksum(session: AsyncSession) -> int:
     """Returns a number that changes when a place that sells fuel is added, moved or removed."""
-    row_hash = func.uuid_hash_extended(Place.id, func.hashfloat8(Place.lat + Place.lng))
-    return int(await session.scalar(select(func.bit_xor(row_hash)).where(IS_PUBLIC_FUEL)) or 0)
+    return int(await session.scalar(SELECT_FUEL_CHECKSUM) or 0)
 
 
 async def fetch_fuel_places(session: AsyncSession, paths: Sequence[RoadPath]) -> list[FuelPlace]:
@@ -53,19 +68,7 @@ async def fetch_fuel_places(session: AsyncSession, paths: Sequence[RoadPath]) ->
     for points in (join_points(path.sections) for path in paths if path.sections):
         (west, south), (east, north) = points.min(axis=0).tolist(), points.max(axis=0).tolist()
         bounds_filters.append(build_bounds_filter(west, south, east, north, MAX_OFFSET_KM))
-    rows = await session.execute(
-        select(
-            Place.id,
-            Place.name,
-            Place.category,
-            Place.state,
-            Place.lat,
-            Place.lng,
-            Place.time_zone,
-            Place.landscape,
-            Place.facilities["has_diesel"].as_boolean(),
-        ).where(IS_PUBLIC_FUEL, or_(false(), *bounds_filters))
-    )
+    rows = await session.execute(SELECT_FUEL_PLACES.where(or_(false(), *bounds_filters)))
     return [FuelPlace(*row) for row in rows]
 
 
