@@ -1,5 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -20,6 +22,7 @@ import { SheetHandle, SheetHandleContext } from './SheetHandle';
 
 const SNAP_POINTS = ['collapsed', 'half', 'expanded'] as const;
 const HALF_HEIGHT_FRACTION = 0.52;
+const REALIGN_DELAY_MS = 100;
 const HEADER_GAP = 10;
 const SHEET_RADIUS = 24;
 
@@ -94,9 +97,19 @@ export function MapSheet({
   }));
 
   function snapTo(target: SheetSnapPoint): void {
-    sheetRef.current?.snapToIndex(SNAP_POINTS.indexOf(target));
+    const index = SNAP_POINTS.indexOf(target);
+    handleIndexChange(index);
+    sheetRef.current?.snapToIndex(index);
   }
   useImperativeHandle(ref, () => ({ snapTo }));
+
+  // BottomSheet can settle at a stale height when its snap points change during an animation.
+  const [settledIndex, setSettledIndex] = useState<number>();
+  const realignSheet = useEffectEvent(() => snapTo(snapPoint));
+  useEffect(() => {
+    const timer = setTimeout(() => realignSheet(), REALIGN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [snapHeights, settledIndex]);
 
   function handleIndexChange(index: number): void {
     const target = SNAP_POINTS[index];
@@ -177,7 +190,10 @@ export function MapSheet({
             },
           ]}
           onAnimate={(_, index) => handleIndexChange(index)}
-          onChange={handleIndexChange}
+          onChange={(index) => {
+            handleIndexChange(index);
+            setSettledIndex(index);
+          }}
         >
           <Animated.View style={contentStyle}>{children}</Animated.View>
         </BottomSheet>
