@@ -16,6 +16,7 @@ GENERIC_NAME = re.compile(
     r"((free|bush|dispersed|wild) )?camp(ing)? ?(site|ground|area|spot|reserve)?( \d+)?|\d*"
     r"|caravan park|rest area|picnic area|lookout|views?|viewing platform|swimming hole|beach"
     r"|waterfall|ruins?|fuel|(petrol|service) station|roadhouse|ampol|bp|caltex|mobil|shell|united"
+    r"|diesel|petrol"
 )
 
 
