@@ -217,3 +217,11 @@ async def test_the_rating_sort_pages_from_the_best_rated(create_place, search, s
     cursor = (await search(sort="rating", limit=1))["nextCursor"]
 
     assert await search_names(sort="rating", cursor=cursor) == ["Good", "Unrated"]
+
+
+async def test_correction_to_a_stop_word_and_a_short_prefix_is_ignored(client, create_place):
+    await create_place("Ampol Gloucester", category="fuel")
+
+    response = await client.get("/places", params={"q": "innam"})
+
+    assert response.json()["items"] == []

@@ -10,6 +10,8 @@ from saltbush.places.names import STOP_WORDS
 
 # One edit turns a shorter phrase into almost anything, and a longer one is not a place name.
 CORRECTABLE_LENGTHS = range(4, 61)
+# Stop words are not searched, so "innam" corrected to "in am" would match every "Ampol".
+MIN_SEARCHED_WORD_LENGTH = 3
 
 SELECT_FIRST_TERMS = text("""
     SELECT word, term
@@ -66,6 +68,7 @@ async def find_corrections(
             " ".join(words)
             for words in edits
             if words[-1] in terms
+            and any(len(word) >= MIN_SEARCHED_WORD_LENGTH for word in set(words) - STOP_WORDS)
             and all(terms.get(word) == word for word in set(words[:-1]) - STOP_WORDS)
         }
     )
