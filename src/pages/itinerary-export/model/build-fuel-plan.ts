@@ -43,7 +43,7 @@ function buildGap(gap: FuelGap, stops: TimelineStop[], options: GapOptions): Exp
     );
     return { kind, name: shortenPlaceName(stop.name), detailText, distanceFromStartKm };
   }
-  const endKm = gap.startKm + gap.distanceKm;
+  const { endKm } = gap;
   const overnightStops = stops.filter(
     (entry) =>
       entry.isOvernight && entry.stop !== gap.to && entry.distanceFromStartKm > gap.startKm,

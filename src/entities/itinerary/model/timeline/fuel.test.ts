@@ -45,6 +45,12 @@ it.each([
   );
 });
 
+it('excludes a ferry from the distance of a gap', () => {
+  const { gaps } = assessFuel(A_TO_B, { B: { distanceKm: 740, ferryKm: 435 } });
+
+  expect(gaps).toMatchObject([{ startKm: 0, endKm: 740, distanceKm: 305 }]);
+});
+
 it('measures gaps across days, between the stops that sell fuel', () => {
   const itinerary = buildItinerary([
     ['A', 'B'],

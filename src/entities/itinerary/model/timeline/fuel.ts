@@ -31,11 +31,15 @@ type FuelPoint = {
 
 type FuelOptions = { usableRangeKm: number; units: Units };
 
+function getDrivenKm({ distanceKm, ferryKm }: RoadDistances): number {
+  return distanceKm - ferryKm;
+}
+
 /** Returns the sealed distance that uses the same fuel. A straight line counts as sealed. */
 function computeEquivalentKm(distances: RoadDistances): number {
-  const { distanceKm, ferryKm, unsealedKm, unrecordedKm, trackKm } = distances;
+  const { unsealedKm, unrecordedKm, trackKm } = distances;
   const unsealedExtraKm = (UNSEALED_FUEL_FACTOR - 1) * (unsealedKm + unrecordedKm);
-  return distanceKm - ferryKm + unsealedExtraKm + TRACK_EXTRA_FUEL_FACTOR * trackKm;
+  return getDrivenKm(distances) + unsealedExtraKm + TRACK_EXTRA_FUEL_FACTOR * trackKm;
 }
 
 function splitAtFills(allStops: TimelineStop[]): FuelSection[] {
@@ -65,13 +69,13 @@ function listFuelPoints({ from, to, stops }: FuelSection): [FuelPoint, ...FuelPo
     for (const fuelStop of nextStop.leg.fuelStops) {
       points.push({
         name: fuelStop.name,
-        distanceKm: distanceKm + fuelStop.fromStart.distanceKm,
+        distanceKm: distanceKm + getDrivenKm(fuelStop.fromStart),
         equivalentKm: equivalentKm + computeEquivalentKm(fuelStop.fromStart),
         nextStop,
         fuelStop,
       });
     }
-    distanceKm += nextStop.leg.distanceKm;
+    distanceKm += getDrivenKm(nextStop.leg);
     equivalentKm += computeEquivalentKm(nextStop.leg);
   }
   const end = { name: to.stop.name, distanceKm, equivalentKm, nextStop: to };
@@ -157,11 +161,13 @@ function assessSection(
   options: FuelOptions,
 ): { gap: FuelGap; warnings: RouteWarning[] } {
   const totals = sumLegs(section.stops.map(({ leg }) => leg));
-  const { distanceKm, isApproximate } = totals;
+  const { isApproximate } = totals;
+  const distanceKm = getDrivenKm(totals);
   const gap: FuelGap = {
     from: section.from.stop,
     to: section.to.stop,
-    startKm: Math.max(0, section.to.distanceFromStartKm - distanceKm),
+    startKm: Math.max(0, section.to.distanceFromStartKm - totals.distanceKm),
+    endKm: section.to.distanceFromStartKm,
     distanceKm,
     equivalentKm: computeEquivalentKm(totals),
     isApproximate,

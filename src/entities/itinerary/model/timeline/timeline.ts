@@ -52,8 +52,10 @@ export type RouteWarning = {
 export type FuelGap = {
   from: Stop;
   to: Stop;
-  /** The distance from the start of the trip to `from`. */
+  /** The distances from the start of the trip to `from` and `to`. */
   startKm: number;
+  endKm: number;
+  /** Excludes ferries. */
   distanceKm: number;
   /** The sealed distance that uses the same fuel. */
   equivalentKm: number;
