@@ -5,7 +5,7 @@ export {
   shortenStopName,
 } from './lib/describe-stop';
 export { findFuelStop } from './lib/find-fuel-stop';
-export { summariseSurface } from './lib/summarise-surface';
+export { formatUnsealedRange, summariseSurface } from './lib/summarise-surface';
 export { getNight, type Night } from './model/night';
 export { getStopDetails, type StopDetails } from './model/stop-details';
 export { useRouteOverlay } from './model/use-route-overlay';

@@ -156,6 +156,7 @@ async def build_proposal_reply(
         **dict(plan) | {"notes": notes[:MAX_NOTE_COUNT]},
         settings=settings,
         unsealed_km=round(unsealed_km, 2),
+        unrecorded_km=round(sum(leg.unrecorded_km for leg in legs), 2),
     )
     is_new_trip = turn.intent.kind is IntentKind.PLAN
     reply = join_sentences(

@@ -34,6 +34,7 @@ class ProposalSettings(ApiModel):
 class Proposal(Plan):
     settings: ProposalSettings
     unsealed_km: float
+    unrecorded_km: float
 
 
 class CurrentPlace(ApiModel):

@@ -13,7 +13,15 @@ let requestBodies;
 
 function buildProposal(seed) {
   const settings = { request: { dayCount: 1, seed } };
-  return { title: 'Trip', days: [], notes: [], roadPreference: 'any', unsealedKm: 0, settings };
+  return {
+    title: 'Trip',
+    days: [],
+    notes: [],
+    roadPreference: 'any',
+    unsealedKm: 0,
+    unrecordedKm: 0,
+    settings,
+  };
 }
 
 function renderConversation(userId = 'first-user') {

@@ -6,18 +6,20 @@ import type { PlanDay, Proposal } from '@/shared/api';
 import { formatCount, formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Badge, Button, Card, CoverArt, Notice, Text } from '@/shared/ui';
+import { formatUnsealedRange } from '@/widgets/route-overview';
 
 const COLLAPSED_DAY_COUNT = 3;
 
 type ProposalCardProps = { proposal: Proposal; onAccept: () => void; onRevise: () => void };
 
-function formatProposalTotals({ days, unsealedKm }: Proposal, units: Units): string {
+function formatProposalTotals(proposal: Proposal, units: Units): string {
+  const { days, unsealedKm, unrecordedKm } = proposal;
   const distanceKm = days.reduce((sum, day) => sum + day.distanceKm, 0);
   const durationMin = days.reduce((sum, day) => sum + day.durationMin, 0);
   return joinDetails(
     formatDistance(distanceKm, units),
     formatDuration(durationMin),
-    unsealedKm >= 1 && `${formatDistance(unsealedKm, units)} unsealed`,
+    unsealedKm + unrecordedKm >= 1 && `${formatUnsealedRange(proposal, units)} unsealed`,
   );
 }
 

@@ -3,7 +3,7 @@ import { formatDistance, type Units } from '@/shared/lib';
 
 /** Returns "57 km", or "57–125 km" when up to 68 km more has no recorded surface. */
 export function formatUnsealedRange(
-  { unsealedKm, unrecordedKm }: RouteTotals,
+  { unsealedKm, unrecordedKm }: Pick<RouteTotals, 'unsealedKm' | 'unrecordedKm'>,
   units: Units,
 ): string {
   const lowerBound = formatDistance(unsealedKm, units);
