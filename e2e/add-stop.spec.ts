@@ -54,7 +54,7 @@ test('an added track is driven from end to end', async ({ page }) => {
   await getButton(page, 'Add stop').tap();
   await pickPlace(page, 'Barrington Trail');
 
-  await expect(getButton(page, /^Drive to Barrington Trail/)).toContainText(/1\d km 4WD/);
+  await expect(getButton(page, /^Drive to Barrington Trail/)).toContainText(/1\d\skm 4WD/);
 });
 
 test('reversing a track reroutes its leg', async ({ page }) => {

@@ -23,11 +23,11 @@ test('a new leg is approximate offline and is routed on reconnection', async ({
 }) => {
   await dragStop(page, C, getStopCard(page, A));
   const newLeg = getButton(page, new RegExp(`^Drive to ${A}`));
-  await expect(newLeg).toHaveText(/approx\. \d+ km.*Straight line/);
+  await expect(newLeg).toHaveText(/approx\. \d+\skm.*Straight line/);
 
   await context.setOffline(false);
 
-  await expect(newLeg).toHaveText(/\d+ km · \d+ h/);
+  await expect(newLeg).toHaveText(/\d+\skm · \d+\sh/);
 });
 
 test('undo restores routed legs offline', async ({ page }) => {
@@ -37,7 +37,7 @@ test('undo restores routed legs offline', async ({ page }) => {
 
   await getButton(page, 'Undo last change').tap();
 
-  await expect(getRouteSummary(page)).toHaveText(/^\d+ km · \d+ h/);
+  await expect(getRouteSummary(page)).toHaveText(/^\d+\skm · \d+\sh/);
 });
 
 test('a day and a custom location are added offline', async ({ page }) => {

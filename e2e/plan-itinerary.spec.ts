@@ -41,5 +41,5 @@ test('an infeasible request reports the required day count', async ({ page }) =>
 
   await page.getByRole('button', { name: 'Lay out my trip' }).click();
 
-  await expect(page.getByRole('alert')).toContainText(/\d\d days/);
+  await expect(page.getByRole('alert')).toContainText(/\d\d\sdays/);
 });

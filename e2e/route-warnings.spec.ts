@@ -45,7 +45,7 @@ test('the fuel plan adds the fuel stop that the range needs', async ({ page }) =
 test('an arrival in another time zone shows the change', async ({ page }) => {
   await openEditor(page, { days: [['Wilcannia', 'Broken Hill']], startDate: '2027-01-15' });
 
-  await expect(getStopCard(page, 'Broken Hill')).toHaveText(/am ACDT.*Clocks go back 30 min/);
+  await expect(getStopCard(page, 'Broken Hill')).toHaveText(/am ACDT.*Clocks go back 30\smin/);
 });
 
 test('the leg sheet lists surfaces and main roads', async ({ page }) => {
@@ -53,5 +53,7 @@ test('the leg sheet lists surfaces and main roads', async ({ page }) => {
 
   await getButton(page, /^Drive to Polblue/).tap();
 
-  await expect(page.getByRole('dialog')).toHaveText(/Unsealed \d+ km.*Main roads.*Barrington Tops/);
+  await expect(page.getByRole('dialog')).toHaveText(
+    /Unsealed \d+\skm.*Main roads.*Barrington Tops/,
+  );
 });

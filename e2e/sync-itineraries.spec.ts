@@ -35,11 +35,11 @@ async function openSyncedItinerary(page: Page) {
 test('an edit appears on a second phone without a relaunch', async ({ page, secondPage }) => {
   const { account } = await openSyncedItinerary(page);
   await openApp(secondPage, { account, path: '/trips' });
-  await expect(secondPage.getByText(/^1 day ·/)).toBeVisible();
+  await expect(secondPage.getByText(/^1\sday ·/)).toBeVisible();
 
   await addDay(page, 2);
 
-  await expect(secondPage.getByText(/^2 days ·/)).toBeVisible();
+  await expect(secondPage.getByText(/^2\sdays ·/)).toBeVisible();
 });
 
 test('a saved trip stays routed and editable after a relaunch offline', async ({ page }) => {

@@ -8,5 +8,6 @@ export {
   type Units,
 } from './format';
 export { getUsableRangeKm } from './fuel-range';
+export { insertNonBreakingSpaces } from './line-breaks';
 export { toggleItem } from './toggle-item';
 export { useDebouncedValue } from './use-debounced-value';

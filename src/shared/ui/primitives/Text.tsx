@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { insertNonBreakingSpaces } from '@/shared/lib';
 import { FONT_FAMILIES, TYPOGRAPHY, type ColorName } from '@/shared/theme';
 
 import { useTheme } from '../theme/use-theme';
@@ -17,6 +18,7 @@ export function Text({
   color = 'text',
   weight,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -30,6 +32,10 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? insertNonBreakingSpaces(child) : child,
+      )}
+    </NativeText>
   );
 }
