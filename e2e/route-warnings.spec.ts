@@ -18,7 +18,7 @@ test('the fix of a late arrival moves the departure earlier', async ({ page }) =
 
   await getButton(page, 'Leave earlier').tap();
 
-  await expect(getStopCard(page, 'Gloucester')).toContainText(/Leave [67]:\d\d am/);
+  await expect(getStopCard(page, 'Gloucester')).toContainText(/Leave [67]:\d\d\sam/);
   await expect(getStopList(page)).not.toContainText('sunset');
 });
 

@@ -26,7 +26,7 @@ test('acceptance check 7: offline after a relaunch, cached weather shows with it
   await weatherCard.waitFor();
   await context.setOffline(true);
 
-  await expect(weatherCard).toContainText(/Offline · last updated Sat 9 Jan, 9:3\d am/);
+  await expect(weatherCard).toContainText(/Offline · last updated Sat 9 Jan, 9:3\d\sam/);
   await expect(weatherCard).toContainText(expectedWindSpeed);
 });
 
