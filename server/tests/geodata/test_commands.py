@@ -125,6 +125,13 @@ def test_a_truncated_file_is_refused(build_geodata, source, byte_count):
     assert "is truncated" in build_geodata(source).stderr
 
 
+def test_a_file_that_ends_after_a_full_block_of_ways_is_refused(build_geodata, extract_builder):
+    for _ in range(8000):
+        extract_builder.add_way({"highway": "primary"}, [(-31.92, 151.2), (-31.92, 151.3)])
+
+    assert "is truncated" in build_geodata(extract_builder.write_file()).stderr
+
+
 def test_an_html_file_is_refused(build_geodata, source):
     source.write_text("<!doctype html><title>Sign in to the Wi-Fi</title>")
 
@@ -137,5 +144,11 @@ def test_an_extract_of_another_country_is_refused(build_geodata, extract_builder
     assert "outside Australia" in build_geodata(extract_builder.write_file()).stderr
 
 
-def test_the_data_version_starts_with_a_date(source):
-    assert re.fullmatch(r"\d{4}-\d\d-\d\d-[0-9a-f]{8}", compute_data_version(source))
+def test_the_data_version_starts_with_the_date_of_the_extract(extract_builder):
+    source = extract_builder.write_file(timestamp="2027-01-03T20:21:00Z")
+
+    assert re.fullmatch(r"2027-01-03-[0-9a-f]{8}", compute_data_version(source))
+
+
+def test_an_extract_with_no_timestamp_is_undated(source):
+    assert re.fullmatch(r"undated-[0-9a-f]{8}", compute_data_version(source))

@@ -2,7 +2,7 @@
 
 import hashlib
 import shutil
-from datetime import UTC, datetime
+from datetime import datetime
 from itertools import islice
 from pathlib import Path
 
@@ -16,6 +16,7 @@ from saltbush.geodata.errors import GeodataError
 
 DOWNLOAD_TIMEOUT_S = 60
 SAMPLE_NODE_COUNT = 100_000
+PBF_BLOCK_ENTITY_COUNT = 8000
 
 
 def download_file(url: str, output_path: Path) -> None:
@@ -47,6 +48,14 @@ def has_road(extract_path: Path) -> bool:
     return any(True for _ in ways.with_filter(osmium.filter.KeyFilter("highway")))
 
 
+def is_truncated_between_blocks(extract_path: Path) -> bool:
+    """PBF has no end marker, but relations follow the ways of all but the smallest extracts."""
+    if any(True for _ in osmium.FileProcessor(extract_path, osmium.osm.RELATION)):
+        return False
+    ways = osmium.FileProcessor(extract_path, osmium.osm.WAY)
+    return sum(1 for _ in islice(ways, PBF_BLOCK_ENTITY_COUNT)) == PBF_BLOCK_ENTITY_COUNT
+
+
 def validate_extract(extract_path: Path, source: str) -> None:
     try:
         osmium.apply(extract_path)
@@ -56,6 +65,8 @@ def validate_extract(extract_path: Path, source: str) -> None:
         ) from error
     if not has_road(extract_path):
         raise GeodataError(f"source={source!r} has no roads: it is truncated or filtered.")
+    if is_truncated_between_blocks(extract_path):
+        raise GeodataError(f"source={source!r} has no relations: it is truncated or filtered.")
     if not has_australian_node(extract_path):
         raise GeodataError(f"source={source!r} is an extract of somewhere outside Australia.")
 
@@ -68,7 +79,7 @@ def fetch_extract(source: str, output_directory: Path) -> Path:
         if source.lower().startswith(("http://", "https://")):
             download_file(source, extract_path)
         else:
-            shutil.copy2(source, extract_path)
+            shutil.copyfile(source, extract_path)
     except (httpx.HTTPError, httpx.InvalidURL) as error:
         raise GeodataError(f"Cannot download source={source!r} ({error}).") from error
     except OSError as error:
@@ -78,9 +89,8 @@ def fetch_extract(source: str, output_directory: Path) -> Path:
 
 
 def compute_data_version(extract_path: Path) -> str:
-    """Returns the date of the data, else of the file, and a digest: "2027-01-03-ab12cd34"."""
+    """Returns the date of the data and a digest: "2027-01-03-ab12cd34" or "undated-ab12cd34"."""
     timestamp = osmium.FileProcessor(extract_path).header.get("osmosis_replication_timestamp")
-    modified_at = datetime.fromtimestamp(extract_path.stat().st_mtime, UTC)
-    data_date = (datetime.fromisoformat(timestamp) if timestamp else modified_at).date()
+    data_date = datetime.fromisoformat(timestamp).date() if timestamp else "undated"
     with extract_path.open("rb") as extract_file:
         return f"{data_date}-{hashlib.file_digest(extract_file, 'sha256').hexdigest()[:8]}"
