@@ -45,6 +45,7 @@ def test_tags_give_the_category(extract_builder, import_places, tags, expected):
         STATION | {"disused": "yes"},
         {"leisure": "swimming_pool", "name": "Epping Aquatic Centre"},
         {"tourism": "attraction", "attraction": "animal", "name": "Koala"},
+        {"tourism": "attraction", "name": "Steep Track"},
         {"tourism": "viewpoint"},
     ],
 )
@@ -82,6 +83,14 @@ def test_names_a_place_from_its_surroundings(extract_builder, import_places, tag
     assert expected in import_places()
 
 
+def test_the_name_of_a_fuel_chain_gets_its_locality(extract_builder, import_places):
+    extract_builder.add_town("Moonan Flat")
+    for lng in (151.24, 151.4, 151.6):
+        extract_builder.add_node(STATION | {"name": "Pearl Energy"}, lng=lng)
+
+    assert "Pearl Energy, Moonan Flat" in import_places()
+
+
 def test_a_node_and_its_outline_are_one_place_with_both_sets_of_tags(extract_builder):
     extract_builder.add_node(CAMP | {"toilets": "yes"})
     extract_builder.add_area(CAMP | {"name": "Polblue Campground", "dog": "no"})
@@ -91,11 +100,19 @@ def test_a_node_and_its_outline_are_one_place_with_both_sets_of_tags(extract_bui
     assert place.facilities == Facilities(has_toilets=True, allows_dogs=False)
 
 
-def test_an_unnamed_site_beside_a_named_camp_is_a_duplicate(extract_builder, import_places):
-    extract_builder.add_node({"tourism": "camp_site"}, lng=151.241)
+@pytest.mark.parametrize("name", ["", "Site 24", "Campsite H", "Unpowered sites", "Polblue Tents"])
+def test_a_section_of_a_named_camp_is_a_duplicate(extract_builder, import_places, name):
+    extract_builder.add_node(CAMP | {"name": name}, lng=151.241)
     extract_builder.add_node(CAMP)
 
     assert list(import_places()) == ["Polblue"]
+
+
+def test_adjacent_pubs_named_after_their_town_are_both_kept(extract_builder, import_places):
+    extract_builder.add_node({"amenity": "pub", "name": "Milton Hotel"})
+    extract_builder.add_node({"amenity": "pub", "name": "Star Hotel Milton"}, lng=151.241)
+
+    assert len(import_places()) == 2
 
 
 def test_namesake_stations_a_kilometre_apart_are_both_kept(extract_builder):

@@ -55,6 +55,23 @@ async def test_a_namesake_beyond_2_km_stays_separate(merge):
     assert len(places) == 2
 
 
+@pytest.mark.parametrize(
+    ("name", "lat_offset", "expected_count"),
+    [
+        ("Polblue Swamp National Park", 0.002, 1),
+        ("Polblue Swamp National Park", 0.005, 2),
+        ("Horse Swamp Campground", 0.002, 2),
+    ],
+    ids=["variant at 220 m", "variant at 550 m", "other name at 220 m"],
+)
+async def test_a_name_variant_merges_only_within_300_m(merge, name, lat_offset, expected_count):
+    imported = build_attributes(name, osm_reference="node/1", lat=ENTRY.lat + lat_offset)
+
+    _, places = await merge(ENTRY, [imported])
+
+    assert len(places) == expected_count
+
+
 async def test_a_fuel_stop_does_not_merge_into_the_town_of_its_name(merge):
     station = build_attributes("Marla", category="fuel", osm_reference="node/1")
 
@@ -78,7 +95,7 @@ async def test_a_catalogue_track_replaces_every_imported_section_along_it(merge)
     ]
 
     _, places = await merge(
-        build_attributes("French Line", category="track", track=track), sections
+        build_attributes("French Line", category="track", lat=-26, lng=137, track=track), sections
     )
 
     assert [place.name for place in places] == ["French Line"]

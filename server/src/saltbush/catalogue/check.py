@@ -13,14 +13,12 @@ from shapely.geometry.base import BaseGeometry
 
 from saltbush.catalogue.entries import CatalogueEntry
 from saltbush.geo import WGS84, Position
-from saltbush.places.names import normalise_name
+from saltbush.places.duplicates import get_distinctive_words
 from saltbush.places.schemas import Category
 
 TOLERANCE_KM = 1
 # A section may start or finish in a town, where the streets have other names.
 TRACK_END_TOLERANCE_KM = 4
-# Sources disagree on these words: "Polblue Campground" is also "Polblue Camping Area".
-GENERIC_WORDS = {"the", "camp", "campground", "camping", "area", "lookout", "roadhouse"}
 
 
 @dataclass
@@ -35,10 +33,6 @@ class ExtractIndex:
 def get_expected_name(entry: CatalogueEntry) -> str:
     """Returns the name that OpenStreetMap should have: a track's, without its section."""
     return entry.osm_name or entry.name.partition(":")[0]
-
-
-def get_distinctive_words(name: str) -> set[str]:
-    return set(normalise_name(name).split()) - GENERIC_WORDS
 
 
 def build_geometry(element: Node | Way) -> BaseGeometry:

@@ -7,14 +7,15 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.places.columns import build_place_columns
-from saltbush.places.duplicates import DuplicateIndex, get_match_key
+from saltbush.places.duplicates import DuplicateIndex, get_search_radius_km
 from saltbush.places.models import Place
-from saltbush.places.schemas import PlaceAttributes, PlaceSource
+from saltbush.places.schemas import Category, PlaceAttributes, PlaceSource
+from saltbush.places.spatial import build_bounds_filter
 
 
 def build_row(
@@ -40,20 +41,26 @@ async def retire_places(session: AsyncSession, place_ids: set[UUID]) -> None:
     await session.execute(update(Place).where(is_listed).values(is_retired=True))
 
 
+def build_candidate_filter(entry: PlaceAttributes) -> ColumnElement[bool]:
+    radius_km = get_search_radius_km(entry)
+    is_nearby = build_bounds_filter(entry.lng, entry.lat, entry.lng, entry.lat, radius_km)
+    return is_nearby & (Place.category == Category.TRACK) if entry.track else is_nearby
+
+
 async def find_catalogue_candidates(
     session: AsyncSession, entries: Mapping[str, PlaceAttributes]
 ) -> Sequence[Place]:
     """Returns the catalogue's rows, and the imported rows that could be one of `entries`."""
-    match_names = (get_match_key(entry.category, entry.name)[1] for entry in entries.values())
-    first_words = {"the", *(name.partition(" ")[0] for name in match_names)}
     references = {entry.osm_reference for entry in entries.values() if entry.osm_reference}
     places = await session.scalars(
         select(Place)
         .where(
             Place.source != PlaceSource.SUBMISSION,
-            Place.slug.is_not(None)
-            | Place.osm_reference.in_(references)
-            | func.split_part(Place.normalised_name, " ", 1).in_(first_words),
+            or_(
+                Place.slug.is_not(None),
+                Place.osm_reference.in_(references),
+                *map(build_candidate_filter, entries.values()),
+            ),
         )
         .execution_options(populate_existing=True)
     )

@@ -1,6 +1,8 @@
 """Turns a feature into a place: its name, description, state and importance."""
 
 import re
+from collections import Counter
+from collections.abc import Container, Iterable
 
 from saltbush.geo import is_within_australian_bounds
 from saltbush.geodata.places.reader import Feature
@@ -12,11 +14,14 @@ from saltbush.places.schemas import COASTAL_DISTANCE_KM, Category, PlaceAttribut
 from saltbush.places.time_zones import MAIN_TIME_ZONES, STATES_BY_TIME_ZONE, find_time_zone
 
 MAX_IMPORTED_IMPORTANCE = 59
+MIN_CHAIN_STATION_COUNT = 3
 GENERIC_NAME = re.compile(
     r"((free|bush|dispersed|wild) )?camp(ing)? ?(site|ground|area|spot|reserve)?( \d+)?|\d*"
     r"|caravan park|rest area|picnic area|lookout|views?|viewing platform|swimming hole|beach"
     r"|waterfall|ruins?|fuel|(petrol|service) station|roadhouse|ampol|bp|caltex|mobil|shell|united"
-    r"|diesel|petrol"
+    r"|diesel|petrol|overnight camping|picnic (table|area \d+)"
+    # One pitch or section of a campground: "Site 24", "Campsite H", "Powered sites".
+    r"|(camp ?)?((site|ground|area) )?(no )?[a-z]?\d*|(un|non )?powered .*|campground hosts?"
 )
 
 
@@ -24,13 +29,24 @@ def has_generic_name(feature: Feature) -> bool:
     return GENERIC_NAME.fullmatch(normalise_name(feature.name)) is not None
 
 
-def build_name(feature: Feature, town: Feature | None, park_name: str | None) -> str:
+def find_chain_names(features: Iterable[Feature]) -> set[str]:
+    """Returns the normalised names that identify a fuel company rather than one station."""
+    counts = Counter(
+        normalise_name(feature.name) for feature in features if feature.category is Category.FUEL
+    )
+    return {name for name, count in counts.items() if count >= MIN_CHAIN_STATION_COUNT}
+
+
+def build_name(
+    feature: Feature, town: Feature | None, park_name: str | None, chain_names: Container[str]
+) -> str:
     """Returns the feature's name, followed by its locality if many places have that name."""
     brand = feature.tags.get("brand", "")
-    if not has_generic_name(feature) and normalise_name(feature.name) != normalise_name(brand):
+    name = normalise_name(feature.name)
+    if not (has_generic_name(feature) or name in chain_names or name == normalise_name(brand)):
         return feature.name
     locality = feature.tags.get("addr:suburb")
-    if not locality and feature.kind.category is not Category.FUEL:
+    if not locality and feature.category is not Category.FUEL:
         locality = park_name
     if not locality and town:
         locality = describe_offset(feature, town) or town.name
@@ -40,7 +56,7 @@ def build_name(feature: Feature, town: Feature | None, park_name: str | None) ->
 def build_description(feature: Feature, town: Feature | None, park_name: str | None) -> str:
     locations = [f"in {park_name}"] if park_name else []
     if town:
-        preposition = "near" if feature.kind.category in (Category.TOWN, Category.TRACK) else "at"
+        preposition = "near" if feature.category in (Category.TOWN, Category.TRACK) else "at"
         locations.append(describe_offset(feature, town) or f"{preposition} {town.name}")
     sentences = [f"{feature.kind.label} {', '.join(locations)}".strip() + "."]
     if feature.tags.get("backcountry") == "yes":
@@ -54,7 +70,7 @@ def build_description(feature: Feature, town: Feature | None, park_name: str | N
 
 def score_importance(feature: Feature, park_name: str | None, is_in_city: bool) -> int:
     score = feature.kind.importance
-    if feature.kind.category not in (Category.TOWN, Category.FUEL):
+    if feature.category not in (Category.TOWN, Category.FUEL):
         if park_name:
             score += 12 if "National Park" in park_name else 6
         if "wikidata" in feature.tags or "website" in feature.tags:
@@ -68,7 +84,9 @@ def score_importance(feature: Feature, park_name: str | None, is_in_city: bool) 
     return max(0, min(score, MAX_IMPORTED_IMPORTANCE))
 
 
-def build_attributes(feature: Feature, surroundings: Surroundings) -> PlaceAttributes | None:
+def build_attributes(
+    feature: Feature, surroundings: Surroundings, chain_names: Container[str]
+) -> PlaceAttributes | None:
     """Returns None for a feature outside the states and territories, or a city's minor sight."""
     if not is_within_australian_bounds(feature):
         return None
@@ -77,15 +95,15 @@ def build_attributes(feature: Feature, surroundings: Surroundings) -> PlaceAttri
     implied_state = STATES_BY_TIME_ZONE[time_zone] if time_zone else None
     state = next(iter(surroundings.states.find_containing(feature)), implied_state)
     is_in_city = surroundings.is_in_city(feature)
-    if state is None or (is_in_city and feature.kind.category is Category.OTHER):
+    if state is None or (is_in_city and feature.category is Category.OTHER):
         return None
     town = surroundings.find_nearest_town(feature)
     park_name = surroundings.find_park_name(feature)
     return PlaceAttributes(
         osm_reference=feature.reference,
-        name=build_name(feature, town, park_name),
+        name=build_name(feature, town, park_name, chain_names),
         description=build_description(feature, town, park_name),
-        category=feature.kind.category,
+        category=feature.category,
         lat=feature.lat,
         lng=feature.lng,
         state=state,

@@ -5,9 +5,14 @@ from dataclasses import replace
 
 from saltbush.geo import measure_distance_km
 from saltbush.geodata.places.attributes import has_generic_name
-from saltbush.geodata.places.indexes import PointIndex
 from saltbush.geodata.places.reader import Feature
-from saltbush.places.duplicates import MATCH_RADIUS_KM, get_match_key
+from saltbush.places.duplicates import (
+    MATCH_RADIUS_KM,
+    get_distinctive_words,
+    get_match_key,
+    is_adjacent_name_variant,
+)
+from saltbush.places.indexes import PointIndex
 from saltbush.places.schemas import Category
 
 # Two stations of one brand can be a block apart.
@@ -19,12 +24,23 @@ TOWN_RADIUS_KM = 15
 
 def is_duplicate(feature: Feature, other: Feature) -> bool:
     distance_km = measure_distance_km(feature, other)
-    if feature.kind.category is Category.FUEL and distance_km > FUEL_RADIUS_KM:
+    if feature.category is Category.FUEL and distance_km > FUEL_RADIUS_KM:
         return False
     if has_generic_name(other):
-        return feature.kind.category is other.kind.category and distance_km <= UNNAMED_RADIUS_KM
-    match_key = get_match_key(feature.kind.category, feature.name)
-    return match_key == get_match_key(other.kind.category, other.name)
+        return feature.category is other.category and distance_km <= UNNAMED_RADIUS_KM
+    match_key = get_match_key(feature.category, feature.name)
+    if match_key == get_match_key(other.category, other.name):
+        return True
+    # A town's pubs and its rest area are named after it too, yet are separate places.
+    has_comparable_name = feature.kind is other.kind and feature.category is not Category.OTHER
+    return has_comparable_name and is_adjacent_name_variant(feature, other)
+
+
+def get_merge_order(feature: Feature) -> tuple[bool, int, int, str]:
+    """Sorts a whole place before its sections, whose names are longer or generic."""
+    is_generic = has_generic_name(feature)
+    word_count = 0 if is_generic else len(get_distinctive_words(feature.name))
+    return is_generic, -feature.kind.importance, word_count, feature.reference
 
 
 def merge_duplicates(features: Sequence[Feature]) -> list[Feature]:
@@ -32,19 +48,12 @@ def merge_duplicates(features: Sequence[Feature]) -> list[Feature]:
     index = PointIndex(features)
     visited: set[Feature] = set()
     merged_features = []
-    for feature in sorted(
-        features,
-        key=lambda feature: (
-            has_generic_name(feature),
-            -feature.kind.importance,
-            feature.reference,
-        ),
-    ):
+    for feature in sorted(features, key=get_merge_order):
         if feature in visited:
             continue
         visited.add(feature)
         tags = feature.tags
-        radius_km = TOWN_RADIUS_KM if feature.kind.category is Category.TOWN else MATCH_RADIUS_KM
+        radius_km = TOWN_RADIUS_KM if feature.category is Category.TOWN else MATCH_RADIUS_KM
         for other in index.find_within(feature, radius_km):
             if other not in visited and is_duplicate(feature, other):
                 visited.add(other)

@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from pathlib import Path
 
-from saltbush.geodata.places.attributes import build_attributes
+from saltbush.geodata.places.attributes import build_attributes, find_chain_names
 from saltbush.geodata.places.deduplication import merge_duplicates
-from saltbush.geodata.places.indexes import PointIndex
 from saltbush.geodata.places.reader import Amenity, read_extract
 from saltbush.geodata.places.surroundings import IN_TOWN_RADIUS_KM, Surroundings
 from saltbush.geodata.places.tracks import extract_track_features
+from saltbush.places.indexes import PointIndex
 from saltbush.places.schemas import Category, PlaceAttributes
 
 AMENITY_RADIUS_KM = 0.15
@@ -38,7 +38,12 @@ def extract_places(source: Path) -> list[PlaceAttributes]:
     extract.features = merge_duplicates(extract.features)
     surroundings = Surroundings(extract)
     features = [*extract.features, *extract_track_features(extract.roads, surroundings)]
-    places = [place for feature in features if (place := build_attributes(feature, surroundings))]
+    chain_names = find_chain_names(features)
+    places = [
+        place
+        for feature in features
+        if (place := build_attributes(feature, surroundings, chain_names))
+    ]
     add_adjacent_amenities(places, extract.amenities)
     add_town_fuel(places)
     return places

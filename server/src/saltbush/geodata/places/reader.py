@@ -11,7 +11,7 @@ from shapely.geometry.base import BaseGeometry
 from saltbush.geo import State
 from saltbush.geodata.places.tags import KINDS, Kind, Tags, find_kind, is_public
 from saltbush.geodata.places.track_tags import is_track_candidate
-from saltbush.places.schemas import TrackSection
+from saltbush.places.schemas import Category, TrackSection
 
 AMENITY_FACILITY_FIELDS = {
     "toilets": "has_toilets",
@@ -45,6 +45,10 @@ class Feature:
     lat: float
     lng: float
     track: TrackSection | None = None
+
+    @property
+    def category(self) -> Category:
+        return self.kind.category
 
     @property
     def name(self) -> str:

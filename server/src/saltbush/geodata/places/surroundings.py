@@ -4,8 +4,8 @@ import math
 import re
 
 from saltbush.geo import WGS84, Position, measure_distance_km
-from saltbush.geodata.places.indexes import AreaIndex, PointIndex
 from saltbush.geodata.places.reader import Extract, Feature
+from saltbush.places.indexes import AreaIndex, PointIndex
 
 # A smaller settlement is the nearest town only if it is closer by its factor.
 TOWN_DISTANCE_FACTORS = {"city": 0.8, "town": 1, "village": 1.3, "hamlet": 3}

@@ -73,6 +73,10 @@ EXCLUDED_NAMES = {
         r"\b(marina|air bp|avgas|aviation|former|disused|lpg$)\b", re.IGNORECASE
     ),
     Category.SWIMMING: re.compile(r"\b(school|aquatic|ruins|no swimming)\b", re.IGNORECASE),
+    # Zoo enclosures and warning signs are often tagged as attractions.
+    Category.OTHER: re.compile(
+        r"^(dingo|emu|kangaroo|koala|tasmanian devil|wombat|steep track)e?s?$", re.IGNORECASE
+    ),
 }
 TRUE_VALUES = {"yes", "customers", "hot", "cold", "leashed", "unleashed", "treated", "recommended"}
 FALSE_VALUES = {"no", "boil", "untreated"}
