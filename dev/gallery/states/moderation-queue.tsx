@@ -1,7 +1,5 @@
-import {
-  ModerationQueueScreen,
-  ModeratorsOnlyScreen,
-} from '@/pages/moderation-queue/ui/ModerationQueueScreen';
+import { ModerationQueueScreen } from '@/pages/moderation-queue/ui/ModerationQueueScreen';
+import { ModeratorsOnlyScreen } from '@/pages/moderation-queue/ui/ModeratorsOnlyScreen';
 import type { DecisionRead } from '@/shared/api';
 
 import { AUTHORS, buildPagedList, REPORT_CASES, SUBMISSION_CASE } from '../fixtures/community';

@@ -8,7 +8,7 @@ export { describeSharedItinerary } from './lib/describe-shared-itinerary';
 export { formatTimeAgo } from './lib/format-time-ago';
 export { AuthorLine } from './ui/AuthorLine';
 export { PagedFlatList } from './ui/PagedFlatList';
-export { LoadErrorNotice, PagedSection } from './ui/PagedSection';
+export { PagedSection } from './ui/PagedSection';
 export { PhotoStrip } from './ui/PhotoStrip';
 export { RatingCard } from './ui/RatingCard';
 export { StarInput, StarRow } from './ui/Stars';

@@ -42,13 +42,7 @@ function TextForm({
     <>
       {children}
       <TextField {...field} multiline value={text} onChangeText={setEditedText} />
-      {submission.error && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          message={toApiError(submission.error).message}
-        />
-      )}
+      {submission.error && <Notice tone="error" message={toApiError(submission.error).message} />}
       <Button
         label={submitLabel}
         variant={isDestructive ? 'destructive' : 'primary'}

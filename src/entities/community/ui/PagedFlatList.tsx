@@ -2,16 +2,17 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorState, SkeletonRows } from '@/shared/ui';
+import { ErrorState, LoadErrorNotice, SkeletonRows } from '@/shared/ui';
 
 import type { PagedList } from '../api/use-paged-list';
-import { LoadErrorNotice } from './PagedSection';
 
 type PagedFlatListProps<Item> = {
   list: PagedList<Item>;
   pluralNoun: string;
   header?: ReactNode;
   emptyState: ReactElement;
+  /** Shown until the first page has loaded. */
+  skeleton?: ReactElement;
   /** Default: the bottom safe area and a margin. */
   bottomInset?: number;
   renderItem: (item: Item) => ReactElement;
@@ -23,6 +24,7 @@ export function PagedFlatList<Item extends { id: string }>({
   pluralNoun,
   header,
   emptyState,
+  skeleton = <SkeletonRows />,
   bottomInset,
   renderItem,
 }: PagedFlatListProps<Item>): ReactNode {
@@ -36,11 +38,7 @@ export function PagedFlatList<Item extends { id: string }>({
     setIsRefreshing(false);
   }
 
-  const placeholder = error ? (
-    <ErrorState error={error} onRetry={refetchItems} />
-  ) : (
-    <SkeletonRows />
-  );
+  const placeholder = error ? <ErrorState error={error} onRetry={refetchItems} /> : skeleton;
   return (
     <FlatList
       data={items}

@@ -1,24 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { toApiError } from '@/shared/api';
-import { Button, Notice, SkeletonRows } from '@/shared/ui';
+import { Button, LoadErrorNotice, SkeletonRows } from '@/shared/ui';
 
 import type { PagedList } from '../api/use-paged-list';
-
-type LoadErrorNoticeProps = { error: Error; pluralNoun: string; onRetry: () => void };
-
-export function LoadErrorNotice({ error, pluralNoun, onRetry }: LoadErrorNoticeProps): ReactNode {
-  const { isOffline, message } = toApiError(error);
-  return (
-    <Notice
-      tone="neutral"
-      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
-      message={isOffline ? `You’re offline. The latest ${pluralNoun} need a signal.` : message}
-      action={{ label: 'Try again', onPress: onRetry }}
-    />
-  );
-}
 
 type PagedSectionProps<Item> = {
   list: PagedList<Item>;

@@ -1,5 +1,7 @@
 import { buildApiUrl } from '@/shared/api';
 
-export function buildPhotoUrl(photoId: string, size: 'full' | 'thumbnail'): string {
+export type PhotoSize = 'full' | 'thumbnail';
+
+export function buildPhotoUrl(photoId: string, size: PhotoSize): string {
   return buildApiUrl(`/media/${photoId}?size=${size}`);
 }

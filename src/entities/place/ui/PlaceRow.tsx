@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { PlaceRead } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
-import { Card, Text, Thumbnail, Touchable } from '@/shared/ui';
+import { Card, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
-import { buildPhotoUrl } from '../lib/build-photo-url';
 import { describePlace } from '../lib/describe-place';
+import { getPlaceCover } from '../lib/get-place-cover';
 import { RatingSummary } from './RatingSummary';
 
 type PlaceRowProps = {
@@ -21,25 +21,15 @@ type PlaceRowProps = {
 export function PlaceRow({ place, onPress, badge, trailing }: PlaceRowProps): ReactNode {
   const units = useUnits();
   return (
-    <Card className="flex-row items-center pr-3">
+    <Card className="flex-row items-center pr-2.5">
       <Touchable onPress={() => onPress()} className="flex-1 flex-row items-center gap-3 p-2">
-        <Thumbnail
-          landscape={place.landscape}
-          category={place.category}
-          photoUrl={place.photoId ? buildPhotoUrl(place.photoId, 'thumbnail') : undefined}
-        />
-        <View className="flex-1 gap-0.5">
-          <Text variant="card" numberOfLines={2}>
-            {place.name}
-          </Text>
-          <Text variant="label" color="textSecondary" numberOfLines={2}>
-            {describePlace(place, units)}
-          </Text>
+        <Thumbnail {...getPlaceCover(place, 'thumbnail')} />
+        <TitleBlock title={place.name} subtitle={describePlace(place, units)} numberOfLines={3}>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RatingSummary ratingAvg={place.ratingAvg} ratingCount={place.ratingCount} />
             {badge}
           </View>
-        </View>
+        </TitleBlock>
       </Touchable>
       {trailing}
     </Card>

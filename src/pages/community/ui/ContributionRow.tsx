@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Card, Notice, Text, Thumbnail, Touchable } from '@/shared/ui';
+import { Badge, Card, Notice, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type ContributionRowProps = {
   title: string;
@@ -22,15 +22,11 @@ export function ContributionRow({
   const content = (
     <>
       <Thumbnail {...props.thumbnail} />
-      <View className="flex-1 items-start gap-0.5">
-        <Text variant="card" numberOfLines={2}>
-          {props.title}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {props.details}
-        </Text>
-        <Badge {...props.badge} />
-      </View>
+      <TitleBlock title={props.title} subtitle={props.details} numberOfLines={3}>
+        <View className="items-start pt-0.5">
+          <Badge {...props.badge} />
+        </View>
+      </TitleBlock>
     </>
   );
   return (

@@ -1,36 +1,27 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AuthorLine, formatTimeAgo } from '@/entities/community';
-import { buildPhotoUrl, RatingSummary } from '@/entities/place';
+import { RatingSummary } from '@/entities/place';
 import type { PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import type { Cover } from '@/shared/artwork';
-import { Card, CoverArt, Text, TitledCover } from '@/shared/ui';
+import { Card, CoverArt, Skeleton, Text, TitledCover } from '@/shared/ui';
 
 type FeedCardProps = {
   item: SharedItinerarySummary | PlaceSubmission;
-  cover: Cover;
-  photoId?: string | null;
+  cover: Cover & { photoUrl?: string };
   title: string;
   subtitle: string;
   text: string;
   onPress: () => void;
 };
 
-type PhotoCoverProps = Pick<FeedCardProps, 'cover' | 'title' | 'subtitle'> & { photoId: string };
+type PhotoCoverProps = Pick<FeedCardProps, 'cover' | 'title' | 'subtitle'>;
 
-function PhotoCover({ cover, title, subtitle, photoId }: PhotoCoverProps): ReactNode {
+function PhotoCover({ cover, title, subtitle }: PhotoCoverProps): ReactNode {
   return (
     <>
-      <View>
-        <CoverArt {...cover} style={{ aspectRatio: 16 / 9 }} />
-        <Image
-          aria-hidden
-          source={buildPhotoUrl(photoId, 'full')}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      <CoverArt {...cover} style={{ aspectRatio: 16 / 9 }} />
       <View className="px-[15px] pt-3">
         <Text variant="section">{title}</Text>
         <Text variant="label" color="textSecondary">
@@ -41,19 +32,13 @@ function PhotoCover({ cover, title, subtitle, photoId }: PhotoCoverProps): React
   );
 }
 
-export function FeedCard({
-  item,
-  photoId,
-  text,
-  onPress,
-  ...coverProps
-}: FeedCardProps): ReactNode {
+export function FeedCard({ item, text, onPress, ...coverProps }: FeedCardProps): ReactNode {
   const rating = <RatingSummary ratingAvg={item.ratingAvg} ratingCount={item.ratingCount} />;
   return (
     <Card onPress={onPress} className="mb-1.5">
       <View className="-m-px overflow-hidden rounded-t-card">
-        {photoId ? (
-          <PhotoCover {...coverProps} photoId={photoId} />
+        {coverProps.cover.photoUrl ? (
+          <PhotoCover {...coverProps} />
         ) : (
           <TitledCover {...coverProps} />
         )}
@@ -71,5 +56,19 @@ export function FeedCard({
         )}
       </View>
     </Card>
+  );
+}
+
+export function FeedCardSkeletons(): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" className="gap-4">
+      {[0, 1].map((index) => (
+        <Card key={index} className="gap-3 overflow-hidden pb-4">
+          <Skeleton className="h-52" />
+          <Skeleton className="mx-4 h-3.5 w-4/5 rounded-full" />
+          <Skeleton className="mx-4 h-3 w-2/5 rounded-full" />
+        </Card>
+      ))}
+    </View>
   );
 }

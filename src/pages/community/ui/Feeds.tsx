@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { describeSharedItinerary, PagedFlatList, type PagedList } from '@/entities/community';
-import { chooseStateCover, describePlace } from '@/entities/place';
+import { chooseStateCover, describePlace, getPlaceCover } from '@/entities/place';
 import type { PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
 import { Button, EmptyState, useTabBarInset } from '@/shared/ui';
 
 import type { FeedFilters } from '../model/feed-filters';
-import { FeedCard } from './FeedCard';
+import { FeedCard, FeedCardSkeletons } from './FeedCard';
 import { FeedHeader } from './FeedHeader';
 
 export type FeedControls = {
@@ -37,7 +37,7 @@ function Feed<Item extends { id: string }>({
     <EmptyState
       cover={chooseStateCover(filters.state)}
       title={`No ${pluralNoun} ${isFiltered ? `in ${filters.state.join(' or ')} ` : ''}yet`}
-      message="Know a good one? Be the first to pass it on."
+      message="Know a good one? Pass it on."
       action={{ label: addLabel, variant: 'primary', onPress: onAdd }}
     >
       {isFiltered && (
@@ -62,6 +62,7 @@ function Feed<Item extends { id: string }>({
         />
       }
       emptyState={emptyState}
+      skeleton={<FeedCardSkeletons />}
       bottomInset={bottomInset}
       renderItem={renderItem}
     />
@@ -99,8 +100,7 @@ export function PlaceFeed(props: FeedProps<PlaceSubmission>): ReactNode {
       renderItem={(place) => (
         <FeedCard
           item={place}
-          cover={{ landscape: place.landscape, category: place.category }}
-          photoId={place.photoId}
+          cover={getPlaceCover(place, 'full')}
           title={place.name}
           subtitle={describePlace(place, units)}
           text={place.description}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { describeSharedItinerary, PagedSection, type PagedList } from '@/entities/community';
-import { buildPhotoUrl, describePlace } from '@/entities/place';
+import { describePlace, getPlaceCover } from '@/entities/place';
 import type { OwnPlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
 import {
@@ -61,14 +61,14 @@ export function OwnContributions({
   const hasShares = Boolean(shares.items?.length);
 
   function renderPlace(place: OwnPlaceSubmission): ReactNode {
-    const { id, name, status, landscape, category, photoId } = place;
+    const { id, name, status, landscape, category } = place;
     const isApproved = status === 'approved';
-    const photoUrl = isApproved && photoId ? buildPhotoUrl(photoId, 'thumbnail') : undefined;
     return (
       <ContributionRow
         title={name}
         details={describePlace(place, units)}
-        thumbnail={{ landscape, category, photoUrl }}
+        // The photo of an unapproved place is private.
+        thumbnail={isApproved ? getPlaceCover(place, 'thumbnail') : { landscape, category }}
         badge={BADGES[status]}
         moderatorNote={place.moderatorNote}
         onPress={isApproved ? () => handlers.onOpenPlace(id) : undefined}

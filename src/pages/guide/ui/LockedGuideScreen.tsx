@@ -10,6 +10,7 @@ import {
   Header,
   Screen,
   Text,
+  TitleBlock,
   type IconName,
 } from '@/shared/ui';
 
@@ -59,12 +60,7 @@ export function LockedGuideScreen({ onUnlock, onBack }: LockedGuideScreenProps):
         {BENEFITS.map(({ icon, title, detail }) => (
           <View key={title} className="flex-row gap-3">
             <IconTile icon={icon} />
-            <View className="flex-1 gap-0.5">
-              <Text variant="card">{title}</Text>
-              <Text variant="label" color="textSecondary">
-                {detail}
-              </Text>
-            </View>
+            <TitleBlock title={title} subtitle={detail} />
           </View>
         ))}
       </ScrollView>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_LABELS } from '@/entities/place';
+import { CATEGORY_LABELS, getPlaceCover } from '@/entities/place';
 import type { RecommendedPlace } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
-import { Badge, Button, Card, Icon, Text, Thumbnail, Touchable } from '@/shared/ui';
+import { Badge, Button, Card, Icon, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type RecommendationCardProps = RecommendedPlace & {
   dayLabel: string | undefined;
@@ -18,7 +18,7 @@ function StatusBadge({
 }: Pick<RecommendationCardProps, 'place' | 'dayLabel'>): ReactNode {
   if (dayLabel !== undefined) return <Badge label={dayLabel} tone="success" />;
   if (place.origin === 'ai') return <Badge label="Discovered" icon="creation" tone="accent" />;
-  return <Badge label="Verified" icon="check-decagram-outline" />;
+  return place.verified && <Badge label="Verified" icon="check-decagram-outline" />;
 }
 
 export function RecommendationCard({
@@ -31,15 +31,12 @@ export function RecommendationCard({
   return (
     <Card role="group" aria-label={place.name}>
       <Touchable onPress={onOpen} className="flex-row items-center gap-3 p-2.5 pb-1.5">
-        <Thumbnail landscape={place.landscape} category={place.category} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="card" numberOfLines={2}>
-            {place.name}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {joinDetails(CATEGORY_LABELS[place.category], reason)}
-          </Text>
-        </View>
+        <Thumbnail {...getPlaceCover(place, 'thumbnail')} />
+        <TitleBlock
+          title={place.name}
+          subtitle={joinDetails(CATEGORY_LABELS[place.category], reason)}
+          numberOfLines={3}
+        />
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       <View className="flex-row flex-wrap items-center gap-1.5 pb-1.5 pl-2.5">

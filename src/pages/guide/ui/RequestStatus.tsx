@@ -34,7 +34,6 @@ export function RequestStatus({
     <View className="px-4 py-3">
       <Notice
         tone="error"
-        icon="alert-circle-outline"
         message={error?.message ?? 'The guide didn’t get to answer this.'}
         action={{ label: 'Try again', onPress: onRetry }}
       />

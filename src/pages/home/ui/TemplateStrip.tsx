@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { TemplateCard } from '@/entities/itinerary-template';
 import type { ApiError, ItineraryTemplateSummary } from '@/shared/api';
-import { Notice, SectionHeader, Skeleton } from '@/shared/ui';
+import { LoadErrorNotice, SectionHeader, Skeleton } from '@/shared/ui';
 
 export type TemplateStripProps = {
   /** Undefined until loaded. */
@@ -44,12 +44,7 @@ export function TemplateStrip({
       />
       {error && !templates ? (
         <View className="px-4">
-          <Notice
-            tone="neutral"
-            icon={error.isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
-            message={error.isOffline ? 'Ready-made trips need a signal.' : error.message}
-            action={{ label: 'Try again', onPress: onRetry }}
-          />
+          <LoadErrorNotice error={error} pluralNoun="ready-made trips" onRetry={onRetry} />
         </View>
       ) : (
         <FlatList

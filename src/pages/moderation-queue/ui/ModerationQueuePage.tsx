@@ -17,7 +17,8 @@ import { showToast } from '@/shared/ui';
 
 import { ACTION_TEXTS } from '../config/decision-texts';
 import { getCaseNoun } from '../lib/get-case-noun';
-import { ModerationQueueScreen, ModeratorsOnlyScreen } from './ModerationQueueScreen';
+import { ModerationQueueScreen } from './ModerationQueueScreen';
+import { ModeratorsOnlyScreen } from './ModeratorsOnlyScreen';
 import { RemovalSheet, type Removal } from './RemovalSheet';
 
 function ModerationQueue(): ReactNode {

@@ -7,7 +7,6 @@ import { EmptyState, Header, Screen, SegmentedControl } from '@/shared/ui';
 
 import { CaseCard, type CaseHandlers } from './CaseCard';
 
-const TITLE = 'Moderation queue';
 const STATUS_OPTIONS = [
   { value: false, label: 'Waiting' },
   { value: true, label: 'Decided' },
@@ -31,7 +30,7 @@ export function ModerationQueueScreen({
 }: ModerationQueueScreenProps): ReactNode {
   return (
     <Screen>
-      <Header title={TITLE} onBack={onBack} />
+      <Header title="Moderation queue" onBack={onBack} />
       <View className="px-4 pb-1">
         <SegmentedControl
           label="Show"
@@ -57,20 +56,6 @@ export function ModerationQueueScreen({
             }
           />
         }
-      />
-    </Screen>
-  );
-}
-
-export function ModeratorsOnlyScreen({ onBack }: { onBack: () => void }): ReactNode {
-  return (
-    <Screen>
-      <Header title={TITLE} onBack={onBack} />
-      <EmptyState
-        icon="shield-lock-outline"
-        title="For moderators only"
-        message="Sign in with a moderator’s account to see the queue."
-        action={{ label: 'Go back', onPress: onBack }}
       />
     </Screen>
   );

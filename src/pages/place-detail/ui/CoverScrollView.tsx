@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { buildPhotoUrl } from '@/entities/place';
-import { CoverArt, IconButton, ScreenStatusBar, Text } from '@/shared/ui';
+import { getPlaceCover } from '@/entities/place';
+import type { PlaceRead } from '@/shared/api';
+import { CoverArt, FontScaleLimit, IconButton, ScreenStatusBar, Text } from '@/shared/ui';
 
 import type { PlaceSummary } from '../model/place-summary';
 
@@ -12,8 +12,7 @@ const COVER_HEIGHT_FRACTION = 0.365;
 const TOOLBAR_HEIGHT = 56;
 
 type CoverScrollViewProps = PropsWithChildren<{
-  place: PlaceSummary;
-  photoId: string | null | undefined;
+  place: PlaceSummary | PlaceRead;
   toolbarActions: ReactNode;
   onBack: () => void;
 }>;
@@ -21,7 +20,6 @@ type CoverScrollViewProps = PropsWithChildren<{
 /** Content under the place's cover, with a toolbar that turns solid once the cover has gone. */
 export function CoverScrollView({
   place,
-  photoId,
   toolbarActions,
   onBack,
   children,
@@ -39,9 +37,11 @@ export function CoverScrollView({
         style={{ height: toolbarBottom, paddingTop: insets.top }}
       >
         <IconButton icon="chevron-left" label="Back" variant="floating" onPress={onBack} />
-        <Text aria-hidden variant="section" numberOfLines={1} className="flex-1 px-1">
-          {isToolbarSolid && place.name}
-        </Text>
+        <FontScaleLimit>
+          <Text aria-hidden variant="section" numberOfLines={1} className="flex-1 px-1">
+            {isToolbarSolid && place.name}
+          </Text>
+        </FontScaleLimit>
         {toolbarActions}
       </View>
       <ScrollView
@@ -51,20 +51,7 @@ export function CoverScrollView({
           setIsToolbarSolid(nativeEvent.contentOffset.y > coverHeight - toolbarBottom)
         }
       >
-        <View>
-          <CoverArt
-            landscape={place.landscape}
-            category={place.category}
-            style={{ height: coverHeight }}
-          />
-          {photoId && (
-            <Image
-              aria-hidden
-              source={buildPhotoUrl(photoId, 'full')}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
+        <CoverArt {...getPlaceCover(place, 'full')} style={{ height: coverHeight }} />
         <View className="-mt-6 gap-3 rounded-t-sheet bg-background px-4 pb-6 pt-5">{children}</View>
       </ScrollView>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ApiError } from '@/shared/api';
-import { EmptyState, Header, PendingScreen, Screen } from '@/shared/ui';
+import { MessageScreen, PendingScreen } from '@/shared/ui';
 
 type PendingPlaceScreenProps = { error: ApiError | null; onRetry: () => void; onBack: () => void };
 
@@ -9,15 +9,13 @@ export function PendingPlaceScreen(props: PendingPlaceScreenProps): ReactNode {
   // A link with a malformed id gives 422.
   if (props.error?.status === 404 || props.error?.status === 422) {
     return (
-      <Screen>
-        <Header title="Place" onBack={props.onBack} />
-        <EmptyState
-          cover={{ landscape: 'red-centre', category: 'other' }}
-          title="We couldn’t find that place"
-          message="It may have been removed, or be a community spot that needs Premium."
-          action={{ label: 'Go back', onPress: props.onBack }}
-        />
-      </Screen>
+      <MessageScreen
+        headerTitle="Place"
+        cover={{ landscape: 'red-centre', category: 'other' }}
+        title="We couldn’t find that place"
+        message="It may have been removed, or be a community spot that needs Premium."
+        onBack={props.onBack}
+      />
     );
   }
   return (

@@ -61,8 +61,7 @@ export function PlaceDetailScreen({
   return (
     <Screen isFullBleed>
       <CoverScrollView
-        place={place}
-        photoId={details?.photoId}
+        place={details ?? place}
         onBack={props.onBack}
         toolbarActions={
           <>

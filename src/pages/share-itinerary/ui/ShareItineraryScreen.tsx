@@ -89,7 +89,7 @@ export function ShareItineraryScreen(props: ShareItineraryScreenProps): ReactNod
   const { original, preview, summary, error, onUnshare } = props;
   const unlistedCount = countUnlistedPlaces(original, preview.itinerary);
   const hasEnoughStops = preview.stops.length >= MIN_SHARED_STOP_COUNT;
-  const problem = hasEnoughStops
+  const errorMessage = hasEnoughStops
     ? error && toApiError(error).message
     : 'A shared trip needs at least two public stops.';
 
@@ -128,9 +128,7 @@ export function ShareItineraryScreen(props: ShareItineraryScreenProps): ReactNod
       <View className="flex-1">
         <ItineraryOutline timeline={preview} header={form} onPlacePress={props.onPlacePress} />
       </View>
-      <ActionBar
-        caption={problem && <Notice tone="error" icon="alert-circle-outline" message={problem} />}
-      >
+      <ActionBar caption={errorMessage && <Notice tone="error" message={errorMessage} />}>
         {onUnshare && (
           <Button label="Stop sharing" variant="outline" className="flex-1" onPress={onUnshare} />
         )}

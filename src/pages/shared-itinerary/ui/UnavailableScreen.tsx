@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, Header, Screen } from '@/shared/ui';
+import { MessageScreen } from '@/shared/ui';
 
 type UnavailableScreenProps = { isLocked: boolean; onUnlock: () => void; onBack: () => void };
 
@@ -9,24 +9,22 @@ export function UnavailableScreen({
   onUnlock,
   onBack,
 }: UnavailableScreenProps): ReactNode {
-  return (
-    <Screen>
-      <Header title="Shared trip" onBack={onBack} />
-      {isLocked ? (
-        <EmptyState
-          cover={{ landscape: 'high-country', category: 'track' }}
-          title="Shared trips are part of Premium"
-          message="See this trip’s map and days, and copy it to make it your own."
-          action={{ label: 'Unlock with Premium', variant: 'primary', onPress: onUnlock }}
-        />
-      ) : (
-        <EmptyState
-          cover={{ landscape: 'red-centre', category: 'other' }}
-          title="This trip isn’t shared any more"
-          message="If you made a copy, it’s still in Trips."
-          action={{ label: 'Go back', onPress: onBack }}
-        />
-      )}
-    </Screen>
+  return isLocked ? (
+    <MessageScreen
+      headerTitle="Shared trip"
+      cover={{ landscape: 'high-country', category: 'track' }}
+      title="Shared trips are part of Premium"
+      message="See this trip’s map and days, and copy it to make it your own."
+      action={{ label: 'Unlock with Premium', variant: 'primary', onPress: onUnlock }}
+      onBack={onBack}
+    />
+  ) : (
+    <MessageScreen
+      headerTitle="Shared trip"
+      cover={{ landscape: 'red-centre', category: 'other' }}
+      title="This trip isn’t shared any more"
+      message="If you made a copy, it’s still in Trips."
+      onBack={onBack}
+    />
   );
 }

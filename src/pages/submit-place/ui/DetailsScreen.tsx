@@ -65,7 +65,7 @@ function LikelyDuplicates({ likelyDuplicates, onOpenPlace }: DetailsScreenProps)
 export function DetailsScreen(props: DetailsScreenProps): ReactNode {
   const { form, position, error, onChange, onMovePin } = props;
   const [isValidated, setIsValidated] = useState(false);
-  const problem =
+  const errorMessage =
     isValidated && !isFormValid(form)
       ? 'Check the name and description.'
       : error && toApiError(error).message;
@@ -75,8 +75,8 @@ export function DetailsScreen(props: DetailsScreenProps): ReactNode {
     if (isFormValid(form)) props.onSubmit();
   }
 
-  const caption = problem ? (
-    <Notice tone="error" icon="alert-circle-outline" message={problem} />
+  const caption = errorMessage ? (
+    <Notice tone="error" message={errorMessage} />
   ) : (
     <Text variant="caption" color="textSecondary" className="text-center">
       A moderator checks it before anyone else can see it.

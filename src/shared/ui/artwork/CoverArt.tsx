@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -6,6 +7,8 @@ import { buildCoverSvg, type Cover, type CoverOptions } from '@/shared/artwork';
 
 type CoverArtProps = Cover & {
   crop?: CoverOptions['crop'];
+  /** Covers the artwork once it has loaded. */
+  photoUrl?: string;
   className?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -15,6 +18,7 @@ export const CoverArt = memo(function CoverArt({
   landscape,
   category,
   crop = 'hero',
+  photoUrl,
   className = '',
   style,
 }: CoverArtProps): ReactNode {
@@ -28,6 +32,7 @@ export const CoverArt = memo(function CoverArt({
           height="100%"
         />
       </View>
+      {photoUrl !== undefined && <Image source={photoUrl} style={StyleSheet.absoluteFill} />}
     </View>
   );
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getCoverPalette, type Cover } from '@/shared/artwork';
 
 import { Text } from '../primitives/Text';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 import { CoverArt } from './CoverArt';
 
 type TitledCoverProps = {
@@ -30,7 +31,7 @@ export function TitledCover({
       <CoverArt {...cover} style={{ aspectRatio: 400 / 209 }} />
       <View className="-mt-1 flex-row items-center gap-3 px-4 pb-3" style={{ backgroundColor }}>
         <View className="flex-1">
-          <Text variant="section" color="onArtwork" numberOfLines={3}>
+          <Text variant="section" color="onArtwork">
             {title}
           </Text>
           <Text variant="label" color="onArtwork" className="opacity-90">
@@ -39,7 +40,9 @@ export function TitledCover({
         </View>
         {trailing}
       </View>
-      <View className="absolute right-3 top-3">{badge}</View>
+      <View className="absolute right-3 top-3">
+        <FontScaleLimit>{badge}</FontScaleLimit>
+      </View>
     </View>
   );
 }

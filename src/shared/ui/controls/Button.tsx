@@ -6,6 +6,7 @@ import type { ColorName } from '@/shared/theme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/FontScaleLimit';
 import { useTheme } from '../theme/use-theme';
 
 const VARIANTS = {
@@ -18,26 +19,10 @@ const VARIANTS = {
   disabled: { className: 'bg-border', color: 'textSecondary' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
-// Large buttons share a fixed bar, which would cover the content if their labels wrapped.
 const SIZES = {
-  large: {
-    className: 'min-h-[52px] rounded-button px-3',
-    textVariant: 'button',
-    iconSize: 20,
-    maxFontScale: 1.3,
-  },
-  medium: {
-    className: 'min-h-11 rounded-button px-4',
-    textVariant: 'card',
-    iconSize: 19,
-    maxFontScale: 2,
-  },
-  small: {
-    className: 'min-h-9 rounded-full px-3.5',
-    textVariant: 'label',
-    iconSize: 16,
-    maxFontScale: 2,
-  },
+  large: { className: 'min-h-[52px] rounded-button px-3', textVariant: 'button', iconSize: 20 },
+  medium: { className: 'min-h-11 rounded-button px-4', textVariant: 'card', iconSize: 19 },
+  small: { className: 'min-h-9 rounded-full px-3.5', textVariant: 'label', iconSize: 16 },
 } as const;
 
 export type ButtonVariant = Exclude<keyof typeof VARIANTS, 'disabled'>;
@@ -65,7 +50,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { className: variantClassName, color } = VARIANTS[isDisabled ? 'disabled' : variant];
-  const { className: sizeClassName, textVariant, iconSize, maxFontScale } = SIZES[size];
+  const { className: sizeClassName, textVariant, iconSize } = SIZES[size];
   return (
     <Touchable
       aria-label={label}
@@ -85,7 +70,8 @@ export function Button({
           variant={textVariant}
           weight="semibold"
           color={color}
-          maxFontSizeMultiplier={maxFontScale}
+          // Large buttons share a row, in which their labels must not wrap.
+          maxFontSizeMultiplier={size === 'large' ? MAX_BAR_FONT_SCALE : undefined}
           className="shrink text-center"
         >
           {label}

@@ -3,6 +3,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '@/shared/theme';
 
+import { useMaxFontScale } from '../theme/FontScaleLimit';
 import { useTheme } from '../theme/use-theme';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -10,9 +11,10 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 /** A themed TextInput with no border: its container shows focus. */
 export function Input({ style, ...props }: InputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const maxFontScale = useMaxFontScale();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       // iOS takes the cursor's colour from this. Android would paint selections opaquely with it.

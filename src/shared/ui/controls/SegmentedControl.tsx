@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../theme/FontScaleLimit';
 
 type SegmentedControlProps<Value> = {
   /** Read by screen readers. */
@@ -39,7 +40,12 @@ export function SegmentedControl<Value>({
             className={`min-h-[38px] flex-1 flex-row items-center justify-center gap-1.5 rounded-thumbnail border px-1 ${isSelected ? 'border-outline bg-background' : 'border-transparent'}`}
           >
             {option.icon && <Icon name={option.icon} size={17} color={color} />}
-            <Text weight="semibold" color={color} className="shrink text-center">
+            <Text
+              weight="semibold"
+              color={color}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
           </Touchable>

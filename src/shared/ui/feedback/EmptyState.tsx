@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Cover } from '@/shared/artwork';
 
@@ -8,7 +8,10 @@ import { Button, type ButtonVariant } from '../controls/Button';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
-type EmptyStateProps = PropsWithChildren<{
+/** Below this window height, at a font scale of 1, full-size artwork pushes the action off screen. */
+const MIN_HEIGHT_FOR_LARGE_COVER = 700;
+
+export type EmptyStateProps = PropsWithChildren<{
   title: string;
   message: string;
   /** Round artwork, for a state that fills a screen. Without it, `icon` is shown. */
@@ -25,10 +28,17 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const coverSize = height / fontScale < MIN_HEIGHT_FOR_LARGE_COVER ? 128 : 192;
   return (
     <View className={`items-center px-6 ${cover ? 'gap-4 py-6' : 'gap-2.5 py-3'}`}>
       {cover ? (
-        <CoverArt {...cover} crop="thumbnail" className="h-48 w-48 rounded-full" />
+        <CoverArt
+          {...cover}
+          crop="thumbnail"
+          className="rounded-full"
+          style={{ width: coverSize, height: coverSize }}
+        />
       ) : (
         <View className="h-12 w-12 items-center justify-center rounded-full bg-surfaceVariant">
           <Icon name={icon} size={26} color="textSecondary" />

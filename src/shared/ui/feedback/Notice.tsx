@@ -23,7 +23,7 @@ export function Notice({
   message,
   title,
   tone = 'warning',
-  icon = 'information-outline',
+  icon = tone === 'error' ? 'alert-circle-outline' : 'information-outline',
   action,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();

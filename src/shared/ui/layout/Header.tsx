@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 
 type HeaderProps = { title: string; onBack?: () => void; trailing?: ReactNode };
 
@@ -11,16 +12,17 @@ export function Header({ title, onBack, trailing }: HeaderProps): ReactNode {
   return (
     <View className={`min-h-14 flex-row items-center gap-1 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
       {onBack && <IconButton icon="chevron-left" label="Back" size={46} onPress={onBack} />}
-      <Text
-        role="heading"
-        variant={onBack ? 'title' : 'display'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        className="flex-1"
-      >
-        {title}
-      </Text>
-      {trailing}
+      <FontScaleLimit>
+        <Text
+          role="heading"
+          variant={onBack ? 'title' : 'display'}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {trailing}
+      </FontScaleLimit>
     </View>
   );
 }

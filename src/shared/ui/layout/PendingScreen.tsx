@@ -14,7 +14,7 @@ type PendingScreenProps = {
   onBack: () => void;
 };
 
-/** Stands in for a screen whose data is loading or has failed to load. */
+/** Replaces a screen whose data is loading or has failed to load. */
 export function PendingScreen({
   title,
   error,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { TitleBlock } from '../primitives/TitleBlock';
 import { Touchable } from '../primitives/Touchable';
 
 export type ListRowProps = {
@@ -40,17 +41,9 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textSecondary'} />}
-      <View className="flex-1 gap-0.5">
-        <Text variant="card" weight="medium" color={color}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+      <TitleBlock title={title} subtitle={subtitle} weight="medium" color={color}>
         {badge && <View className="flex-row pt-0.5">{badge}</View>}
-      </View>
+      </TitleBlock>
       {value !== undefined && (
         <Text color="textSecondary" numberOfLines={2} className="max-w-[50%] text-right">
           {value}

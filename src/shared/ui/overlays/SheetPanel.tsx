@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../primitives/Text';
+import { TitleBlock } from '../primitives/TitleBlock';
 import { useTheme } from '../theme/use-theme';
 import { useShownSheetRegistration } from './ModalBackground';
 import { SheetScrollView } from './SheetScrollView';
@@ -71,16 +71,13 @@ export function SheetPanel({
 
   const header = (
     <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={3}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <TitleBlock
+        role="heading"
+        variant="title"
+        numberOfLines={3}
+        title={title}
+        subtitle={subtitle}
+      />
       <IconButton icon="close" label="Close" variant="tonal" size={34} onPress={onClose} />
     </View>
   );

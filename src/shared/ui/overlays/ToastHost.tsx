@@ -12,6 +12,7 @@ import { hideToast, useToastStore } from './toast';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
+const MAX_SHORT_MESSAGE_LENGTH = 50;
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
@@ -20,10 +21,8 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(
-      hideToast,
-      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
+    const isLong = toast.action || toast.isError || toast.message.length > MAX_SHORT_MESSAGE_LENGTH;
+    const timer = setTimeout(hideToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,4 +1,4 @@
-import { buildPhotoUrl, CATEGORY_LABELS } from '@/entities/place';
+import { CATEGORY_LABELS, getPlaceCover } from '@/entities/place';
 import type { Author, PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import type { Cover } from '@/shared/artwork';
 import { formatCount, joinDetails } from '@/shared/lib';
@@ -28,10 +28,10 @@ export function buildHighlights(
     })),
     ...places.map<Highlight>((place) => ({
       ...place,
+      ...getPlaceCover(place, 'thumbnail'),
       kind: 'place',
       title: place.name,
       details: joinDetails(CATEGORY_LABELS[place.category], place.state),
-      photoUrl: place.photoId ? buildPhotoUrl(place.photoId, 'thumbnail') : undefined,
     })),
   ];
   return highlights.sort((first, second) => second.ratingAvg - first.ratingAvg);

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { LoadErrorNotice } from '@/entities/community';
 import { RatingSummary } from '@/entities/place';
-import { Card, Notice, SkeletonRows, Text, Thumbnail } from '@/shared/ui';
+import {
+  Card,
+  LoadErrorNotice,
+  Notice,
+  SkeletonRows,
+  Text,
+  Thumbnail,
+  TitleBlock,
+  useHasLargeText,
+} from '@/shared/ui';
 
 import type { Highlight } from '../model/highlights';
 
@@ -23,23 +31,22 @@ function HighlightCard({
   onPress: () => void;
 }): ReactNode {
   const { landscape, category, photoUrl, ratingAvg, ratingCount } = highlight;
+  const hasLargeText = useHasLargeText();
   return (
-    <Card onPress={onPress} className="w-[280px] flex-row items-center gap-3 p-2 pr-3">
+    <Card
+      onPress={onPress}
+      className="flex-row items-center gap-3 p-2 pr-3"
+      style={{ width: hasLargeText ? 316 : 280 }}
+    >
       <Thumbnail landscape={landscape} category={category} photoUrl={photoUrl} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="card" numberOfLines={1}>
-          {highlight.title}
-        </Text>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {highlight.details}
-        </Text>
-        <View className="flex-row items-center gap-2">
+      <TitleBlock title={highlight.title} subtitle={highlight.details} numberOfLines={2}>
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
-          <Text variant="label" color="textSecondary" numberOfLines={1} className="flex-1">
+          <Text variant="label" color="textSecondary" numberOfLines={1} className="shrink">
             {highlight.author?.displayName}
           </Text>
         </View>
-      </View>
+      </TitleBlock>
     </Card>
   );
 }
