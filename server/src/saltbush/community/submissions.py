@@ -21,7 +21,7 @@ from saltbush.community.schemas import (
     PlaceSubmission,
     PlaceSubmissionCreate,
 )
-from saltbush.community.submission_checks import find_likely_duplicates, find_locality
+from saltbush.community.submission_checks import find_likely_duplicates
 from saltbush.errors import ApiError
 from saltbush.media.models import Photo
 from saltbush.media.service import attach_photos, delete_photos, list_photo_ids_by_place
@@ -29,6 +29,7 @@ from saltbush.media.settings import MediaSettings
 from saltbush.moderation.cases import list_decision_notes, open_case, publish_queue_change
 from saltbush.moderation.schemas import ReportTargetType
 from saltbush.places.columns import build_place_columns
+from saltbush.places.localities import find_locality
 from saltbush.places.models import Place
 from saltbush.places.names import normalise_name
 from saltbush.places.nearby import find_nearby_places
