@@ -93,6 +93,29 @@ async def test_rejecting_a_user_removes_their_posts_and_suspends_them(
     assert await reader.list_comments(campsite.id) == []
 
 
+@pytest.fixture
+async def suspended_author(author, reader, moderator):
+    await reader.post_report("user", author.id)
+    await moderator.post_decision(author.id, "reject")
+    return author
+
+
+async def test_dismissing_a_later_report_keeps_a_suspension(
+    suspended_author, reader, moderator, campsite
+):
+    await reader.post_report("user", suspended_author.id)
+
+    (await moderator.post_decision(suspended_author.id, "approve")).raise_for_status()
+
+    assert (await suspended_author.post_comment(campsite.id)).status_code == 403
+
+
+async def test_replacing_the_decision_lifts_a_suspension(suspended_author, moderator, campsite):
+    await moderator.post_decision(suspended_author.id, "approve", replacesDecision=True)
+
+    assert (await suspended_author.post_comment(campsite.id)).status_code == 201
+
+
 async def test_rejecting_a_guide_reply_does_not_affect_its_reporter(reader, moderator, campsite):
     await reader.post_report("guideReply", text="Swim anywhere.")
     [case] = await moderator.list_items("/moderation/queue")

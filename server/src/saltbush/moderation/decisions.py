@@ -23,7 +23,7 @@ from saltbush.media.service import delete_photos
 from saltbush.moderation.cases import lock_target, publish_queue_change
 from saltbush.moderation.models import Case, Decision, Report
 from saltbush.moderation.queue import select_cases
-from saltbush.moderation.schemas import DecisionCreate, ModerationAction
+from saltbush.moderation.schemas import DecisionCreate, ModerationAction, ReportTargetType
 from saltbush.places.models import Place
 from saltbush.places.schemas import PlaceStatus
 
@@ -52,11 +52,10 @@ async def moderate_place(
 async def moderate_user(
     session: AsyncSession, context: AppContext, user: User, action: ModerationAction
 ) -> None:
-    is_rejected = action is ModerationAction.REJECT
-    await upsert_membership(session, user.id, is_suspended=is_rejected)
     if action is not ModerationAction.APPROVE:
         user.display_name = generate_display_name()
-    if is_rejected:
+    if action is ModerationAction.REJECT:
+        await upsert_membership(session, user.id, is_suspended=True)
         await delete_contributions(session, context, user)
 
 
@@ -99,6 +98,9 @@ async def decide_case(
     case = await lock_case(session, case_id)
     if case.decision and not body.replaces_decision:
         raise ApiError(409, "already_decided", "A moderator has already decided on this.")
+    # Only replacing a decision lifts a suspension. Dismissing a later report must not.
+    if case.decision and case.target_type is ReportTargetType.USER:
+        await upsert_membership(session, case.id, is_suspended=False)
     decision = Decision(
         target_type=case.target_type,
         target_id=case.id,
