@@ -31,9 +31,10 @@ def prepare_environment() -> None:
 
 
 async def seed_and_serve(app: FastAPI) -> None:
-    async with app.state.context.session_factory.begin() as session:
+    context = app.state.context
+    async with context.session_factory.begin() as session:
         await seed_catalogue(session)
-        await seed_sample_community(session)
+        await seed_sample_community(session, context)
     config = uvicorn.Config(app, host=options.dev_host, port=options.api_port, access_log=False)
     await uvicorn.Server(config).serve()
 

@@ -18,6 +18,7 @@ from saltbush.community.ratings import recompute_itinerary_ratings, recompute_pl
 from saltbush.community.schemas import PlaceSubmissionCreate, ShareSelection
 from saltbush.community.sharing import build_document_columns
 from saltbush.community.submissions import build_attributes
+from saltbush.context import AppContext
 from saltbush.moderation.cases import open_case
 from saltbush.moderation.reports import report_comment
 from saltbush.moderation.schemas import ReportCreate, ReportReason, ReportTargetType
@@ -34,6 +35,7 @@ def subtract_days(day_count: float) -> datetime:
 
 @dataclass(frozen=True)
 class SampleWriter:
+    context: AppContext
     session: AsyncSession
     users: list[User]
     place_ids: dict[str, UUID]
@@ -95,16 +97,15 @@ class SampleWriter:
         selection = ShareSelection.model_validate(
             {"itinerary": build_itinerary(stops_by_day, title=sample["title"])}
         )
+        itinerary = await build_public_itinerary(self.session, selection)
         share = SharedItinerary(
             author=self.users[sample["author"]],
             itinerary_id=selection.itinerary.id,
             summary=sample["summary"],
-            distance_km=sum(day.distance_km for day in days),
-            is_approximate=False,
             landscape=template.landscape,
             cover_category=template.cover_category,
             created_at=subtract_days(age_days),
-            **build_document_columns(await build_public_itinerary(self.session, selection)),
+            **await build_document_columns(self.context, itinerary),
         )
         self.session.add(share)
         await self.session.flush()
@@ -116,7 +117,7 @@ class SampleWriter:
         self.add_comments(sample.get("comments", {}), shared_itinerary_id=share.id)
 
 
-async def seed_sample_community(session: AsyncSession) -> None:
+async def seed_sample_community(session: AsyncSession, context: AppContext) -> None:
     """Does nothing if the sample users exist. The catalogue must be seeded first."""
     users = [
         User(id=uuid5(NAMESPACE_URL, f"saltbush:user:{number}"), display_name=f"Traveller {number}")
@@ -126,7 +127,7 @@ async def seed_sample_community(session: AsyncSession) -> None:
         return
     session.add_all(users)
     rows = await session.execute(select(Place.slug, Place.id).where(Place.slug.is_not(None)))
-    writer = SampleWriter(session, users, {row.slug: row.id for row in rows})
+    writer = SampleWriter(context, session, users, {row.slug: row.id for row in rows})
     for index, sample in enumerate(SAMPLES["itineraries"]):
         await writer.add_share(sample, age_days=2 + 3 * index)
     for index, sample in enumerate(SAMPLES["submissions"]):

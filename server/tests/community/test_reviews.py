@@ -5,11 +5,11 @@ import pytest
 
 @pytest.fixture
 def get_rating(client, campsite):
-    async def get():
+    async def fetch_rating():
         place = (await client.get(f"/places/{campsite.id}")).json()
         return place["ratingAvg"], place["ratingCount"]
 
-    return get
+    return fetch_rating
 
 
 async def test_an_anonymous_viewer_reads_reviews(client, author, campsite):

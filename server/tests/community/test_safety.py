@@ -3,7 +3,7 @@ import pytest
 from tests.fixtures.community import Member
 
 
-async def post_everywhere(member, campsite, itinerary, text):
+async def create_each_post_type(member, campsite, itinerary, text):
     return [
         await member.post_review(campsite.id, text=text),
         await member.post_comment(campsite.id, text),
@@ -15,10 +15,10 @@ async def post_everywhere(member, campsite, itinerary, text):
 @pytest.fixture
 async def list_posts(author, moderator, campsite, private_itinerary):
     """Lists, as a viewer, the one review, comment, share and approved place of `author`."""
-    *_, submission = await post_everywhere(author, campsite, private_itinerary, "Good")
+    *_, submission = await create_each_post_type(author, campsite, private_itinerary, "Good")
     await moderator.post_decision(submission.json()["id"], "approve")
 
-    async def list_for(viewer):
+    async def list_visible_posts(viewer):
         return [
             *await viewer.list_items("/reviews", placeId=str(campsite.id)),
             *await viewer.list_comments(campsite.id),
@@ -26,19 +26,21 @@ async def list_posts(author, moderator, campsite, private_itinerary):
             *await viewer.list_items("/place-submissions"),
         ]
 
-    return list_for
+    return list_visible_posts
 
 
 async def test_every_post_requires_the_terms(client, premium_account, campsite, private_itinerary):
     member = Member(client, premium_account)
 
-    responses = await post_everywhere(member, campsite, private_itinerary, "Good")
+    responses = await create_each_post_type(member, campsite, private_itinerary, "Good")
 
     assert {response.json()["code"] for response in responses} == {"terms_required"}
 
 
 async def test_no_post_may_hold_an_email_address(author, campsite, private_itinerary):
-    responses = await post_everywhere(author, campsite, private_itinerary, "Ask Me@Saltbush.test")
+    responses = await create_each_post_type(
+        author, campsite, private_itinerary, "Ask Me@Saltbush.test"
+    )
 
     assert {response.json()["code"] for response in responses} == {"contains_email_address"}
 

@@ -141,7 +141,7 @@ async def test_a_facility_filter_needs_every_facility_recorded(create_place, sea
     assert await search_names(facility=["toilets", "dogs"]) == ["Both"]
 
 
-async def test_no_match_names_the_filter_responsible(create_place, search):
+async def test_no_match_reports_the_blocking_filter(create_place, search):
     await create_place("Polblue", state="NSW", category="campsite")
 
     page = await search(q="polblue", state="VIC", category="campsite")
@@ -149,7 +149,7 @@ async def test_no_match_names_the_filter_responsible(create_place, search):
     assert page["blockingFilters"] == ["state"]
 
 
-async def test_no_match_names_two_filters_that_each_exclude_the_place(create_place, search):
+async def test_no_match_reports_two_filters_that_each_exclude_the_place(create_place, search):
     await create_place("Polblue", state="NSW", category="campsite")
 
     page = await search(q="polblue", state="VIC", category="fuel")
@@ -157,7 +157,7 @@ async def test_no_match_names_two_filters_that_each_exclude_the_place(create_pla
     assert page["blockingFilters"] == ["category", "state"]
 
 
-async def test_unknown_text_blames_no_filter(create_place, search):
+async def test_unknown_text_reports_no_blocking_filter(create_place, search):
     await create_place("Polblue")
 
     assert (await search(q="zzzzzz", state="VIC"))["blockingFilters"] == []
@@ -201,7 +201,7 @@ async def test_pins_match_the_same_places_as_the_list(client, create_place):
     assert [pin["id"] for pin in response.json()["items"]] == [str(place.id)]
 
 
-async def test_pins_past_the_limit_are_reported_as_truncated(client, create_place, monkeypatch):
+async def test_pins_above_the_limit_are_reported_as_truncated(client, create_place, monkeypatch):
     monkeypatch.setattr("saltbush.places.search.MAX_PIN_COUNT", 1)
     await create_place()
     await create_place()

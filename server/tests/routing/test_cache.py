@@ -6,7 +6,7 @@ from saltbush.routing.cache import evict_legs
 from saltbush.routing.models import CachedLeg
 
 
-async def list_surviving_ages(session, ages_in_days, max_entry_count):
+async def list_retained_ages(session, ages_in_days, max_entry_count):
     for age in ages_in_days:
         created_at = datetime.now(UTC) - timedelta(days=age)
         session.add(CachedLeg(key=str(age), leg_json="{}", created_at=created_at))
@@ -15,8 +15,8 @@ async def list_surviving_ages(session, ages_in_days, max_entry_count):
 
 
 async def test_expired_legs_are_evicted(session):
-    assert await list_surviving_ages(session, [1, 31], max_entry_count=10) == {1}
+    assert await list_retained_ages(session, [1, 31], max_entry_count=10) == {1}
 
 
 async def test_oldest_legs_beyond_the_size_limit_are_evicted(session):
-    assert await list_surviving_ages(session, [1, 2, 3], max_entry_count=2) == {1, 2}
+    assert await list_retained_ages(session, [1, 2, 3], max_entry_count=2) == {1, 2}

@@ -151,7 +151,7 @@ async def test_outage_gives_straight_line_distance_and_no_duration(fetch_legs, o
     assert (leg["durationMin"], leg["approximateReason"]) == (None, "routingUnavailable")
 
 
-async def test_failed_query_spoils_no_other_leg(fetch_legs, osrm_spy):
+async def test_failed_query_affects_no_other_leg(fetch_legs, osrm_spy):
     osrm_spy.failing_text = str(get_point(90)["lng"])
 
     legs = await fetch_legs(FREMANTLE, get_point(20), get_point(90))
@@ -238,7 +238,7 @@ async def test_cluster_of_stations_is_listed_as_the_nearest_one(fetch_legs, crea
     assert [stop["name"] for stop in leg["fuelStops"]] == ["Main Street"]
 
 
-async def test_closed_station_leaves_a_cached_leg(fetch_legs, create_place, session):
+async def test_retired_station_is_removed_from_a_cached_leg(fetch_legs, create_place, session):
     station = await create_place("Rabbit Flat", category="fuel", **get_point(40))
     await fetch_legs(FREMANTLE, get_point(100))
     station.is_retired = True

@@ -114,5 +114,10 @@ def list_waypoints(itinerary: ItineraryDocument) -> list[Waypoint]:
         if stop.track_direction == "auto" and waypoints:
             first_km, last_km = (measure_distance_km(waypoints[-1], points[end]) for end in (0, -1))
             is_backward = last_km < first_km
-        waypoints.append(build_waypoint_through(points[::-1] if is_backward else points))
+        points = points[::-1] if is_backward else points
+        # A track that opens the itinerary is still driven, from its own first point.
+        if not waypoints and len(points) > 1:
+            waypoints.append(build_waypoint_through(points[:1]))
+            points = points[1:]
+        waypoints.append(build_waypoint_through(points))
     return waypoints

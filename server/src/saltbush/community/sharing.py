@@ -25,8 +25,12 @@ from saltbush.routing.service import list_leg_points, route_legs
 MIN_STOP_COUNT = 2
 
 
-def build_document_columns(itinerary: ItineraryDocument) -> dict[str, Any]:
+async def build_document_columns(
+    context: AppContext, itinerary: ItineraryDocument
+) -> dict[str, Any]:
     """Returns the `SharedItinerary` columns that derive from the public `itinerary`."""
+    leg_points = list_leg_points(list_waypoints(itinerary))
+    route = await route_legs(context, leg_points, itinerary.road_preference)
     return {
         "document": itinerary.model_dump(mode="json", by_alias=True),
         "title": itinerary.title,
@@ -34,6 +38,8 @@ def build_document_columns(itinerary: ItineraryDocument) -> dict[str, Any]:
             dict.fromkeys(stop.state.value for stop in list_stops(itinerary) if stop.state)
         ),
         "day_count": len(itinerary.days),
+        "distance_km": sum(leg.distance_km for leg in route.legs),
+        "is_approximate": any(leg.is_approximate for leg in route.legs),
     }
 
 
@@ -48,14 +54,10 @@ async def share_itinerary(
     reject_email_addresses(body.summary, *list_texts(itinerary))
 
     await release_connection(session)
-    leg_points = list_leg_points(list_waypoints(itinerary))
-    route = await route_legs(context, leg_points, itinerary.road_preference)
-    columns = build_document_columns(itinerary) | {
+    columns = await build_document_columns(context, itinerary) | {
         "summary": body.summary,
         "landscape": body.landscape,
         "cover_category": body.cover_category,
-        "distance_km": sum(leg.distance_km for leg in route.legs),
-        "is_approximate": any(leg.is_approximate for leg in route.legs),
     }
     shared_id = await session.scalar(
         insert(SharedItinerary)
