@@ -1,5 +1,38 @@
+qaa-line-western-section:
+  name: 'QAA Line: Western Section'
+  category: track
+  description: >-
+    Wide-spaced dunes and claypans east of Poeppel Corner, in Munga-Thirri National Park. Closed
+    from 1 December to 15 March.
+  importance: 90
+  lat: -25.8891
+  lng: 138.3986
+  time_zone: Australia/Brisbane
+  park_name: Munga-Thirri National Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 46.3
+    points:
+      - {lat: -25.8505, lng: 137.9392}
+      - {lat: -25.8891, lng: 138.3986}
+
+munga-thirri-bush-camping:
+  name: Munga-Thirri Bush Camping
+  osm_name: QAA Line
+  category: campsite
+  description: >-
+    Not a campground: in this park you camp between the dunes, close to the QAA Line. This is a day
+    west of Birdsville. Check the park's permit and fire rules first.
+  importance: 70
+  lat: -25.8891
+  lng: 138.3986
+  time_zone: Australia/Brisbane
+  nearest_town: Birdsville
+  park_name: Munga-Thirri National Park
+  facilities: {has_toilets: false, has_drinking_water: false, requires_four_wheel_drive: true}
+
 qaa-line:
-  name: QAA Line
+  name: 'QAA Line: Eastern Section'
   category: track
   description: >-
     The Queensland end of a Simpson Desert crossing, over the tallest dunes and Eyre Creek to Big
@@ -11,9 +44,8 @@ qaa-line:
   nearest_town: Birdsville
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 112.3
+    length_km: 66
     points:
-      - {lat: -25.8505, lng: 137.9392}
       - {lat: -25.8891, lng: 138.3986}
       - {lat: -25.8982, lng: 138.8528}
       - {lat: -25.8798, lng: 139.0537}

@@ -599,18 +599,63 @@ french-line-western-section:
     Parks Pass, a sand flag, and fuel and water for the whole crossing. Closed from 1 December to 15
     March.
   importance: 90
+  lat: -26.1959
+  lng: 136.5492
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri-Simpson Desert National Park
+  facilities: {requires_four_wheel_drive: true}
+  track:
+    length_km: 37.3
+    points:
+      - {lat: -26.2293, lng: 136.3831}
+      - {lat: -26.1959, lng: 136.5492}
+      - {lat: -26.1583, lng: 136.7459}
+
+colson-track-junction:
+  name: Colson Track Junction
+  osm_name: Colson Track
+  category: campsite
+  description: >-
+    Not a campground: on a Simpson crossing you camp between the dunes, close to the track. This is
+    a day east of Purni Bore. Check the camping rules that come with the Desert Parks Pass.
+  importance: 70
+  lat: -26.1583
+  lng: 136.7459
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri-Simpson Desert National Park
+  facilities: {has_toilets: false, has_drinking_water: false, requires_four_wheel_drive: true}
+
+french-line-central-section:
+  name: 'French Line: Central Section'
+  category: track
+  description: >-
+    Close-set, chopped-up dunes between the Colson and Erabena tracks. Needs a Desert Parks Pass and
+    a sand flag. Closed from 1 December to 15 March.
+  importance: 90
   lat: -26.1583
   lng: 136.7459
   time_zone: Australia/Adelaide
   park_name: Munga-Thirri-Simpson Desert National Park
   facilities: {requires_four_wheel_drive: true}
   track:
-    length_km: 91.8
+    length_km: 54.5
     points:
-      - {lat: -26.2293, lng: 136.3831}
-      - {lat: -26.1959, lng: 136.5492}
       - {lat: -26.1583, lng: 136.7459}
       - {lat: -26.0658, lng: 137.2655}
+
+erabena-track-junction:
+  name: Erabena Track Junction
+  osm_name: Erabena Track
+  category: campsite
+  description: >-
+    Not a campground: on a Simpson crossing you camp between the dunes, close to the track. This is
+    about the middle of the desert. Check the camping rules that come with the Desert Parks Pass.
+  importance: 70
+  lat: -26.0658
+  lng: 137.2655
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri-Simpson Desert National Park
+  facilities: {has_toilets: false, has_drinking_water: false, requires_four_wheel_drive: true}
 
 french-line-eastern-section:
   name: 'French Line: Eastern Section'
@@ -630,6 +675,20 @@ french-line-eastern-section:
       - {lat: -26.0658, lng: 137.2655}
       - {lat: -26.036, lng: 137.5981}
       - {lat: -26.0041, lng: 138.002}
+
+poeppel-corner:
+  name: Poeppel Corner
+  osm_name: French Line
+  category: campsite
+  description: >-
+    Near the post where South Australia, Queensland and the Northern Territory meet. There is no
+    campground: camp close to the track, within the rules that come with the Desert Parks Pass.
+  importance: 70
+  lat: -26.0041
+  lng: 138.002
+  time_zone: Australia/Adelaide
+  park_name: Munga-Thirri-Simpson Desert National Park
+  facilities: {has_toilets: false, has_drinking_water: false, requires_four_wheel_drive: true}
 
 mungerannie-hotel:
   name: Mungerannie Hotel
