@@ -7,7 +7,7 @@ import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { itineraryStore } from '@/entities/itinerary';
 import { completeOnboarding } from '@/entities/session';
 import { parseAppConfig } from '@/shared/config';
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 import { buildItinerary, resetItineraries } from '@test/itineraries';
 
 import { createDevice } from '.';
@@ -44,7 +44,7 @@ async function launchApp(initialUrl = null) {
 beforeEach(async () => {
   hideSplashScreen.mockClear();
   await resetItineraries();
-  resetPersistedStores();
+  await resetPersistedStores();
   itineraryStore.addItinerary(itinerary);
   await itineraryStore.waitForWrites();
   itineraryStore.state.setState({ records: {} });

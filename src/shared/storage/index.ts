@@ -2,6 +2,5 @@ export {
   createPersistedStore,
   erasePersistedUserData,
   hydratePersistedStores,
-  resetPersistedStores,
   subscribeToWriteErrors,
 } from './persisted-store';

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { resetPersistedStores } from '@test/persisted-stores';
+
 import {
   createPersistedStore,
   hydratePersistedStores,
-  resetPersistedStores,
   subscribeToWriteErrors,
 } from './persisted-store';
 

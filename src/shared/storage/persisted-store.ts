@@ -9,11 +9,15 @@ type PersistedStoreOptions<State> = {
   /** Parses the stored state of this and every earlier version into the current shape. */
   schema: z.ZodType<State>;
   initialState: State;
+  /** Makes `hydratePersistedStores` reject when the row cannot be read. */
+  isRequired?: boolean;
   /** For a store that accounts share: returns `state` without the data of `userId`. */
   omitUserData?: (state: State, userId: string) => State;
 };
 
-const registeredStores: { hydrate: () => unknown; reset: (userId?: string) => void }[] = [];
+type RegisteredStore = { hydrate: () => Promise<void>; eraseUserData: (userId: string) => void };
+
+const registeredStores: RegisteredStore[] = [];
 const writeErrorListeners = new Set<() => void>();
 /** The rows whose last read failed. A write would replace their data with the initial state. */
 const unreadKeys = new Set<string>();
@@ -37,13 +41,14 @@ async function readState<State>(key: string, schema: z.ZodType<State>): Promise<
 function createCheckedStorage<State>({
   schema,
   version,
+  initialState,
 }: PersistedStoreOptions<State>): PersistStorage<State> {
   return {
     async getItem(key) {
       try {
-        const state = await readState(key, schema);
+        const state = (await readState(key, schema)) ?? initialState;
         unreadKeys.delete(key);
-        return state === null ? null : { state, version };
+        return { state, version };
       } catch {
         unreadKeys.add(key);
         return null;
@@ -71,15 +76,18 @@ export function createPersistedStore<State extends object>(
     }),
   );
   registeredStores.push({
-    hydrate: useStore.persist.rehydrate,
-    reset: (userId) => {
-      if (userId && options.omitUserData) {
+    async hydrate() {
+      await useStore.persist.rehydrate();
+      if (options.isRequired && unreadKeys.has(key)) throw new Error(`Cannot read key=${key}`);
+    },
+    eraseUserData(userId) {
+      if (options.omitUserData) {
         useStore.setState(options.omitUserData(useStore.getState(), userId), true);
       } else {
         unreadKeys.delete(key);
         useStore.setState(options.initialState, true);
       }
-      void AsyncStorage.removeItem(`${key}:quarantined`);
+      AsyncStorage.removeItem(`${key}:quarantined`).catch(reportWriteError);
     },
   });
   return useStore;
@@ -92,11 +100,7 @@ export async function hydratePersistedStores(): Promise<void> {
 
 /** Resets every store, keeping only the data that belongs to accounts other than `userId`. */
 export function erasePersistedUserData(userId: string): void {
-  registeredStores.forEach((store) => store.reset(userId));
-}
-
-export function resetPersistedStores(): void {
-  registeredStores.forEach((store) => store.reset());
+  registeredStores.forEach((store) => store.eraseUserData(userId));
 }
 
 /** Calls `listener` whenever a store fails to save. Returns the unsubscriber. */

@@ -1,7 +1,7 @@
 import { buildEntitlement, createBillingMock, signInAs } from '@test/accounts';
 import { act, renderHook } from '@testing-library/react-native';
 
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { checkEntitlement, saveEntitlement, startEntitlementChecks } from './entitlement-checks';
 import { getTier, useTier } from './entitlement-store';
@@ -28,7 +28,7 @@ function createOfflineBilling() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(async () => {
   stopChecks();
-  await act(async () => resetPersistedStores());
+  await act(resetPersistedStores);
   jest.useRealTimers();
 });
 

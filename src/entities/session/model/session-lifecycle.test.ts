@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getSessionToken, setSessionToken } from '@/shared/api';
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { restoreSession, signOut, startSession, updateSessionUser } from './session-lifecycle';
 import { getSession } from './session-store';
@@ -41,7 +41,7 @@ it('stays signed in when the token cannot be read', async () => {
 });
 
 it('deletes a token that outlived an uninstall', async () => {
-  resetPersistedStores();
+  await resetPersistedStores();
 
   await restoreSession(tokenStorage);
 

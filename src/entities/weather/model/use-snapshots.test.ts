@@ -5,7 +5,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { setSessionToken } from '@/shared/api';
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { useSeaConditions, useWeather } from './use-snapshots';
 
@@ -56,11 +56,11 @@ function advanceClock(minutes: number) {
   jest.spyOn(Date, 'now').mockReturnValue(nowMs);
 }
 
-afterEach(() => {
+afterEach(async () => {
   jest.spyOn(Date, 'now').mockRestore();
   onlineManager.setOnline(true);
   setSessionToken(null);
-  resetPersistedStores();
+  await resetPersistedStores();
 });
 
 it('converts the rain of the last interval to an hourly rate', async () => {

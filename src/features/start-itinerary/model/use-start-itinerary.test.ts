@@ -2,7 +2,7 @@ import { act, fireEvent, renderHook, screen } from '@testing-library/react-nativ
 
 import { itineraryStore, useItineraries, type Itinerary } from '@/entities/itinerary';
 import { navigationRef } from '@/shared/navigation';
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 import { signInAs } from '@test/accounts';
 import {
   buildItinerary,
@@ -34,7 +34,7 @@ const pressButton = (name: string) =>
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  resetPersistedStores();
+  await resetPersistedStores();
   await resetItineraries();
 });
 

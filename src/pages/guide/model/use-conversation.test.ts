@@ -2,7 +2,7 @@ import { API_URL, setUpApiServer } from '@test/api-server';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { appendMessage, getMessages } from './chat-store';
 import { useConversation } from './use-conversation';
@@ -37,8 +37,8 @@ function listTexts() {
   return getMessages('first-user').map(({ text }) => text);
 }
 
-beforeEach(() => {
-  resetPersistedStores();
+beforeEach(async () => {
+  await resetPersistedStores();
   requestBodies = [];
   server.use(
     http.post(`${API_URL}/guide`, async ({ request }) => {

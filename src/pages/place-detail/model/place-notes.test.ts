@@ -1,6 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { erasePersistedUserData, resetPersistedStores } from '@/shared/storage';
+import { erasePersistedUserData } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { savePlaceNote, usePlaceNote } from './place-notes';
 

@@ -4,7 +4,7 @@ import { createWrapper } from '@test/render';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { resetPersistedStores } from '@/shared/storage';
+import { resetPersistedStores } from '@test/persisted-stores';
 
 import { usePlace } from './use-place';
 
@@ -27,7 +27,7 @@ async function loadPlace(respond: () => Response, settledField: 'details' | 'err
 }
 
 beforeEach(async () => {
-  resetPersistedStores();
+  await resetPersistedStores();
   await resetItineraries();
 });
 
