@@ -79,16 +79,17 @@ def valid_values(author, campsite, shared_id, photo_id, submission_id, private_i
 
 def replace_values(value, valid_values, name=None, index=0):
     """Returns `value` with existing ids, ordered days and stops, and positions in the Hunter."""
+    # A generated body can hold an extra property with one of these names and a value of any type.
     match name, value:
         case _ if name in valid_values:
             return valid_values[name]
-        case "itinerary", _:
+        case "itinerary", dict():
             return replace_values(value, valid_values) | {"id": valid_values["itinerary_id"]}
         case "index" | "order", _:
             return index
-        case "lat", _:
+        case "lat", int() | float():
             return -32.3 + value / 180
-        case "lng", _:
+        case "lng", int() | float():
             return 151.2 + value / 360
         case _, dict():
             return {key: replace_values(value[key], valid_values, key, index) for key in value}
