@@ -29,7 +29,7 @@ test('a seasonal closure is listed with its source', async ({ page }) => {
 
   const sheet = page.getByRole('dialog', { name: 'Things to check' });
   await expect(sheet).toContainText(/closed/i);
-  await expect(sheet.getByRole('link').first()).toContainText('checked');
+  await expect(sheet.getByRole('link').first()).toContainText('NSW National Parks');
 });
 
 test('the fuel plan adds the fuel stop that the range needs', async ({ page }) => {

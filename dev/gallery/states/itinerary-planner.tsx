@@ -16,7 +16,15 @@ const props: ItineraryPlannerScreenProps = {
 };
 
 export const states: GalleryStates = {
-  full: () => <ItineraryPlannerScreen {...props} />,
+  full: () => (
+    <ItineraryPlannerScreen {...props} form={{ ...props.form, startDate: '2027-07-10' }} />
+  ),
+  refused: () => (
+    <ItineraryPlannerScreen
+      {...props}
+      errorMessage="That trip needs 12 days at up to 6.5 hours of driving a day. Camps are far apart, so add days and allow that much driving."
+    />
+  ),
   empty: () => <ItineraryPlannerScreen {...props} form={createPlanForm([], 2)} />,
   failed: () => <ItineraryPlannerScreen {...props} errorMessage={SERVER_ERROR.message} />,
   loading: () => <ItineraryPlannerScreen {...props} isPlanning />,

@@ -51,6 +51,8 @@ def test_reads_a_change_of_length(text, expected):
     [
         ("from Scone to Dungog via Broke", ["start", "end", "via"]),
         ("Scone -> Broke -> Dungog", ["start", "via", "end"]),
+        ("see Broke, Scone to Dungog", ["via", "start", "end"]),
+        ("Scone, NSW to Dungog", ["start", "end"]),
         ("to Scone from Dungog", ["end", "start"]),
         ("Scone to Dungog and back", ["start", "via"]),
         ("starting in Scone, finishing at Dungog", ["start", "end"]),

@@ -28,10 +28,29 @@ async def test_says_when_a_loop_has_no_other_fuel(conversation):
     assert reply["reply"].endswith("I know of no other fuel on this loop.")
 
 
-async def test_says_that_a_date_is_checked_in_the_editor(conversation):
+async def test_avoids_what_is_closed_in_the_named_month(conversation):
     reply = await conversation.send_message("A Barrington Tops weekend in July")
 
-    assert "set the start date in the editor" in reply["reply"]
+    assert "Barrington Trail" not in list_names(reply["proposal"])
+
+
+async def test_plans_again_when_a_later_message_brings_a_closure(conversation):
+    replies = [await conversation.send_message(x) for x in ("A Barrington Tops weekend", "in July")]
+
+    assert ["Barrington Trail" in list_names(x["proposal"]) for x in replies] == [True, False]
+
+
+@pytest.mark.parametrize(("text", "expected"), [("in July", False), ("on 10 July", True)])
+async def test_start_date_is_exact_only_if_a_day_is_named(conversation, text, expected):
+    reply = await conversation.send_message(f"A weekend from Scone {text}")
+
+    assert reply["proposal"]["settings"]["isStartDateExact"] is expected
+
+
+async def test_does_not_report_the_ferry_as_a_fuel_gap(conversation):
+    reply = await conversation.send_message("2 days from Melbourne to Launceston")
+
+    assert "the next fuel is Devonport" not in reply["reply"]
 
 
 async def test_drives_every_section_of_a_famous_track(conversation):

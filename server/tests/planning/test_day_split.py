@@ -4,6 +4,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from saltbush.planning.day_split import build_day_graph, split_into_days
+from saltbush.planning.refusals import explain_failure
+from saltbush.planning.schemas import PlanRequest
 from tests.fixtures.planning import build_line_matrix, build_visit
 
 
@@ -57,6 +59,17 @@ def test_rest_days_are_shared_among_camps():
     days = split_road([0, 600], {200: 90, 400: 0}, day_count=5)
 
     assert days == [[200], [], [400], [], [600]]
+
+
+def test_refusal_names_the_last_camp_before_a_stretch_that_no_day_covers():
+    start, camp, end = (build_visit(name) for name in ("Start", "Purni Bore", "End"))
+    matrix = build_line_matrix({start: 0, camp: 200, end: 1100})
+
+    error = explain_failure(
+        build_day_graph([start, end], {camp: 0}, matrix), PlanRequest(day_count=5), 0
+    )
+
+    assert error.reason.endswith("15 hours of driving after Purni Bore.")
 
 
 @given(st.sets(st.integers(1, 899), max_size=12), st.integers(1, 6))

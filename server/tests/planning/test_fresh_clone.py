@@ -8,7 +8,7 @@ from sqlalchemy import select
 from benchmarks.plan_rules import list_stops, list_violations
 from saltbush.geo import State
 from saltbush.places.models import Place
-from saltbush.planning.errors import NoOvernightStopError, TooFewDaysError
+from saltbush.planning.errors import TooFewDaysError
 from saltbush.planning.schemas import PlanRequest
 from saltbush.planning.service import plan_trip
 
@@ -81,6 +81,23 @@ async def test_week_in_tasmania_from_melbourne_visits_cradle_mountain(plan_valid
     assert "Dove Lake" in names
 
 
+async def test_day_on_the_bass_strait_ferry_ends_at_the_port(context, seeded_catalogue, session):
+    [start_id] = await find_ids(session, "Melbourne")
+    request = PlanRequest(day_count=7, states=[State.TAS], start_place_id=start_id)
+
+    plan = await plan_trip(context, request)
+
+    assert [stop.place.name for stop in plan.days[0].stops] == ["Melbourne", "Devonport"]
+
+
+async def test_month_in_a_state_with_overnight_gaps_is_mostly_driving_days(
+    context, seeded_catalogue
+):
+    plan = await plan_trip(context, PlanRequest(day_count=30, states=[State.WA], seed=2003))
+
+    assert sum(bool(day.stops) for day in plan.days) >= 20
+
+
 async def test_fortnight_in_the_kimberley_stays_out_of_the_top_end(context, seeded_catalogue):
     plan = await plan_trip(context, PlanRequest(day_count=14, region_id="kimberley"))
 
@@ -118,13 +135,12 @@ async def test_birdsville_track_fits_the_default_daily_limit(plan_valid_trip, se
     assert "Tippipila Creek Bush Camp" in await plan_valid_trip(day_count=3, via_place_ids=via_ids)
 
 
-async def test_french_line_refusal_names_the_last_camp(plan_valid_trip, session):
-    via_ids = await find_ids(session, "French Line%")
+async def test_french_line_has_overnight_stops_in_the_desert(context, seeded_catalogue, session):
+    request = PlanRequest(day_count=7, via_place_ids=await find_ids(session, "French Line%"))
 
-    with pytest.raises(NoOvernightStopError) as refusal:
-        await plan_valid_trip(day_count=7, via_place_ids=via_ids)
+    plan = await plan_trip(context, request)
 
-    assert "after Purni Bore" in refusal.value.message
+    assert "Colson Track Junction" in [day.stops[-1].place.name for day in plan.days]
 
 
 @pytest.mark.parametrize("names", [("Sydney", "Broken Hill"), ("Perth", "Cairns")], ids=str)

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from saltbush.places.schemas import TrackSection
-from saltbush.planning.fuel import plan_fuel
+from saltbush.planning.fuel import list_fuel_points, plan_fuel
 from saltbush.routing.schemas import Leg, LegFuelStop, RoadDistances
 from tests.fixtures.planning import build_visit, get_point
 
@@ -44,6 +44,14 @@ def test_unsealed_road_needs_a_fill_where_sealed_road_does_not():
 
 def test_ferry_uses_no_fuel():
     assert plan_leg(900, [], "ferry").gaps == []
+
+
+def test_ferry_is_not_part_of_the_distance_between_fuel_points():
+    leg = Leg.model_construct(**build_distances(430, "ferry"), fuel_stops=[])
+
+    points = list_fuel_points([build_visit("Start"), build_visit("End")], [leg])
+
+    assert points[-1].distance_km == 0
 
 
 def test_gap_lies_between_the_stations_around_it():

@@ -258,3 +258,28 @@ async def test_day_loop_among_only_minor_sights_visits_one(client, create_place)
     response = await client.post("/plans", json=body)
 
     assert list_values(response) == ["Town", "Minor Lookout", "Town"]
+
+
+async def test_camp_with_two_names_is_used_for_one_night(post_plan, create_place):
+    await create_place("Bandilngan", importance=100, **get_point(0, 600.5))
+
+    names = list_values(await post_plan(3, "Camp 400", "Camp 800", maxDailyDriveMin=150))
+
+    assert len({"Bandilngan", "Camp 600"}.intersection(names)) == 1
+
+
+async def test_sight_with_two_names_is_visited_once(post_plan, create_place):
+    await create_place("Gorge", category="other", importance=100, **get_point(25))
+    await create_place("Gorge Pool", category="swimming", importance=100, **get_point(25.2))
+
+    names = list_values(await post_plan(2, "Westville", "Midville"))
+
+    assert len({"Gorge", "Gorge Pool"}.intersection(names)) == 1
+
+
+async def test_limit_that_one_stretch_raises_does_not_lengthen_the_other_days(post_plan, world):
+    response = await post_plan(
+        6, "Westville", "Farville", excludedPlaceIds=[world["Camp 1200"], world["Camp 800"]]
+    )
+
+    assert sum(day["durationMin"] > 300 for day in response.json()["days"]) == 1

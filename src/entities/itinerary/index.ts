@@ -22,3 +22,4 @@ export {
 } from './model/factories';
 export { EMPTY_HISTORY, ItineraryStore } from './model/store/itinerary-store';
 export { confirmAndAddItinerary, runWithinLimits } from './model/confirm-and-add';
+export { StartDatePickerSheet } from './ui/StartDatePickerSheet';

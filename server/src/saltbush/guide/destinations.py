@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from saltbush.geo import Position, measure_distance_km
 from saltbush.guide.aliases import NICKNAMES, correct_area_name
 from saltbush.guide.errors import ClarificationError
-from saltbush.guide.gazetteer import Gazetteer, build_name_key, get_base_name, is_prominent
+from saltbush.guide.gazetteer import Gazetteer, build_name_key, is_prominent
 from saltbush.guide.intent import Intent, IntentKind, LocationRole, NamedLocation
 from saltbush.places.regions import find_region
 from saltbush.places.schemas import Category, Region
@@ -58,7 +58,7 @@ def list_sections(track: Candidate, namesakes: Sequence[Candidate]) -> list[Cand
             place
             for place in namesakes
             if place not in sections
-            and place.name.startswith(f"{get_base_name(track)}:")
+            and place.name.startswith(f"{track.base_name}:")
             and place.is_curated == track.is_curated
             and measure_distance_km(place, section) < MAX_SECTION_GAP_KM
         ]
@@ -76,9 +76,7 @@ def list_choices(location: NamedLocation, places: Sequence[Candidate]) -> list[D
             for choice in choices
             for chosen in choice.places
         ):
-            choices.append(
-                Destination(location, get_base_name(place), list_sections(place, places))
-            )
+            choices.append(Destination(location, place.base_name, list_sections(place, places)))
     return choices
 
 
@@ -127,7 +125,7 @@ async def find_choices(
     is_removal = location.role is LocationRole.EXCLUDED
     if stops and (is_removal or not is_exact or set(stops) & set(exact_places)):
         places = stops if is_removal or stops[0].track else stops[:1]
-        return [Destination(location, get_base_name(stops[0]), places)]
+        return [Destination(location, stops[0].base_name, places)]
     if is_exact or (exact_places and " " in phrase):
         return list_choices(location, exact_places)
 

@@ -16,11 +16,12 @@ from saltbush.guide.schedules import list_places
 from saltbush.guide.schemas import GuideReply, RecommendedPlace, Units
 from saltbush.guide.search_areas import resolve_search_area
 from saltbush.guide.turn import Turn
-from saltbush.guide.wording import format_count, format_distance, join_sentences
+from saltbush.guide.wording import format_distance, join_sentences
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category, PlaceOrigin, PlaceRead
 from saltbush.places.spatial import build_bounds_filter
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates
+from saltbush.planning.formats import format_count
 from saltbush.planning.outline import measure_pairwise_km
 from saltbush.routing.schemas import RoadPreference
 

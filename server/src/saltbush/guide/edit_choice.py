@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from math import isfinite
 
 from saltbush.guide.errors import ClarificationError
-from saltbush.guide.gazetteer import get_base_name
 from saltbush.planning.candidates import Candidate
 from saltbush.planning.detours import IMPORTANCE_PER_DETOUR_MIN
-from saltbush.planning.errors import UnreachablePlaceError, format_hours
+from saltbush.planning.errors import UnreachablePlaceError
+from saltbush.planning.formats import format_hours
 from saltbush.planning.schedule import Schedule
 
 # The most driving that a place may add: one that the guide chose, and one that the user named.
@@ -45,7 +45,7 @@ def require_edit(edits: Sequence[Edit], place: Candidate) -> Edit:
     if edit is None:
         raise UnreachablePlaceError(place.name)
     if edit.added_min > MAX_NAMED_DETOUR_MIN:
-        name = get_base_name(place)
+        name = place.base_name
         question = (
             f"{name} would add {format_hours(edit.added_min)} of driving. "
             "Shall I start a new trip, or replan this one?"

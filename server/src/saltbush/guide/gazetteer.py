@@ -25,11 +25,6 @@ MIN_FAMOUS_IMPORTANCE = 50
 MAX_MATCH_COUNT = 60
 
 
-def get_base_name(place: Candidate) -> str:
-    """Returns the name without a track's section: "Gibb River Road: Derby to Windjana"."""
-    return place.name.partition(":")[0] if place.track else place.name
-
-
 def build_name_key(name: str) -> str:
     return normalise_name(name).removeprefix("the ")
 
@@ -77,7 +72,7 @@ class Gazetteer:
         is_named = or_(Place.normalised_name.in_(names), *section_filters)
         places_by_key = defaultdict(list)
         for place in await fetch_candidates(self.context, IS_VISIBLE, is_named):
-            places_by_key[build_name_key(get_base_name(place))].append(place)
+            places_by_key[build_name_key(place.base_name)].append(place)
         self.exact_matches |= {phrase: places_by_key[phrase] for phrase in phrases}
 
     async def find_exact_places(self, phrase: str) -> list[Candidate]:
@@ -117,7 +112,7 @@ class Gazetteer:
 
     def find_proposal_places(self, phrase: str) -> list[Candidate]:
         """Returns the current proposal's stops that `phrase` names, even in part."""
-        keys = {place: build_name_key(get_base_name(place)) for place in self.proposal_places}
+        keys = {place: build_name_key(place.base_name) for place in self.proposal_places}
         matching_keys = (
             [key for key in keys.values() if key == phrase]
             or [key for key in keys.values() if f" {phrase} " in f" {key} "]

@@ -7,14 +7,18 @@ from pydantic import Field
 
 from saltbush.geo import State
 from saltbush.places.schemas import Category, Facility
-from saltbush.planning.schemas import MAX_DAILY_DRIVE_MIN
+from saltbush.planning.schemas import (
+    MAX_DAILY_DRIVE_MIN,
+    MAX_FUEL_RANGE_KM,
+    MIN_DAILY_DRIVE_MIN,
+    MIN_FUEL_RANGE_KM,
+)
 from saltbush.routing.schemas import RoadPreference
 from saltbush.schemas import ApiModel
 
 LAST_DAY_NUMBER = -1
 MAX_ITEM_COUNT = 20
 MAX_NAME_LENGTH = 120
-MIN_DAILY_DRIVE_MIN = 60
 
 DayNumber = Annotated[int, Field(ge=LAST_DAY_NUMBER, le=999)]
 
@@ -82,7 +86,9 @@ class Intent(ApiModel):
     is_anywhere: bool = False
     is_loop: bool | None = None
     is_quiet: bool = False
-    has_date: bool = False
+    has_date: bool = Field(default=False, description="A time is named, but not its month.")
+    start_month: int | None = Field(default=None, ge=1, le=12)
+    start_day_of_month: int | None = Field(default=None, ge=1, le=31)
     interests: list[Interest] = Field(default=[], max_length=MAX_ITEM_COUNT, fail_fast=True)
     unsupported_interests: list[UnsupportedInterest] = Field(
         default=[], max_length=MAX_ITEM_COUNT, fail_fast=True
@@ -93,7 +99,7 @@ class Intent(ApiModel):
     max_daily_drive_min: int | None = Field(
         default=None, ge=MIN_DAILY_DRIVE_MIN, le=MAX_DAILY_DRIVE_MIN
     )
-    fuel_range_km: int | None = Field(default=None, ge=50, le=5000)
+    fuel_range_km: int | None = Field(default=None, ge=MIN_FUEL_RANGE_KM, le=MAX_FUEL_RANGE_KM)
     revisions: list[Revision] = Field(default=[], max_length=MAX_ITEM_COUNT, fail_fast=True)
     day_number: DayNumber | None = None
 

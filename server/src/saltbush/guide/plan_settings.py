@@ -7,19 +7,23 @@ from saltbush.geo import State
 from saltbush.guide.areas import choose_region, fetch_main_place
 from saltbush.guide.destinations import Destination
 from saltbush.guide.errors import ClarificationError
-from saltbush.guide.intent import LocationRole, Pace
+from saltbush.guide.intent import Intent, LocationRole, Pace
 from saltbush.guide.schemas import ProposalSettings
+from saltbush.guide.start_dates import get_today, resolve_start_date
 from saltbush.guide.turn import Turn
 from saltbush.places.schemas import Category, Facility
 from saltbush.places.spatial import build_region_filter
 from saltbush.planning.candidates import Candidate, fetch_candidates
-from saltbush.planning.schemas import MAX_PLAN_DAY_COUNT, PlanRequest
+from saltbush.planning.schemas import (
+    MAX_EXCLUDED_PLACE_COUNT,
+    MAX_PLAN_DAY_COUNT,
+    MAX_VIA_COUNT,
+    PlanRequest,
+)
 
 DAILY_DRIVE_MIN_BY_PACE: dict[Pace | None, int] = {"relaxed": 180, "fast": 480}
 # "A weekend from Perth" is expected to come home.
 MAX_DEFAULT_LOOP_DAY_COUNT = 3
-MAX_VIA_COUNT = 60
-MAX_EXCLUDED_COUNT = 200
 # A trip "to" a larger region tours it, and the planner chooses where it ends.
 MAX_ENDPOINT_REGION_RADIUS_KM = 100
 
@@ -130,14 +134,14 @@ async def apply_places(turn: Turn, settings: ProposalSettings) -> ProposalSettin
         places = destination.places
         if destination.region:
             is_inside = build_region_filter(destination.region)
-            places = await fetch_candidates(turn.context, is_inside, limit=MAX_EXCLUDED_COUNT)
+            places = await fetch_candidates(turn.context, is_inside, limit=MAX_EXCLUDED_PLACE_COUNT)
         excluded += [place.id for place in places if place.id not in required]
     request = settings.request
     excluded_ids = merge_items(request.excluded_place_ids, excluded, required)
     return update_request(
         settings,
         via_place_ids=merge_items(request.via_place_ids, required, excluded)[:MAX_VIA_COUNT],
-        excluded_place_ids=excluded_ids[:MAX_EXCLUDED_COUNT],
+        excluded_place_ids=excluded_ids[:MAX_EXCLUDED_PLACE_COUNT],
         start_place_id=None if request.start_place_id in excluded else request.start_place_id,
         end_place_id=None if request.end_place_id in excluded else request.end_place_id,
     )
@@ -150,10 +154,10 @@ def apply_preferences(turn: Turn, settings: ProposalSettings) -> ProposalSetting
     ]
     included = merge_items([], intent.list_categories(), [Category.FUEL])
     daily_drive_min = intent.max_daily_drive_min or DAILY_DRIVE_MIN_BY_PACE.get(intent.pace)
-    settings = ProposalSettings(
-        request=request,
-        is_daily_limit_fixed=settings.is_daily_limit_fixed or bool(intent.max_daily_drive_min),
-        camp_facilities=merge_items(settings.camp_facilities, intent.facilities, [Facility.DIESEL]),
+    is_limit_fixed = settings.is_daily_limit_fixed or bool(intent.max_daily_drive_min)
+    facilities = merge_items(settings.camp_facilities, intent.facilities, [Facility.DIESEL])
+    settings = settings.model_copy(
+        update={"is_daily_limit_fixed": is_limit_fixed, "camp_facilities": facilities}
     )
     # An earlier interest in tracks would override a new preference for sealed roads.
     outdated = [Category.TRACK] if intent.road_preference == "preferSealed" else []
@@ -167,7 +171,15 @@ def apply_preferences(turn: Turn, settings: ProposalSettings) -> ProposalSetting
     )
 
 
+def apply_start_date(intent: Intent, settings: ProposalSettings) -> ProposalSettings:
+    if intent.start_month is None:
+        return settings
+    start_date = resolve_start_date(intent.start_month, intent.start_day_of_month, get_today())
+    settings = update_request(settings, start_date=start_date)
+    return settings.model_copy(update={"is_start_date_exact": bool(intent.start_day_of_month)})
+
+
 async def apply_turn(turn: Turn, settings: ProposalSettings) -> ProposalSettings:
     """Applies everything but the length and the area."""
-    settings = await apply_places(turn, apply_preferences(turn, settings))
-    return await apply_endpoints(turn, settings)
+    settings = apply_start_date(turn.intent, apply_preferences(turn, settings))
+    return await apply_endpoints(turn, await apply_places(turn, settings))

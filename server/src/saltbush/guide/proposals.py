@@ -6,36 +6,33 @@ from math import ceil
 from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide.errors import ClarificationError
-from saltbush.guide.gazetteer import get_base_name
 from saltbush.guide.intent import IntentKind, LocationRole
-from saltbush.guide.plan_settings import update_request
 from saltbush.guide.schedules import list_overnight_places, list_places, load_schedule
 from saltbush.guide.schemas import GuideReply, Proposal, ProposalSettings
 from saltbush.guide.summaries import describe_longest_fuel_gap, format_state
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
-    describe_date_handling,
+    describe_start_date,
     describe_unsupported_interests,
-    format_count,
     format_distance,
     format_region,
     join_sentences,
-    join_words,
     qualify_noun,
 )
 from saltbush.places.filters import FACILITY_FIELDS
 from saltbush.places.schemas import Facility
 from saltbush.planning.constraints import avoids_tracks
 from saltbush.planning.errors import (
+    ClosedAreaError,
     DailyLimitTooLowError,
     NoPlacesError,
     PlanError,
     TooFewDaysError,
-    format_hours,
 )
+from saltbush.planning.formats import format_count, format_hours, join_words
 from saltbush.planning.matrix import fetch_legs_between
 from saltbush.planning.schedule import Schedule
-from saltbush.planning.schemas import MAX_DAILY_DRIVE_MIN, MAX_NOTE_COUNT, MAX_PLAN_DAY_COUNT, Plan
+from saltbush.planning.schemas import MAX_NOTE_COUNT, MAX_PLAN_DAY_COUNT, Plan
 from saltbush.planning.service import plan_trip
 from saltbush.routing.schemas import RoadPreference
 
@@ -43,15 +40,10 @@ MIN_NOTED_UNSEALED_KM = 10
 
 
 async def run_planner(context: AppContext, settings: ProposalSettings) -> Plan:
-    """Raises a daily limit that the user did not state, where camps are too far apart for it."""
-    try:
-        return await plan_trip(context, settings.request, is_premium=True)
-    except DailyLimitTooLowError as error:
-        limit_min = error.required_daily_drive_min
-        is_higher = settings.request.max_daily_drive_min < limit_min <= MAX_DAILY_DRIVE_MIN
-        if settings.is_daily_limit_fixed or not is_higher:
-            raise
-    return await run_planner(context, update_request(settings, max_daily_drive_min=limit_min))
+    is_fixed = settings.is_daily_limit_fixed
+    return await plan_trip(
+        context, settings.request, is_premium=True, is_daily_limit_fixed=is_fixed
+    )
 
 
 async def load_plan_schedule(context: AppContext, plan: Plan) -> Schedule:
@@ -63,20 +55,20 @@ async def load_plan_schedule(context: AppContext, plan: Plan) -> Schedule:
 
 def convert_plan_error(error: PlanError) -> ClarificationError:
     """Turns the planner's refusal into a question whose quick replies resolve it."""
-    reason = error.message.partition(". ")[0]
     if isinstance(error, TooFewDaysError):
         replies = [f"Make it {error.required_day_count} days", "Drive up to 10 hours a day"]
         return ClarificationError(
             "length",
-            f"{reason.replace('needs', 'needs at least')}. More days, or longer ones?",
+            f"{error.reason} More days, or longer ones?",
             replies if error.required_day_count <= MAX_PLAN_DAY_COUNT else replies[1:],
         )
     if isinstance(error, DailyLimitTooLowError):
         hours = format_count(ceil(error.required_daily_drive_min / 60), "hour")
-        if error.required_daily_drive_min <= MAX_DAILY_DRIVE_MIN:
-            question = f"{reason}. Is a day with {hours} of driving all right?"
-            return ClarificationError("length", question, [f"Drive up to {hours} a day"])
-    return ClarificationError("other", f"{reason}. What would you like to try instead?")
+        question = f"{error.reason} Is a day with {hours} of driving all right?"
+        return ClarificationError("length", question, [f"Drive up to {hours} a day"])
+    if isinstance(error, ClosedAreaError):
+        return ClarificationError("area", f"{error.reason} Which other month could you go?")
+    return ClarificationError("other", f"{error.reason} What would you like to try instead?")
 
 
 def check_excluded_areas(turn: Turn, schedule: Schedule) -> None:
@@ -107,7 +99,7 @@ def list_notes(
     if unused_names := [each.name for each in turn.verification.places if each.id not in places]:
         yield f"There wasn't room for {join_words(unused_names)}."
     rough_names = [
-        get_base_name(place)
+        place.base_name
         for place in list_places(schedule)
         if place.track or places[place.id].facilities.requires_four_wheel_drive
     ]
@@ -148,8 +140,7 @@ async def build_proposal_reply(
     ):
         distance = format_distance(unsealed_km, turn.request.units)
         notes.append(f"{distance} of this trip is still unsealed. Check it suits your vehicle.")
-    for day_number, day_legs in enumerate(schedule.group_by_day(legs), start=1):
-        drive_min = sum((leg.duration_min or 0) - leg.ferry_min for leg in day_legs)
+    for day_number, drive_min in enumerate(schedule.list_daily_drive_min(legs), start=1):
         if drive_min > settings.request.max_daily_drive_min:
             notes.append(f"Day {day_number} is a long one: {format_hours(drive_min)} of driving.")
     proposal = Proposal(
@@ -162,7 +153,7 @@ async def build_proposal_reply(
     reply = join_sentences(
         *sentences,
         describe_unsupported_interests(turn.intent),
-        describe_date_handling(turn.intent),
+        describe_start_date(turn.intent, settings.request.start_date),
         describe_longest_fuel_gap(schedule, legs, turn.request.units) if is_new_trip else None,
     )
     return GuideReply(reply=reply, proposal=proposal, quick_replies=list_quick_replies(settings))

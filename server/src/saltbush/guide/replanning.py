@@ -13,20 +13,19 @@ from saltbush.guide.schedules import list_places
 from saltbush.guide.schemas import CurrentProposal, GuideReply, ProposalSettings
 from saltbush.guide.summaries import describe_preferences
 from saltbush.guide.turn import Turn
-from saltbush.guide.wording import format_count, join_words
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category
 from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, fetch_candidates
 from saltbush.planning.constraints import resolve_constraints
-from saltbush.planning.errors import PlanError, format_hours
+from saltbush.planning.errors import PlanError
+from saltbush.planning.formats import format_count, format_hours, join_words
 from saltbush.planning.schedule import Schedule
-from saltbush.planning.schemas import Plan
+from saltbush.planning.schemas import SEED_COUNT, Plan
 
 LESS_DRIVING_FACTOR = 0.75
 MORE_DRIVING_FACTOR = 1.4
 MAX_NAMED_LOSS_COUNT = 3
 ALTERNATIVE_SEED_COUNT = 2
-SEED_COUNT = 2**31
 
 
 def apply_driving_change(
@@ -107,7 +106,7 @@ def list_changes(current: CurrentProposal, schedule: Schedule, plan: Plan) -> It
     longest = format_hours(max(day.duration_min for day in plan.days))
     previous_longest = format_hours(max(day.duration_min for day in current.days))
     if longest != previous_longest:
-        yield f"The longest day's drive is {longest}, where it was {previous_longest}."
+        yield f"The longest day's travel is {longest}, where it was {previous_longest}."
 
 
 def describe_lost_sights(schedule: Schedule, plan: Plan) -> str:

@@ -9,6 +9,7 @@ from saltbush.guide.replanning import answer_with_new_plan
 from saltbush.guide.schemas import CurrentProposal, GuideReply, ProposalSettings
 from saltbush.guide.stop_edits import answer_with_edits, list_stops_in
 from saltbush.guide.turn import Turn
+from saltbush.planning.closures import list_closures
 from saltbush.planning.schedule import Schedule
 
 REPLANNED_REVISIONS = {Revision.LESS_DRIVING, Revision.MORE_DRIVING, Revision.ALTERNATIVE}
@@ -26,6 +27,7 @@ def needs_new_plan(turn: Turn, before: ProposalSettings, after: ProposalSettings
     fields = {"day_count", "states", "is_loop", "max_daily_drive_min", "road_preference"}
     return (
         before.request.model_dump(include=fields) != after.request.model_dump(include=fields)
+        or list_closures(before.request) != list_closures(after.request)
         or bool(turn.list_destinations(LocationRole.START, LocationRole.END))
         or any(each.region for each in turn.list_destinations(LocationRole.EXCLUDED))
         or not REPLANNED_REVISIONS.isdisjoint(turn.intent.revisions)

@@ -7,9 +7,8 @@ from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide import schedules
 from saltbush.guide.edit_choice import Edit, choose_edit, find_quickest_edit, require_edit
-from saltbush.guide.gazetteer import get_base_name
 from saltbush.guide.search_areas import fetch_path_matches
-from saltbush.guide.wording import CATEGORY_NOUNS, join_words
+from saltbush.guide.wording import CATEGORY_NOUNS
 from saltbush.places.filters import Filter, build_query_filters
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category, Facility, PlaceQuery
@@ -18,7 +17,8 @@ from saltbush.planning.candidates import Candidate, Visit, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.detours import IMPORTANCE_PER_OFFSET_KM
 from saltbush.planning.draft import build_draft, build_plan
-from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError, format_hours
+from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
+from saltbush.planning.formats import format_hours, join_words
 from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import Plan
@@ -61,7 +61,7 @@ class ScheduleEditor:
         limit_min = self.constraints.request.max_daily_drive_min
         edits, edits_within_limit = [], []
         for day_index in schedules.list_day_indexes(self.schedule, day_number):
-            path = schedules.list_day_path(self.schedule, day_index)
+            path = self.schedule.day_paths[day_index]
             # A rest day becomes an outing that returns to the same camp.
             path = path if len(path) > 1 else path * 2
             for visit in matrix.list_reachable_visits(places):
@@ -76,11 +76,7 @@ class ScheduleEditor:
 
     async def list_replacements(self, old: Candidate, places: Sequence[Candidate]) -> list[Edit]:
         """`added_min` is the largest increase in one day, since a new camp shifts two days."""
-        paths = [
-            schedules.list_day_path(self.schedule, index)
-            for index in range(len(self.schedule.days))
-        ]
-        paths = [path for path in paths if any(visit.place == old for visit in path)]
+        paths = [path for path in self.schedule.day_paths if any(x.place == old for x in path)]
         matrix = await self.fetch_matrix([visit for path in paths for visit in path], places)
         edits = []
         for new in matrix.list_reachable_visits(places):
@@ -168,7 +164,7 @@ class ScheduleEditor:
     async def remove_places(self, places: Sequence[Candidate]) -> None:
         """Removes sights. The start, the end and an overnight stop are replaced instead."""
         stops = [place for place in self.places if place in places]
-        if absent_names := [get_base_name(place) for place in places if place not in stops]:
+        if absent_names := [place.base_name for place in places if place not in stops]:
             self.sentences.append(f"This trip doesn't stop at {join_words(absent_names, 'or')}.")
         for place in stops:
             self.schedule = schedules.remove_daytime_visits(self.schedule, place)

@@ -8,9 +8,9 @@ from saltbush.guide.errors import ClarificationError
 from saltbush.guide.gazetteer import IS_VISIBLE
 from saltbush.guide.intent import LAST_DAY_NUMBER
 from saltbush.guide.schemas import CurrentDay
-from saltbush.guide.wording import format_count
 from saltbush.places.models import Place
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates, list_visits
+from saltbush.planning.formats import format_count
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import PlanDay
 
@@ -58,17 +58,11 @@ def list_day_indexes(schedule: Schedule, day_number: int | None) -> list[int]:
     return [get_day_index(schedule, day_number)]
 
 
-def list_day_path(schedule: Schedule, day_index: int) -> list[Visit]:
-    """Returns the day's origin, then its visits."""
-    origin = Schedule(schedule.start, schedule.days[:day_index]).visits[-1]
-    return [origin, *schedule.days[day_index]]
-
-
 def list_path(schedule: Schedule, day_number: int | None) -> list[Visit]:
     """Returns the path of `day_number`, or of the whole trip if it is None."""
     if day_number is None:
         return schedule.visits
-    return list_day_path(schedule, get_day_index(schedule, day_number))
+    return schedule.day_paths[get_day_index(schedule, day_number)]
 
 
 def list_places(schedule: Schedule) -> list[Candidate]:
@@ -108,6 +102,6 @@ def reverse_schedule(schedule: Schedule) -> Schedule:
     def reverse_visit(visit: Visit) -> Visit:
         return Visit(visit.place, bool(visit.place.track) and not visit.is_reversed)
 
-    paths = [list_day_path(schedule, index) for index in range(len(schedule.days))]
+    paths = schedule.day_paths
     days = [[reverse_visit(visit) for visit in reversed(path[:-1])] for path in reversed(paths)]
     return Schedule(reverse_visit(schedule.visits[-1]), days)

@@ -6,7 +6,15 @@ from pydantic import Base64Bytes, Field, model_validator
 from saltbush.geo import Coordinates
 from saltbush.guide.intent import MAX_ITEM_COUNT, MAX_NAME_LENGTH, Intent
 from saltbush.places.schemas import Facility, PlaceRead
-from saltbush.planning.schemas import MAX_PLAN_DAY_COUNT, Plan, PlanRequest
+from saltbush.planning.schemas import (
+    DEFAULT_FUEL_RANGE_KM,
+    MAX_DAY_STOP_COUNT,
+    MAX_FUEL_RANGE_KM,
+    MAX_PLAN_DAY_COUNT,
+    MIN_FUEL_RANGE_KM,
+    Plan,
+    PlanRequest,
+)
 from saltbush.schemas import ApiModel
 
 MAX_MESSAGE_LENGTH = 1000
@@ -28,6 +36,9 @@ class ProposalSettings(ApiModel):
 
     request: PlanRequest
     is_daily_limit_fixed: bool = False
+    is_start_date_exact: bool = Field(
+        default=False, description="False if `request.startDate` only stands for its month."
+    )
     camp_facilities: list[Facility] = Field(default=[], max_length=MAX_ITEM_COUNT, fail_fast=True)
 
 
@@ -47,7 +58,7 @@ class CurrentStop(ApiModel):
 
 
 class CurrentDay(ApiModel):
-    stops: list[CurrentStop] = Field(max_length=100, fail_fast=True)
+    stops: list[CurrentStop] = Field(max_length=MAX_DAY_STOP_COUNT, fail_fast=True)
     duration_min: int = Field(ge=0, le=100_000)
 
 
@@ -77,7 +88,9 @@ class GuideRequest(ApiModel):
     messages: list[GuideMessage] = Field(min_length=1, max_length=MAX_MESSAGE_COUNT, fail_fast=True)
     current_proposal: CurrentProposal | None = None
     open_question: OpenQuestion | None = None
-    fuel_range_km: float = Field(default=500, ge=50, le=5000)
+    fuel_range_km: float = Field(
+        default=DEFAULT_FUEL_RANGE_KM, ge=MIN_FUEL_RANGE_KM, le=MAX_FUEL_RANGE_KM
+    )
     units: Units = "metric"
 
     @model_validator(mode="after")

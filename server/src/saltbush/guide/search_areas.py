@@ -14,12 +14,13 @@ from saltbush.guide.plan_settings import fetch_endpoint
 from saltbush.guide.schedules import list_path
 from saltbush.guide.summaries import format_destination, format_state
 from saltbush.guide.turn import Turn
-from saltbush.guide.wording import format_region, join_words
+from saltbush.guide.wording import format_region
 from saltbush.places.filters import Filter
 from saltbush.places.models import Place
 from saltbush.places.spatial import build_radius_filter, build_region_filter
 from saltbush.planning.candidates import Candidate, Visit
 from saltbush.planning.corridor import Match, fetch_matches, fetch_timed_line
+from saltbush.planning.formats import join_words
 from saltbush.routing.schemas import RoadPreference
 
 

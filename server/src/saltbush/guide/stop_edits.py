@@ -12,7 +12,7 @@ from saltbush.guide.schedule_editor import ScheduleEditor
 from saltbush.guide.schemas import GuideReply, ProposalSettings
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import (
-    describe_date_handling,
+    describe_start_date,
     describe_unsupported_interests,
     join_categories,
     join_sentences,
@@ -53,7 +53,7 @@ def edit_days(turn: Turn, editor: ScheduleEditor) -> None:
     revisions, days = turn.intent.revisions, list(editor.schedule.days)
     if Revision.ADD_REST_DAY in revisions:
         index = find_day_index(turn, editor.schedule, "After which day would you like to rest?")
-        camp = schedules.list_day_path(editor.schedule, index)[-1].place
+        camp = editor.schedule.day_paths[index][-1].place
         days.insert(index + 1, [])
         editor.sentences.append(f"Added a rest day at {camp.name}.")
     elif Revision.REMOVE_DAY in revisions:
@@ -176,11 +176,11 @@ async def answer_with_edits(
     edit_days(turn, editor)
     if turn.intent.fuel_range_km:
         editor.sentences.append("I've checked the fuel stops against that range.")
-    elif editor.schedule == schedule:
+    elif editor.schedule == schedule and not turn.intent.start_month:
         question = join_sentences(
             *editor.sentences,
             describe_unsupported_interests(turn.intent),
-            describe_date_handling(turn.intent),
+            describe_start_date(turn.intent, settings.request.start_date),
             f"What {'else ' if editor.sentences else ''}would you like to change?",
         )
         raise ClarificationError("other", question, list_quick_replies(settings))

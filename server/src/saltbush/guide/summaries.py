@@ -9,10 +9,10 @@ from saltbush.guide.intent import LocationRole
 from saltbush.guide.plan_settings import find_base_town
 from saltbush.guide.schemas import Units
 from saltbush.guide.turn import Turn
-from saltbush.guide.wording import format_distance, format_region, join_categories, join_words
+from saltbush.guide.wording import format_distance, format_region, join_categories
 from saltbush.places.columns import STATE_NAMES
 from saltbush.places.regions import find_region
-from saltbush.planning.errors import format_hours
+from saltbush.planning.formats import format_hours, join_words
 from saltbush.planning.fuel import SAME_FILL_KM, list_fuel_points
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import PlanRequest

@@ -8,7 +8,7 @@ from rapidfuzz import fuzz
 
 from saltbush.context import AppContext
 from saltbush.geo import is_within_australian_bounds
-from saltbush.guide.gazetteer import IS_VISIBLE, build_name_key, get_base_name
+from saltbush.guide.gazetteer import IS_VISIBLE, build_name_key
 from saltbush.guide.intent import MAX_NAME_LENGTH
 from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import Candidate, fetch_candidates
@@ -42,7 +42,7 @@ def remove_generic_words(name_key: str) -> str:
 def find_namesake(name: str, places: Sequence[Candidate]) -> Candidate | None:
     """Matches "Polblue Camping Area" to "Polblue Campground", but not to "Polblue Falls"."""
     key = build_name_key(name)
-    keys = {place: build_name_key(get_base_name(place)) for place in places}
+    keys = {place: build_name_key(place.base_name) for place in places}
     namesakes = [
         place
         for place in places

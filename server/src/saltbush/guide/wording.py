@@ -1,10 +1,12 @@
 """Words and formats that the guide's replies share."""
 
 from collections.abc import Iterable, Sequence
+from datetime import date
 
 from saltbush.guide.intent import Intent
 from saltbush.guide.schemas import Units
 from saltbush.places.schemas import Category, Facility, Region
+from saltbush.planning.formats import join_words
 
 KM_PER_MILE = 1.609344
 CATEGORY_NOUNS = {
@@ -34,10 +36,6 @@ BARE_REGION_PREFIXES = (
 )
 
 
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
-
-
 def format_distance(distance_km: float, units: Units) -> str:
     distance = distance_km if units == "metric" else distance_km / KM_PER_MILE
     return f"{max(distance, 1):,.0f} {'km' if units == 'metric' else 'mi'}"
@@ -45,12 +43,6 @@ def format_distance(distance_km: float, units: Units) -> str:
 
 def format_region(region: Region) -> str:
     return region.name if region.name.startswith(BARE_REGION_PREFIXES) else f"the {region.name}"
-
-
-def join_words(words: Iterable[str], conjunction: str = "and") -> str:
-    """Returns "a, b and c", without repeats."""
-    *others, last = list(dict.fromkeys(words)) or [""]
-    return f"{', '.join(others)} {conjunction} {last}" if others else last
 
 
 def join_sentences(*sentences: str | None) -> str:
@@ -72,10 +64,11 @@ def qualify_noun(noun: str, facilities: Sequence[Facility]) -> str:
     return " ".join([*adjectives, noun]) + (f" with {amenities}" if amenities else "")
 
 
-def describe_date_handling(intent: Intent) -> str | None:
-    if not intent.has_date:
-        return None
-    return "I don't plan by date: set the start date in the editor to check closures and sunset."
+def describe_start_date(intent: Intent, start_date: date | None) -> str | None:
+    if intent.start_month and start_date:
+        day = f"a start on {start_date.day} " if intent.start_day_of_month else ""
+        return f"I've allowed for {day}{start_date:%B}, but check road conditions before you go."
+    return "Tell me the month, and I'll allow for seasonal closures." if intent.has_date else None
 
 
 def describe_unsupported_interests(intent: Intent) -> str | None:

@@ -1,6 +1,7 @@
-"""The planner's light view of a place, and the queries that load it."""
+"""The planner's projection of a place, and the queries that load it."""
 
-from collections.abc import Collection
+import math
+from collections.abc import Collection, Container, Iterable, Sequence
 from dataclasses import dataclass, field
 from functools import cached_property
 from uuid import UUID
@@ -16,11 +17,14 @@ from saltbush.planning.schemas import PlanStop
 from saltbush.planning.waypoints import build_waypoint_through
 
 OVERNIGHT_CATEGORIES = frozenset({Category.CAMPSITE, Category.TOWN})
+# About 2 km and 500 m.
+SAME_OVERNIGHT_DEGREES = 0.02
+SAME_SIGHT_DEGREES = 0.005
 
 
 @dataclass(unsafe_hash=True, slots=True)
 class Candidate:
-    """A plan weighs thousands of places, so only those that it chooses are loaded whole."""
+    """A plan scores thousands of places, so only those that it chooses are loaded whole."""
 
     id: UUID
     name: str = field(compare=False)
@@ -34,6 +38,11 @@ class Candidate:
     track: TrackSection | None = field(compare=False)
     is_curated: bool = field(compare=False)
     sells_fuel: bool = field(compare=False)
+
+    @property
+    def base_name(self) -> str:
+        """The name without a track's section, as in "Gibb River Road: Derby to Windjana"."""
+        return self.name.partition(":")[0] if self.track else self.name
 
 
 @dataclass(frozen=True)
@@ -53,6 +62,29 @@ class Visit:
 
 def list_visits(place: Candidate) -> list[Visit]:
     return [Visit(place), Visit(place, is_reversed=True)] if place.track else [Visit(place)]
+
+
+def remove_visits(tour: Sequence[Visit], places: Container[Candidate]) -> list[Visit]:
+    """Returns `tour` without its visits to `places`, other than its start and end."""
+    return [tour[0], *(visit for visit in tour[1:-1] if visit.place not in places), tour[-1]]
+
+
+def is_same_location(place: Candidate, other: Candidate) -> bool:
+    """Returns whether two overnight stops, or two sights, are too close to count as different."""
+    is_overnight = place.category in OVERNIGHT_CATEGORIES
+    if place.track or other.track or is_overnight != (other.category in OVERNIGHT_CATEGORIES):
+        return False
+    max_degrees = SAME_OVERNIGHT_DEGREES if is_overnight else SAME_SIGHT_DEGREES
+    return math.dist((place.lat, place.lng), (other.lat, other.lng)) < max_degrees
+
+
+def remove_same_locations(visits: Iterable[Visit]) -> list[Visit]:
+    """Keeps the first of `visits` at each location."""
+    kept_visits: list[Visit] = []
+    for visit in visits:
+        if not any(is_same_location(visit.place, kept.place) for kept in kept_visits):
+            kept_visits.append(visit)
+    return kept_visits
 
 
 async def fetch_candidates(

@@ -11,12 +11,19 @@ import shapely
 from saltbush.context import AppContext
 from saltbush.places.filters import Filter
 from saltbush.places.models import Place
+from saltbush.places.schemas import Category
 from saltbush.places.spatial import build_corridor_filter
-from saltbush.planning.candidates import OVERNIGHT_CATEGORIES, Candidate, Visit, fetch_candidates
+from saltbush.planning.candidates import (
+    OVERNIGHT_CATEGORIES,
+    Candidate,
+    Visit,
+    fetch_candidates,
+    remove_same_locations,
+    remove_visits,
+)
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import UnreachablePlaceError
 from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
-from saltbush.planning.outline import compute_drive_budget_min
 from saltbush.planning.scoring import score_overnight, score_sight
 from saltbush.routing.osrm import MAX_ROUTE_POINT_COUNT, FloatArray, OsrmClient
 from saltbush.routing.projection import LineMatch, match_to_line
@@ -28,9 +35,9 @@ type Match = LineMatch[Candidate]
 SIMPLIFY_TOLERANCE_DEGREES = 0.005
 CORRIDOR_RADIUS_KM = 30
 DETOUR_MIN_PER_OFFSET_KM = 3
-MIN_WAYSIDE_IMPORTANCE = 32
+MIN_MINOR_SIGHT_IMPORTANCE = 32
 OVERNIGHT_INTERVALS_PER_DAY = 5
-WAYSIDE_INTERVALS_PER_DAY = 2
+MINOR_SIGHT_INTERVALS_PER_DAY = 2
 MAX_INTERVAL_DAY_COUNT = 30
 MAX_EXTRA_OVERNIGHT_COUNT = 16
 OUTSIDE_STATES_PENALTY_MIN = 60
@@ -38,18 +45,21 @@ OUTSIDE_STATES_PENALTY_MIN = 60
 
 @dataclass(frozen=True)
 class Corridor:
-    """The scored places along a tour. `matrix` covers them and the tour."""
+    """The scored places along `tour`. `matrix` covers them and the tour."""
 
+    tour: list[Visit]
     overnight_scores: dict[Visit, float]
-    wayside_scores: dict[Visit, float]
+    minor_sight_scores: dict[Visit, float]
     matrix: DriveMatrix
 
     def remove_places(self, places: Set[Candidate]) -> "Corridor":
-        overnight_scores, wayside_scores = (
+        overnight_scores, minor_sight_scores = (
             {visit: score for visit, score in scores.items() if visit.place not in places}
-            for scores in (self.overnight_scores, self.wayside_scores)
+            for scores in (self.overnight_scores, self.minor_sight_scores)
         )
-        return Corridor(overnight_scores, wayside_scores, self.matrix)
+        return Corridor(
+            remove_visits(self.tour, places), overnight_scores, minor_sight_scores, self.matrix
+        )
 
 
 async def fetch_timed_line(
@@ -115,10 +125,10 @@ async def build_corridor(
     osrm = context.clients.routing.osrm[request.road_preference]
     points, minutes = await fetch_timed_line(osrm, tour)
     is_overnight = Place.category.in_(constraints.overnight_categories)
-    is_wayside = Place.category.in_(constraints.sight_categories - OVERNIGHT_CATEGORIES) & (
-        Place.importance >= MIN_WAYSIDE_IMPORTANCE
+    is_minor_sight = Place.category.in_(constraints.sight_categories - OVERNIGHT_CATEGORIES) & (
+        Place.importance >= MIN_MINOR_SIGHT_IMPORTANCE
     )
-    filters = [constraints.place_filter, Place.track.is_(None), is_overnight | is_wayside]
+    filters = [constraints.place_filter, Place.track.is_(None), is_overnight | is_minor_sight]
     tour_places = [visit.place for visit in tour]
     filters.append(Place.id.not_in([place.id for place in [*tour_places, *rejected]]))
     matches = await fetch_matches(context, points, minutes, CORRIDOR_RADIUS_KM, *filters)
@@ -134,7 +144,7 @@ async def build_corridor(
     day_min = min(2 * total_min / request.day_count, request.max_daily_drive_min)
     day_min = max(day_min, total_min / MAX_INTERVAL_DAY_COUNT)
     # An overlong day trip needs overnight stops too, to count the days that its refusal names.
-    has_nights = request.day_count > 1 or total_min > compute_drive_budget_min(request)
+    has_nights = request.day_count > 1 or total_min > constraints.drive_budget_min
     night_matches = [x for x in matches if has_nights and x.item.category in OVERNIGHT_CATEGORIES]
     overnights = await asyncio.to_thread(
         select_along_line,
@@ -144,17 +154,23 @@ async def build_corridor(
         extra_count=min(request.day_count + 2, MAX_EXTRA_OVERNIGHT_COUNT),
     )
     overnights += select_beside_gaps(night_matches, total_min, day_min / 2)
-    waysides = await asyncio.to_thread(
+    minor_sights = await asyncio.to_thread(
         select_along_line,
         [x for x in matches if x.item.category not in OVERNIGHT_CATEGORIES],
         lambda place: score_sight(place, request),
-        day_min / WAYSIDE_INTERVALS_PER_DAY,
+        day_min / MINOR_SIGHT_INTERVALS_PER_DAY,
         extra_count=2,
     )
-    matrix = await fetch_drive_matrix(context, constraints, [*tour_places, *overnights, *waysides])
+    matrix = await fetch_drive_matrix(
+        context, constraints, [*tour_places, *overnights, *minor_sights]
+    )
     overnights += [x for x in tour_places if x.category in constraints.overnight_categories]
+    tour_camps = {place for place in tour_places if place.category is Category.CAMPSITE}
+    overnights.sort(key=lambda place: (place not in tour_camps, -score_night(place)))
+    overnight_visits = remove_same_locations(matrix.list_reachable_visits(overnights))
     return Corridor(
-        {visit: score_night(visit.place) for visit in matrix.list_reachable_visits(overnights)},
-        {x: score_sight(x.place, request) for x in matrix.list_reachable_visits(waysides)},
+        tour,
+        {visit: score_night(visit.place) for visit in overnight_visits},
+        {x: score_sight(x.place, request) for x in matrix.list_reachable_visits(minor_sights)},
         matrix,
     )

@@ -8,7 +8,7 @@ import numpy as np
 
 from saltbush.places.schemas import Category
 from saltbush.planning.candidates import Visit
-from saltbush.planning.matrix import DriveMatrix
+from saltbush.planning.matrix import DriveMatrix, build_crossing_mask
 from saltbush.routing.osrm import FloatArray
 
 MAX_POSITIONS_PER_OVERNIGHT = 3
@@ -24,6 +24,8 @@ LONG_DETOUR_MIN = 60
 LONG_DETOUR_COST_FACTOR = 3
 # A camp that the tour was routed through should be slept at.
 TOUR_CAMP_BONUS_MIN = 60
+# The Bass Strait ferry fills a day, so that day should start and end near the ports.
+FERRY_DAY_COST_FACTOR = 10
 
 
 @dataclass(frozen=True)
@@ -113,8 +115,9 @@ def build_day_costs(graph: DayGraph, day_count: int, limit_min: float) -> FloatA
     sight_counts = np.cumsum([0, *is_sight, 0])[[x.tour_index for x in graph.day_ends]]
     workload_min = graph.drive_min + STOP_WORKLOAD_MIN * (sight_counts - sight_counts[:, None])
     detours_min = np.array([day_end.detour_min for day_end in graph.day_ends])
+    is_ferry_day = build_crossing_mask([day_end.visit for day_end in graph.day_ends])
     costs: FloatArray = (
-        graph.drive_min
+        np.where(is_ferry_day, FERRY_DAY_COST_FACTOR * graph.drive_min, graph.drive_min)
         + (workload_min - workload_min[0, -1] / day_count) ** 2 / IMBALANCE_SCALE_MIN
         + SHORT_DAY_COST_MIN * (graph.drive_min < SHORT_DAY_DRIVE_MIN)
         + LONG_DETOUR_COST_FACTOR * (detours_min - LONG_DETOUR_MIN).clip(min=0)

@@ -6,6 +6,7 @@ from itertools import pairwise
 from saltbush.context import AppContext
 from saltbush.places.models import Place
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates, fetch_plan_stops
+from saltbush.planning.closure_notes import fetch_closure_notes
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.fuel import FuelPlan, plan_fuel
 from saltbush.planning.matrix import fetch_legs_between
@@ -27,8 +28,7 @@ class Draft:
 
     def measure_excess_min(self) -> int:
         """Returns how far the longest day's driving exceeds the daily limit, or 0."""
-        drives_min = [(leg.duration_min or 0) - leg.ferry_min for leg in self.legs]
-        longest_min = max(sum(day) for day in self.schedule.group_by_day(drives_min))
+        longest_min = max(self.schedule.list_daily_drive_min(self.legs))
         return max(longest_min - self.constraints.request.max_daily_drive_min, 0)
 
     def list_unreachable_places(self) -> list[Candidate]:
@@ -91,9 +91,13 @@ async def build_plan(context: AppContext, draft: Draft) -> Plan:
         )
         for visits, legs in zip(visits_by_day, schedule.group_by_day(draft.legs), strict=True)
     ]
+    notes = [
+        *await fetch_closure_notes(context, draft.constraints, schedule, draft.legs),
+        *list_notes(draft.constraints, schedule, draft.legs, draft.fuel_plan),
+    ]
     return Plan(
         title=build_title(draft.constraints, schedule),
         days=days,
-        notes=list_notes(draft.constraints, schedule, draft.legs, draft.fuel_plan)[:MAX_NOTE_COUNT],
+        notes=notes[:MAX_NOTE_COUNT],
         road_preference=draft.constraints.request.road_preference,
     )

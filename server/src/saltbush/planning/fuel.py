@@ -39,6 +39,10 @@ class FuelPlan:
     gaps: list[tuple[FuelPoint, FuelPoint]]
 
 
+def compute_driven_km(distances: RoadDistances) -> float:
+    return distances.distance_km - distances.ferry_km
+
+
 def compute_equivalent_km(distances: RoadDistances) -> float:
     """Returns the sealed distance that uses the same fuel as `distances`."""
     unsealed_km = UNSEALED_FUEL_FACTOR * (distances.unsealed_km + distances.unrecorded_km)
@@ -65,7 +69,7 @@ def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelP
         points += [
             FuelPoint(
                 stop.name,
-                distance_km + stop.from_start.distance_km,
+                distance_km + compute_driven_km(stop.from_start),
                 equivalent_km + compute_equivalent_km(stop.from_start),
                 index,
                 stop,
@@ -75,7 +79,7 @@ def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelP
             if stop.place_id not in (origin.place.id, visit.place.id)
             and not is_at_track_exit(stop, visit)
         ]
-        distance_km += leg.distance_km
+        distance_km += compute_driven_km(leg)
         equivalent_km += compute_equivalent_km(leg)
         if visit.place.sells_fuel or index == len(legs) - 1:
             points.append(FuelPoint(visit.place.name, distance_km, equivalent_km))

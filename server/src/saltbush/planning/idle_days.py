@@ -21,7 +21,7 @@ def extend_tour(
     tour: list[Visit],
 ) -> list[Visit]:
     """Continues each end that the request leaves open to a further town, one per idle day."""
-    places = dict.fromkeys([*shortlist.sight_scores, *shortlist.gateways])
+    places = dict.fromkeys([*shortlist.sight_scores, *shortlist.endpoints])
     towns = [x for x in places if x.category is Category.TOWN and constraints.is_in_area(x)]
     unused = [
         visit for visit in matrix.list_reachable_visits(towns) if visit not in schedule.visits
@@ -50,7 +50,7 @@ def promote_overnight_stops(
     """Draws the next tour through one more camp or town for each idle day of `schedule`."""
     places = [
         place
-        for place in dict.fromkeys([*shortlist.sight_scores, *shortlist.gateways])
+        for place in dict.fromkeys([*shortlist.sight_scores, *shortlist.endpoints])
         if place.category in constraints.overnight_categories
     ]
     path = [visit for visit in schedule.visits if visit in matrix.indexes]

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 import numpy as np
+from numpy.typing import NDArray
 
 from saltbush.context import AppContext
 from saltbush.geo import Position, State, measure_distance_km
@@ -107,12 +108,17 @@ def is_drivable(visit: Visit, snapped_exit: Position, track_leg: Leg | None) -> 
     return is_routable(visit, snapped_exit, track_leg)
 
 
+def build_crossing_mask(visits: Sequence[Visit]) -> NDArray[np.bool]:
+    """Returns whether Bass Strait lies between each pair of `visits`."""
+    is_tasmanian = np.array([visit.place.state is State.TAS for visit in visits], dtype=bool)
+    return np.not_equal.outer(is_tasmanian, is_tasmanian)
+
+
 async def discount_bass_strait(
     context: AppContext, constraints: PlanConstraints, visits: list[Visit], elapsed_min: FloatArray
 ) -> FloatArray:
     """Returns `elapsed_min` with each crossing replaced by a share of the daily limit."""
-    is_tasmanian = np.array([visit.place.state is State.TAS for visit in visits], dtype=bool)
-    is_crossing = (is_tasmanian[:, None] != is_tasmanian) & np.isfinite(elapsed_min)
+    is_crossing = build_crossing_mask(visits) & np.isfinite(elapsed_min)
     if not is_crossing.any():
         return elapsed_min
     request = constraints.request

@@ -14,9 +14,8 @@ from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import Candidate, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import NoPlacesError
-from saltbush.planning.schemas import PlanRequest
+from saltbush.planning.road_check import has_suitable_access
 from saltbush.planning.scoring import score_sight
-from saltbush.planning.surfaces import has_sealed_access
 from saltbush.routing.osrm import FloatArray
 from saltbush.routing.projection import project_positions
 
@@ -26,14 +25,6 @@ FOCUS_SHORTLIST_SIZE = 30
 MAX_FOCUS_SLACK_SHARE = 0.6
 CLUSTER_RADIUS_KM = 40
 MAX_FOCUS_DRAW_COUNT = 8
-
-
-def compute_drive_budget_min(request: PlanRequest) -> float:
-    """Returns the driving that a tour may use: 90% of one day's limit, falling towards 65%.
-
-    The rest is left for detours to camps and fuel, and for days that cannot be split evenly.
-    """
-    return request.max_daily_drive_min * (0.65 * request.day_count + 0.25)
 
 
 def measure_pairwise_km(rows: Sequence[Candidate], columns: Sequence[Candidate]) -> FloatArray:
@@ -53,7 +44,7 @@ class Outline:
         """The straight-line distance that the drive budget has left."""
         places = self.places + self.places[:1] if self.constraints.is_loop else self.places
         length_km = float(measure_pairwise_km(places, places).diagonal(1).sum())
-        return compute_drive_budget_min(self.constraints.request) * STRAIGHT_KM_PER_MIN - length_km
+        return self.constraints.drive_budget_min * STRAIGHT_KM_PER_MIN - length_km
 
     def measure_insertions_km(self, places: Sequence[Candidate]) -> FloatArray:
         """Returns the length that each of `places` (rows) adds at each index (columns)."""
@@ -95,10 +86,10 @@ def draw_focus(outline: Outline, sights: Sequence[Candidate], random: Random) ->
 async def choose_focus(
     context: AppContext, outline: Outline, sights: Sequence[Candidate], random: Random
 ) -> Candidate | None:
-    """Draws again, elsewhere, while the focus lies beyond unsealed roads that the trip avoids."""
+    """Draws again, elsewhere, while the focus lies beyond roads that the trip avoids."""
     focus = draw_focus(outline, sights, random)
-    for _ in range(MAX_FOCUS_DRAW_COUNT if outline.constraints.avoids_unsealed else 0):
-        if focus is None or await has_sealed_access(context, focus):
+    for _ in range(MAX_FOCUS_DRAW_COUNT):
+        if focus is None or await has_suitable_access(context, outline.constraints, focus):
             break
         sights = [x for x in sights if measure_distance_km(x, focus) > CLUSTER_RADIUS_KM]
         focus = draw_focus(outline, sights, random) if sights else None
@@ -108,7 +99,7 @@ async def choose_focus(
 async def fetch_focus_pool(context: AppContext, outline: Outline, area: Filter) -> list[Candidate]:
     filters = [outline.constraints.sight_filter, area]
     if outline.places:
-        reach_km = compute_drive_budget_min(outline.constraints.request) * STRAIGHT_KM_PER_MIN
+        reach_km = outline.constraints.drive_budget_min * STRAIGHT_KM_PER_MIN
         in_reach = build_radius_filter(outline.places[0], reach_km)
         if sights := await fetch_candidates(context, *filters, in_reach, limit=FOCUS_POOL_SIZE):
             return sights

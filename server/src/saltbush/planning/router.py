@@ -41,7 +41,12 @@ DetachedTier = Annotated[Tier, Depends(get_tier_and_release_connection)]
 async def create_plan(body: PlanRequest, tier: DetachedTier, context: Context) -> Plan:
     if body.day_count > FREE_DAY_LIMIT:
         require_tier(tier, Tier.BASIC)
-    return await plan_trip(context, body, is_premium=tier is Tier.PREMIUM)
+    return await plan_trip(
+        context,
+        body,
+        is_premium=tier is Tier.PREMIUM,
+        is_daily_limit_fixed="max_daily_drive_min" in body.model_fields_set,
+    )
 
 
 @router.post("/route/detours", dependencies=[Depends(EDIT_RATE_LIMIT)])

@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from pydantic import Field
@@ -8,32 +9,52 @@ from saltbush.routing.schemas import RoadPreference, Waypoint
 from saltbush.schemas import ApiModel
 
 MAX_PLAN_DAY_COUNT = 30
+MIN_DAILY_DRIVE_MIN = 60
 MAX_DAILY_DRIVE_MIN = 720
+MIN_FUEL_RANGE_KM = 50
+DEFAULT_FUEL_RANGE_KM = 500
+MAX_FUEL_RANGE_KM = 5000
+MAX_VIA_COUNT = 60
+MAX_EXCLUDED_PLACE_COUNT = 200
+MAX_DAY_STOP_COUNT = 100
+# Leaves room for the trip's days before `date.max`.
+MAX_START_DATE = date(9999, 1, 1)
+SEED_COUNT = 2**31
 MAX_TITLE_LENGTH = 80
 MAX_NOTE_COUNT = 100
 
 
 class PlanRequest(ApiModel):
     day_count: int = Field(ge=1, le=MAX_PLAN_DAY_COUNT)
+    start_date: date | None = Field(
+        default=None,
+        le=MAX_START_DATE,
+        description="Seasonal closures on the trip's days are avoided.",
+    )
     states: list[State] = Field(default_factory=list, max_length=len(State))
     region_id: str | None = Field(default=None, max_length=80)
     start_place_id: UUID | None = None
     end_place_id: UUID | None = None
     is_loop: bool = Field(default=False, description="Ignored when `endPlaceId` is given.")
     via_place_ids: list[UUID] = Field(
-        default_factory=list, max_length=60, description="Required stops, in any order."
+        default_factory=list, max_length=MAX_VIA_COUNT, description="Required stops, in any order."
     )
     categories: list[Category] = Field(
         default_factory=list, max_length=len(Category), description="Interests to favour."
     )
-    excluded_place_ids: list[UUID] = Field(default_factory=list, max_length=200)
+    excluded_place_ids: list[UUID] = Field(
+        default_factory=list, max_length=MAX_EXCLUDED_PLACE_COUNT
+    )
     excluded_categories: list[Category] = Field(default_factory=list, max_length=len(Category))
-    max_daily_drive_min: int = Field(default=300, ge=60, le=MAX_DAILY_DRIVE_MIN)
+    max_daily_drive_min: int = Field(default=300, ge=MIN_DAILY_DRIVE_MIN, le=MAX_DAILY_DRIVE_MIN)
     road_preference: RoadPreference = RoadPreference.ANY
     fuel_range_km: float = Field(
-        default=500, ge=50, le=5000, description="Range on sealed roads, less the reserve."
+        default=DEFAULT_FUEL_RANGE_KM,
+        ge=MIN_FUEL_RANGE_KM,
+        le=MAX_FUEL_RANGE_KM,
+        description="Range on sealed roads, less the reserve.",
     )
-    seed: int = Field(default=0, ge=0, le=2**31 - 1)
+    seed: int = Field(default=0, ge=0, le=SEED_COUNT - 1)
 
 
 class PlanStop(ApiModel):
@@ -44,7 +65,7 @@ class PlanStop(ApiModel):
 class PlanDay(ApiModel):
     """The first day begins with the trip's start; every day ends at its overnight stop."""
 
-    stops: list[PlanStop] = Field(max_length=100)
+    stops: list[PlanStop] = Field(max_length=MAX_DAY_STOP_COUNT)
     distance_km: float
     duration_min: int
 

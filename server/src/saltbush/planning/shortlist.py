@@ -29,28 +29,28 @@ FOCUS_FACTOR = 4
 CROWDING_FACTOR = 0.55
 CELL_SIZE_KM = 8
 
-GATEWAY_POOL_SIZE = 500
-GATEWAY_RADIUS_KM = 300
-MAX_GATEWAY_COUNT = 10
-GATEWAY_KM_PER_IMPORTANCE = 1.0
-GATEWAY_FUEL_BONUS_KM = 150
+ENDPOINT_POOL_SIZE = 500
+ENDPOINT_RADIUS_KM = 300
+MAX_ENDPOINT_COUNT = 10
+ENDPOINT_KM_PER_IMPORTANCE = 1.0
+ENDPOINT_FUEL_BONUS_KM = 150
 
 
 @dataclass(frozen=True)
 class Shortlist:
-    """`gateways` are the towns where the trip may start or end if the request names none."""
+    """`endpoints` are the towns where the trip may start or end if the request names none."""
 
     sight_scores: dict[Candidate, float]
-    gateways: list[Candidate]
+    endpoints: list[Candidate]
 
     def remove_sights(self, places: Container[Candidate]) -> "Shortlist":
         scores = {place: score for place, score in self.sight_scores.items() if place not in places}
-        return Shortlist(scores, self.gateways)
+        return Shortlist(scores, self.endpoints)
 
     def remove_places(self, places: Container[Candidate]) -> "Shortlist":
-        """Removes sights and gateways, but keeps the gateways if none would remain."""
-        gateways = [place for place in self.gateways if place not in places]
-        return Shortlist(self.remove_sights(places).sight_scores, gateways or self.gateways)
+        """Removes sights and endpoints, but keeps the endpoints if none would remain."""
+        endpoints = [place for place in self.endpoints if place not in places]
+        return Shortlist(self.remove_sights(places).sight_scores, endpoints or self.endpoints)
 
 
 def get_outside_area_factor(constraints: PlanConstraints, sights: Sequence[Candidate]) -> float:
@@ -106,14 +106,14 @@ def select_sights(
     return {sights[index]: scores[sights[index]] for index in indexes if weights[index] > 0}
 
 
-def select_gateways(places: Sequence[Candidate], towns: Sequence[Candidate]) -> list[Candidate]:
+def select_endpoints(places: Sequence[Candidate], towns: Sequence[Candidate]) -> list[Candidate]:
     """Returns a well-supplied town near each of `places`, serving the earlier places first."""
     bonuses_km = [
-        town.importance * GATEWAY_KM_PER_IMPORTANCE + town.sells_fuel * GATEWAY_FUEL_BONUS_KM
+        town.importance * ENDPOINT_KM_PER_IMPORTANCE + town.sells_fuel * ENDPOINT_FUEL_BONUS_KM
         for town in towns
     ]
     indexes = (measure_pairwise_km(places, towns) - bonuses_km).argmin(axis=1).tolist()
-    return [towns[index] for index in dict.fromkeys(indexes)][:MAX_GATEWAY_COUNT]
+    return [towns[index] for index in dict.fromkeys(indexes)][:MAX_ENDPOINT_COUNT]
 
 
 async def build_shortlist(context: AppContext, outline: Outline) -> Shortlist:
@@ -126,14 +126,20 @@ async def build_shortlist(context: AppContext, outline: Outline) -> Shortlist:
     )
     sight_scores = await asyncio.to_thread(select_sights, outline, pool, spread_km)
     if constraints.start and constraints.end:
-        return Shortlist(sight_scores, gateways=[])
+        return Shortlist(sight_scores, endpoints=[])
 
-    is_nearby = build_corridor_filter(points, spread_km + GATEWAY_RADIUS_KM)
+    is_nearby = build_corridor_filter(points, spread_km + ENDPOINT_RADIUS_KM)
     is_town = Place.category == Category.TOWN
     states = {place.state for place in [*outline.places, *sight_scores]}
-    for is_gateway in (is_town & Place.state.in_(states), is_town, Place.category == "campsite"):
+    for is_endpoint in (
+        is_town & Place.state.in_(states),
+        is_town,
+        Place.category == Category.CAMPSITE,
+    ):
         if towns := await fetch_candidates(
-            context, constraints.place_filter, is_nearby, is_gateway, limit=GATEWAY_POOL_SIZE
+            context, constraints.place_filter, is_nearby, is_endpoint, limit=ENDPOINT_POOL_SIZE
         ):
-            return Shortlist(sight_scores, select_gateways([*outline.places, *sight_scores], towns))
-    return Shortlist(sight_scores, gateways=[])
+            return Shortlist(
+                sight_scores, select_endpoints([*outline.places, *sight_scores], towns)
+            )
+    return Shortlist(sight_scores, endpoints=[])

@@ -7,11 +7,10 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from saltbush.places.schemas import Category
-from saltbush.planning.candidates import Candidate, Visit
+from saltbush.planning.candidates import Candidate, Visit, remove_same_locations, remove_visits
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
 from saltbush.planning.matrix import DriveMatrix
-from saltbush.planning.outline import compute_drive_budget_min
 from saltbush.planning.schemas import PlanRequest
 from saltbush.planning.shortlist import Shortlist
 from saltbush.planning.solver import (
@@ -118,12 +117,12 @@ def build_required_graph(
     for place in constraints.required_places:
         if not matrix.list_reachable_visits([place]):
             raise UnreachablePlaceError(place.name)
-    gateways = matrix.list_reachable_visits(shortlist.gateways)
+    endpoints = matrix.list_reachable_visits(shortlist.endpoints)
     main_visits = matrix.list_reachable_visits([*constraints.vias, *shortlist.sight_scores])
     if constraints.is_loop:
-        gateways = sorted(gateways, key=lambda x: matrix.sum_drive_min(x, *main_visits[:1]))[:1]
-    starts = [Visit(constraints.start)] if constraints.start else gateways
-    ends = [Visit(constraints.end)] if constraints.end else gateways
+        endpoints = sorted(endpoints, key=lambda x: matrix.sum_drive_min(x, *main_visits[:1]))[:1]
+    starts = [Visit(constraints.start)] if constraints.start else endpoints
+    ends = [Visit(constraints.end)] if constraints.end else endpoints
     if not (starts and ends):
         raise NoPlacesError
     return TourGraph(matrix, starts, ends, matrix.list_reachable_visits(constraints.vias))
@@ -154,6 +153,20 @@ def compute_prizes(
     return prizes
 
 
+def find_redundant_sights(
+    tour: Sequence[Visit], prizes: Mapping[Candidate, float], matrix: DriveMatrix
+) -> set[Candidate]:
+    """Returns the sights that lie part-way along a track of `tour`, or at a better stop of it."""
+    stops = [visit for visit in tour if visit.place.category is not Category.TOWN]
+    stops.sort(key=lambda visit: -prizes.get(visit.place, REQUIRED_PRIZE_MIN))
+    repeated_visits = set(stops) - set(remove_same_locations(stops))
+    return {
+        visit.place
+        for visit in tour
+        if visit.place in prizes and (visit in repeated_visits or matrix.is_mid_track(visit, tour))
+    }
+
+
 def choose_tour(
     constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
 ) -> list[Visit]:
@@ -170,7 +183,7 @@ def choose_tour(
         if all(visit.place != via for visit in required_tour):
             raise UnreachablePlaceError(via.name)
 
-    spare_min = request.day_count * request.max_daily_drive_min - required_min
+    spare_min = request.day_count * constraints.usual_daily_drive_min - required_min
     if spare_min <= 0:
         return required_tour
     prizes = compute_prizes(shortlist, matrix, request)
@@ -179,7 +192,7 @@ def choose_tour(
         graph.build_problem(required_prizes | prizes),
         quotas=build_quotas(graph, list(prizes), request),
         budget_min=max(
-            compute_drive_budget_min(request), required_min + 1 + SPARE_TIME_SHARE * spare_min
+            constraints.drive_budget_min, required_min + 1 + SPARE_TIME_SHARE * spare_min
         ),
     )
     tour = graph.build_tour(solve_path(problem, required_nodes))
@@ -187,5 +200,4 @@ def choose_tour(
         if matrix.sum_drive_min(*tour) < min_share * problem.budget_min:
             problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
             tour = graph.build_tour(solve_path(problem, required_nodes))
-    sights = [x for x in tour[1:-1] if x.place not in prizes or not matrix.is_mid_track(x, tour)]
-    return [tour[0], *sights, tour[-1]]
+    return remove_visits(tour, find_redundant_sights(tour, prizes, matrix))

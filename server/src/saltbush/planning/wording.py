@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 
 from saltbush.places.regions import REGIONS, find_regions_containing
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.errors import format_hours
+from saltbush.planning.formats import format_whole_hours, join_words
 from saltbush.planning.fuel import FuelPlan
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import MAX_TITLE_LENGTH
@@ -49,13 +49,19 @@ def list_fuel_notes(fuel_plan: FuelPlan, schedule: Schedule) -> Iterator[str]:
         yield f"Fill up at {fill.name}, {preposition} {destination}."
 
 
-def list_day_notes(schedule: Schedule, legs: Sequence[Leg]) -> Iterator[str]:
+def list_rest_day_notes(schedule: Schedule) -> Iterator[str]:
+    day_numbers = [str(number) for number, day in enumerate(schedule.days, start=1) if not day]
+    if len(day_numbers) > 1:
+        yield f"Days {join_words(day_numbers)} are rest days."
+    elif day_numbers:
+        yield f"Day {day_numbers[0]} is a rest day."
+
+
+def list_ferry_notes(schedule: Schedule, legs: Sequence[Leg]) -> Iterator[str]:
     for day_number, day_legs in enumerate(schedule.group_by_day(legs), start=1):
         ferry_min = sum(leg.ferry_min for leg in day_legs)
-        if not day_legs:
-            yield f"Day {day_number} is a rest day."
-        elif ferry_min >= LONG_FERRY_MIN:
-            duration = format_hours(round(ferry_min / 60) * 60)
+        if ferry_min >= LONG_FERRY_MIN:
+            duration = format_whole_hours(ferry_min)
             yield f"Day {day_number} includes about {duration} on a vehicle ferry. Book ahead."
         elif sum(leg.ferry_km for leg in day_legs) >= MIN_NOTED_FERRY_KM:
             yield f"Day {day_number} includes a vehicle ferry. Check its timetable."
@@ -76,6 +82,7 @@ def list_notes(
 ) -> list[str]:
     return [
         *list_fuel_notes(fuel_plan, schedule),
-        *list_day_notes(schedule, legs),
+        *list_ferry_notes(schedule, legs),
+        *list_rest_day_notes(schedule),
         *list_state_notes(constraints, schedule),
     ]

@@ -36,7 +36,9 @@ function UnlockedGuide({ userId, onBack }: { userId: string; onBack: () => void 
   const voice = useVoiceInput(appendToDraft);
 
   function acceptProposal(proposal: Proposal): void {
-    const fields = { planRequest: proposal.settings.request, notes: proposal.notes.join('\n') };
+    const { request, isStartDateExact } = proposal.settings;
+    const startDate = isStartDateExact ? (request.startDate ?? null) : null;
+    const fields = { planRequest: request, startDate, notes: proposal.notes.join('\n') };
     void startItinerary(createItineraryFromPlan(proposal, fields));
   }
 

@@ -62,7 +62,8 @@ export function useReplan(
       }));
     if (!isConfirmed) return;
     const seed = ((planRequest.seed ?? 0) + 1) % SEED_MODULUS;
-    requestPlan({ data: { ...planRequest, roadPreference, seed } });
+    const startDate = itinerary.startDate ?? planRequest.startDate;
+    requestPlan({ data: { ...planRequest, roadPreference, startDate, seed } });
   }
 
   return { replanState: { isUnedited, isPending }, replanItinerary };

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type { RouteWarning, Timeline } from '@/entities/itinerary/index.core';
 import { formatCount, formatDistance, type Units } from '@/shared/lib';
 
@@ -52,8 +50,7 @@ function groupRouteWarnings(warnings: RouteWarning[]): ExportWarning[] {
     title,
     daysText: formatDayRanges('Day', dayIndexes),
     detail,
-    sourceText:
-      source && `Source: ${source.name}, checked ${dayjs(source.checkedOn).format('D MMMM YYYY')}`,
+    sourceText: source && `Source: ${source.name}`,
   }));
 }
 

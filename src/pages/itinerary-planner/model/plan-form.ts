@@ -3,6 +3,7 @@ import type { Category, PlaceRead, PlanRequest, RoadPreference, State } from '@/
 export type PlanForm = {
   states: State[];
   dayCount: number;
+  startDate: string | null;
   start: PlaceRead | null;
   /** Ignored while `isLoop`. */
   finish: PlaceRead | null;
@@ -16,6 +17,7 @@ export function createPlanForm(states: State[], dayCount: number): PlanForm {
   return {
     states,
     dayCount,
+    startDate: null,
     start: null,
     finish: null,
     isLoop: false,

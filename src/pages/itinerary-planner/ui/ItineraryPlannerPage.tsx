@@ -52,7 +52,11 @@ export function ItineraryPlannerPage({ route }: ItineraryPlannerPageProps): Reac
       {
         onSuccess: (plan) =>
           startItinerary(
-            createItineraryFromPlan(plan, { planRequest, notes: plan.notes.join('\n') }),
+            createItineraryFromPlan(plan, {
+              planRequest,
+              startDate: form.startDate,
+              notes: plan.notes.join('\n'),
+            }),
             { replacesScreen: true },
           ),
       },

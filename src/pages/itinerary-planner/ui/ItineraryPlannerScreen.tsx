@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDayDate, StartDatePickerSheet } from '@/entities/itinerary';
 import { CategoryChip, chooseStateCover, PlacePickerSheet, StateChips } from '@/entities/place';
 import { apiSchemas, type Category, type PlaceRead } from '@/shared/api';
 import { formatCount, formatDuration, toggleItem } from '@/shared/lib';
@@ -58,6 +59,7 @@ export function ItineraryPlannerScreen({
   onBack,
 }: ItineraryPlannerScreenProps): ReactNode {
   const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { landscape, category } = viaPlace ?? chooseStateCover(form.states);
 
   function renderEndpointRow(endpoint: Endpoint): ReactNode {
@@ -140,6 +142,12 @@ export function ItineraryPlannerScreen({
               />
             }
           />
+          <ListRow
+            icon="calendar-arrow-right"
+            title="Leaving"
+            value={form.startDate ? formatDayDate(form.startDate) : 'Any time'}
+            onPress={() => setIsDatePickerOpen(true)}
+          />
           {renderEndpointRow('start')}
           {!form.isLoop && renderEndpointRow('finish')}
           <SwitchRow
@@ -191,6 +199,12 @@ export function ItineraryPlannerScreen({
           onPress={onSubmit}
         />
       </ActionBar>
+      <StartDatePickerSheet
+        isOpen={isDatePickerOpen}
+        startDate={form.startDate}
+        onChange={(startDate) => onChange({ startDate })}
+        onClose={() => setIsDatePickerOpen(false)}
+      />
       <PlacePickerSheet
         isOpen={openEndpoint !== null}
         title={ENDPOINTS[openEndpoint ?? 'start'].pickerTitle}

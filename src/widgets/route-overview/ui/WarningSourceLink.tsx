@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
 import type { RouteWarning } from '@/entities/itinerary';
@@ -11,10 +10,10 @@ export function WarningSourceLink({ source, color }: WarningSourceLinkProps): Re
   return (
     <Touchable role="link" hitSlop={12} className="pt-1" onPress={() => void openLink(source.url)}>
       <Text variant="caption" color={color}>
+        Source:{' '}
         <Text variant="caption" weight="medium" color={color} className="underline">
           {source.name}
         </Text>
-        {`, checked ${dayjs(source.checkedOn).format('D MMM YYYY')}`}
       </Text>
     </Touchable>
   );

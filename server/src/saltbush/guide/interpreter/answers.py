@@ -67,4 +67,6 @@ def merge_answer(question: OpenQuestion, answer: Intent, text: str) -> Intent:
     has_length = answer.day_count is not None or bool(answer.max_daily_drive_min or answer.pace)
     is_answered = has_length if question.topic == "length" else answer.has_area
     adds_detail = answer.kind is question.intent.kind is IntentKind.PLAN and not answer.has_area
-    return merge_intents(question.intent, answer) if is_answered or adds_detail else answer
+    adds_date = answer.start_month is not None and not answer.has_area
+    is_merged = is_answered or adds_detail or adds_date
+    return merge_intents(question.intent, answer) if is_merged else answer

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from itertools import pairwise
 
 from saltbush.geo import State
 from saltbush.guide.aliases import STATES_BY_NAME
@@ -56,12 +57,13 @@ def get_prefix(match: re.Match[str]) -> str:
     return match.string[: match.start()].rstrip().removesuffix(" the")
 
 
-def parse_role(match: re.Match[str]) -> LocationRole:
+def parse_role(match: re.Match[str], *, precedes_state: bool) -> LocationRole:
     prefix, suffix = get_prefix(match), match.string[match.end() :]
     is_replaced = ends_with_phrase("change|switch", prefix) and suffix.startswith((" to", " for"))
     if is_negated(match) or is_replaced:
         return LocationRole.EXCLUDED
-    is_origin = re.match(rf"( ,)?( {NAME})?( (up|down|across|over|out))? to (the )?@", suffix)
+    state = f"( {NAME})?" if precedes_state else ""
+    is_origin = re.match(rf"( ,)?{state}( (up|down|across|over|out))? to (the )?@", suffix)
     is_continuation = ends_with_phrase("to|via|through|and|then", prefix)
     if (is_origin or re.match(" (return|start)( ,|$)", suffix)) and not is_continuation:
         return LocationRole.START
@@ -94,8 +96,10 @@ def parse_route(message: MaskedMessage) -> Route:
 
     destinations = []
     previous: NamedLocation | None = None
-    for match, name in zip(find_phrases(NAME, message.text), message.names, strict=True):
-        role, state, prefix = parse_role(match), STATES_BY_NAME.get(name), get_prefix(match)
+    name_pairs = pairwise([*message.names, ""])
+    for match, (name, next_name) in zip(find_phrases(NAME, message.text), name_pairs, strict=True):
+        role = parse_role(match, precedes_state=next_name in STATES_BY_NAME)
+        state, prefix = STATES_BY_NAME.get(name), get_prefix(match)
         if state is None:
             previous = NamedLocation(name=name, role=role, day_number=find_day_number_near(match))
             route.locations.append(previous)

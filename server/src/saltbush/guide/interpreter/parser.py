@@ -7,10 +7,12 @@ from saltbush.guide.gazetteer import Gazetteer
 from saltbush.guide.intent import MAX_ITEM_COUNT, Intent, IntentKind, LocationRole, Revision
 from saltbush.guide.interpreter import preferences, quantities
 from saltbush.guide.interpreter.answers import merge_answer
+from saltbush.guide.interpreter.dates import parse_start_date
 from saltbush.guide.interpreter.locations import parse_route
 from saltbush.guide.interpreter.names import MaskedMessage, mask_names
 from saltbush.guide.interpreter.vocabulary import has_phrase
 from saltbush.guide.schemas import OpenQuestion
+from saltbush.guide.start_dates import get_today
 from saltbush.places.regions import find_region
 
 REVISION_PATTERNS = {
@@ -45,10 +47,7 @@ QUIET = (
     r"|(no|without|avoid\w*|from|not|less|fewer)( the| too)? (crowd\w+|people|tourist\w*|busy)"
     "|nobody|no 1"
 )
-CALENDAR_DATE = (
-    "january|february|march|april|june|july|august|september|october|november|december|summer"
-    r"|autumn|winter|easter|christmas|(wet|dry) season|(in|this|next|of|\d+\w*) (may|spring)"
-)
+UNSPECIFIC_DATE = r"school holidays|(next|this) year|in \S+ (weeks|months) time"
 ANYWHERE = "anywhere|wherever|surprise (me|us)|you (pick|choose)|dont (mind|care) where|australia"
 TRIP = "trip|roadtrip|plan|itinerary|route|loop|circuit|tour|getaway|holiday|lap|take (me|us)"
 NEW_TRIP = "new (trip|plan)|start (over|again)|from scratch|^plan|forget (that|it)"
@@ -122,6 +121,7 @@ def parse_intent(message: MaskedMessage, *, has_proposal: bool) -> Intent:
     added_day_count = quantities.parse_added_day_count(text) if is_resizable else 0
     is_single_stay = has_proposal and has_phrase("(a|1) night (at|in)", text)
     has_length = not (added_day_count or is_rest_day or is_single_stay)
+    start_date = parse_start_date(text, get_today())
     intent = Intent(
         kind=IntentKind.UNKNOWN,
         day_count=quantities.parse_day_count(text) if has_length else None,
@@ -134,7 +134,9 @@ def parse_intent(message: MaskedMessage, *, has_proposal: bool) -> Intent:
         ),
         directions=preferences.list_affirmed_keys(preferences.DIRECTION_PATTERNS, text),
         is_anywhere=has_phrase(ANYWHERE, text),
-        has_date=has_phrase(CALENDAR_DATE, text),
+        has_date=has_phrase(UNSPECIFIC_DATE, text),
+        start_month=start_date.month,
+        start_day_of_month=start_date.day_of_month,
         is_loop=route.is_loop,
         is_quiet=preferences.is_affirmed(QUIET, text),
         interests=preferences.parse_interests(text)[:MAX_ITEM_COUNT],

@@ -3,9 +3,14 @@
 import re
 from math import ceil
 
-from saltbush.guide.intent import LAST_DAY_NUMBER, MIN_DAILY_DRIVE_MIN
+from saltbush.guide.intent import LAST_DAY_NUMBER
 from saltbush.guide.interpreter.vocabulary import CLAUSE_BREAK, find_phrases, has_phrase
-from saltbush.planning.schemas import MAX_DAILY_DRIVE_MIN
+from saltbush.planning.schemas import (
+    MAX_DAILY_DRIVE_MIN,
+    MAX_FUEL_RANGE_KM,
+    MIN_DAILY_DRIVE_MIN,
+    MIN_FUEL_RANGE_KM,
+)
 
 TOURING_SPEED_KMH = 75
 DAYS_PER_UNIT = {"day": 1, "night": 1, "week": 7, "wk": 7, "fortnight": 14, "month": 30}
@@ -127,4 +132,6 @@ def parse_fuel_range_km(text: str) -> int | None:
     matches = find_phrases(
         f"{KILOMETRES} ((of )?(fuel )?range|(per|to a|on a|a) tank)", text
     ) or find_phrases(f"range( is| of)?( only| about)? {KILOMETRES}", text)
-    return min(max(int(matches[0]["km"]), 50), 5000) if matches else None
+    return (
+        min(max(int(matches[0]["km"]), MIN_FUEL_RANGE_KM), MAX_FUEL_RANGE_KM) if matches else None
+    )

@@ -54,7 +54,7 @@ function appliesOnDate({ period }: AccessRule, date: string | null): boolean {
 
 function getSeverity(rule: AccessRule, date: string | null): RouteWarning['severity'] {
   if (rule.kind === 'permit') return 'caution';
-  return rule.period && date !== null ? 'danger' : 'info';
+  return date === null ? 'info' : 'danger';
 }
 
 /** Returns one warning a rule, at the first leg or stop where it applies on that day's date. */

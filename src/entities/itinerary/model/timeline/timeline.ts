@@ -44,8 +44,8 @@ export type RouteWarning = {
   title: string;
   detail: string;
   fix: WarningFix | null;
-  /** Set for closures and permits. `checkedOn` is a calendar date. */
-  source: { name: string; url: string; checkedOn: string } | null;
+  /** Set for closures and permits. `name` ends with the page's year. */
+  source: { name: string; url: string } | null;
 };
 
 /** The drive between two consecutive fills. The trip starts with a full tank. */
