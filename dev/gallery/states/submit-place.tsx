@@ -22,12 +22,20 @@ const detailsProps = {
 export const states: GalleryStates = {
   'no-pin': () => <PinScreen {...pinHandlers} position={null} isOffLand={false} />,
   'off-land': () => <PinScreen {...pinHandlers} position={{ lat: -32.5, lng: 152.7 }} isOffLand />,
+  pinned: () => <PinScreen {...pinHandlers} position={detailsProps.position} isOffLand={false} />,
   empty: () => <DetailsScreen {...detailsProps} />,
   duplicate: () => (
     <DetailsScreen
       {...detailsProps}
       form={{ ...EMPTY_FORM, name: 'Polblue camp' }}
       likelyDuplicates={[{ place: PLACES.polblue, distanceKm: 0.2 }]}
+    />
+  ),
+  'long-name-submitting': () => (
+    <DetailsScreen
+      {...detailsProps}
+      isSubmitting
+      form={{ ...EMPTY_FORM, name: PLACES.longName.name, description: PLACES.polblue.description }}
     />
   ),
   offline: () => <DetailsScreen {...detailsProps} error={OFFLINE_ERROR} />,

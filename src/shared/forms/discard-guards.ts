@@ -26,11 +26,11 @@ export function useDiscardGuard(onClose: () => void): DiscardGuard {
 }
 
 /** Asks before the screen is left while `isDirty`. The returned function disables the guard. */
-export function useLeaveGuard(isDirty: boolean): () => void {
+export function useLeaveGuard(isDirty: boolean, confirmLeaving = confirmDiscard): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isDisabledRef.current || (await confirmLeaving())) navigation.dispatch(data.action);
   });
   return () => {
     isDisabledRef.current = true;

@@ -30,8 +30,16 @@ export function createSubmitter(): Submitter {
     return photoIds;
   }
 
-  return async ({ photos, ...fields }, position) => {
-    const body = { ...fields, ...position, requestId, photoIds: await uploadPhotos(photos) };
+  return async ({ name, category, description, photos }, { lat, lng }) => {
+    const body = {
+      name,
+      category,
+      description,
+      lat,
+      lng,
+      requestId,
+      photoIds: await uploadPhotos(photos),
+    };
     try {
       await sendWithTerms(() => submitPlace(body));
       return true;

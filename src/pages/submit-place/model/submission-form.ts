@@ -1,23 +1,15 @@
-import { apiSchemas, type Category } from '@/shared/api';
+import { apiSchemas } from '@/shared/api';
 import type { PickedPhoto } from '@/shared/device';
+
+import { EMPTY_DRAFT, type SubmissionDraft } from './submission-draft';
 
 export const MAX_NAME_LENGTH = apiSchemas.submitPlaceBodyNameMax;
 export const MAX_DESCRIPTION_LENGTH = apiSchemas.submitPlaceBodyDescriptionMax;
 export const MAX_PHOTO_COUNT = apiSchemas.submitPlaceBodyPhotoIdsMax;
 
-export type SubmissionForm = {
-  name: string;
-  category: Category;
-  description: string;
-  photos: PickedPhoto[];
-};
+export type SubmissionForm = SubmissionDraft & { photos: PickedPhoto[] };
 
-export const EMPTY_FORM: SubmissionForm = {
-  name: '',
-  category: 'campsite',
-  description: '',
-  photos: [],
-};
+export const EMPTY_FORM: SubmissionForm = { ...EMPTY_DRAFT, photos: [] };
 
 export function isFormDirty({ name, description, photos }: SubmissionForm): boolean {
   return name.trim() !== '' || description.trim() !== '' || photos.length > 0;

@@ -40,6 +40,13 @@ type DetailsScreenProps = {
   onSubmit: () => void;
 };
 
+function describeFailure(error: Error): string {
+  const { isOffline, message } = toApiError(error);
+  return isOffline
+    ? 'No signal. Your spot is kept on this phone, so you can submit it later.'
+    : message;
+}
+
 function LikelyDuplicates({ likelyDuplicates, onOpenPlace }: DetailsScreenProps): ReactNode {
   const units = useUnits();
   if (likelyDuplicates.length === 0) return null;
@@ -68,7 +75,7 @@ export function DetailsScreen(props: DetailsScreenProps): ReactNode {
   const errorMessage =
     isValidated && !isFormValid(form)
       ? 'Check the name and description.'
-      : error && toApiError(error).message;
+      : error && describeFailure(error);
 
   function submitIfValid(): void {
     setIsValidated(true);
@@ -96,7 +103,7 @@ export function DetailsScreen(props: DetailsScreenProps): ReactNode {
         />
         <TextField
           label="Name"
-          placeholder="What the sign or the locals call it"
+          placeholder="What locals call it"
           autoCapitalize="words"
           characterLimit={MAX_NAME_LENGTH}
           value={form.name}

@@ -4,18 +4,12 @@ import { useState, type ReactNode } from 'react';
 
 import { useCommunityInvalidation } from '@/entities/community';
 import { checkPlaceSubmission, type Coordinates } from '@/shared/api';
-import { useDevice } from '@/shared/device';
-import { useLeaveGuard } from '@/shared/forms';
 import { useDebouncedValue } from '@/shared/lib';
 import { showToast, useBackHandler } from '@/shared/ui';
 
 import { createSubmitter } from '../api/create-submitter';
-import {
-  EMPTY_FORM,
-  isFormDirty,
-  MAX_NAME_LENGTH,
-  MAX_PHOTO_COUNT,
-} from '../model/submission-form';
+import { MAX_NAME_LENGTH } from '../model/submission-form';
+import { useSubmissionForm } from '../model/use-submission-form';
 import { DetailsScreen } from './DetailsScreen';
 import { PinScreen } from './PinScreen';
 
@@ -23,45 +17,34 @@ const CHECK_DEBOUNCE_MS = 400;
 
 export function SubmitPlacePage(): ReactNode {
   const navigation = useNavigation();
-  const { pickPhotos } = useDevice();
   const invalidateCommunity = useCommunityInvalidation();
-  const [form, setForm] = useState(EMPTY_FORM);
-  const [position, setPosition] = useState<Coordinates | null>(null);
-  const [isPinConfirmed, setIsPinConfirmed] = useState(false);
+  const { form, updateForm, addPhotos, discardDraft } = useSubmissionForm();
+  const { position } = form;
+  const [isPinConfirmed, setIsPinConfirmed] = useState(position !== null);
   const [sendSubmission] = useState(createSubmitter);
-  const allowLeaving = useLeaveGuard(isFormDirty(form));
   useBackHandler(useIsFocused() && isPinConfirmed, () => setIsPinConfirmed(false));
 
   const name = useDebouncedValue(form.name.slice(0, MAX_NAME_LENGTH), CHECK_DEBOUNCE_MS);
-  const draft = position && { ...position, name, category: form.category };
+  const checkRequest = position && { ...position, name, category: form.category };
   const { data: check } = useQuery({
-    queryKey: ['submission-check', draft],
-    queryFn: draft ? ({ signal }) => checkPlaceSubmission(draft, signal) : skipToken,
+    queryKey: ['submission-check', checkRequest],
+    queryFn: checkRequest ? ({ signal }) => checkPlaceSubmission(checkRequest, signal) : skipToken,
     placeholderData: keepPreviousData,
   });
   const submission = useMutation({
     mutationFn: (pin: Coordinates) => sendSubmission(form, pin),
-    onSuccess: invalidateCommunity,
+    onSuccess: (isSent) => {
+      if (!isSent) return;
+      discardDraft();
+      invalidateCommunity();
+    },
   });
 
   function showOwnSubmissions(): void {
-    allowLeaving();
     navigation.dispatch(
       StackActions.popTo('Tabs', { screen: 'Community', params: { section: 'own' } }),
     );
     showToast({ message: 'Thanks. A moderator will check your spot.' });
-  }
-
-  async function addPhotos(): Promise<void> {
-    try {
-      const picked = await pickPhotos(MAX_PHOTO_COUNT - form.photos.length);
-      setForm((current) => ({
-        ...current,
-        photos: [...current.photos, ...picked].slice(0, MAX_PHOTO_COUNT),
-      }));
-    } catch {
-      showToast({ message: 'We couldn’t open that photo. Try another.', isError: true });
-    }
   }
 
   if (!position || !isPinConfirmed) {
@@ -69,7 +52,7 @@ export function SubmitPlacePage(): ReactNode {
       <PinScreen
         position={position}
         isOffLand={check?.isOnLand === false}
-        onPositionChange={setPosition}
+        onPositionChange={(newPosition) => updateForm({ position: newPosition })}
         onConfirm={() => setIsPinConfirmed(true)}
         onBack={navigation.goBack}
       />
@@ -82,7 +65,7 @@ export function SubmitPlacePage(): ReactNode {
       likelyDuplicates={check?.likelyDuplicates ?? []}
       isSubmitting={submission.isPending}
       error={submission.error}
-      onChange={(fields) => setForm((current) => ({ ...current, ...fields }))}
+      onChange={updateForm}
       onAddPhotos={addPhotos}
       onOpenPlace={(placeId) => navigation.navigate('PlaceDetail', { placeId })}
       onMovePin={() => setIsPinConfirmed(false)}
