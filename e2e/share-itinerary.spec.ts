@@ -63,13 +63,13 @@ test('a copy is saved with the id of its source', async ({ page }) => {
 
 test('a rating of a shared itinerary survives a relaunch', async ({ page }) => {
   await openSampleShare(page);
-  await page.getByRole('radio', { name: 'Rate and comment' }).tap();
+  await page.getByRole('radio', { name: 'Reviews' }).tap();
   await page.getByRole('radio', { name: '4 stars' }).tap();
   await tapButton(page, 'Agree and post');
   await page.getByText('Thanks for rating this trip').waitFor();
 
   await page.reload();
 
-  await page.getByRole('radio', { name: 'Rate and comment' }).tap();
+  await page.getByRole('radio', { name: 'Reviews' }).tap();
   await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
 });

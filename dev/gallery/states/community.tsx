@@ -39,13 +39,17 @@ function renderItineraries(list: ComponentProps<typeof ItineraryFeed>['list']): 
   );
 }
 
-function renderOwn(shares: SharedItinerarySummary[], places: OwnPlaceSubmission[]): ReactNode {
+function renderOwn(
+  shares: SharedItinerarySummary[] | undefined,
+  places: OwnPlaceSubmission[] | undefined,
+  error?: Error,
+): ReactNode {
   return renderSection(
     'own',
     <TabScrollView>
       <OwnContributions
-        shares={buildPagedList(shares)}
-        places={buildPagedList(places)}
+        shares={buildPagedList(shares, error)}
+        places={buildPagedList(places, error)}
         emptyState={<NoContributions {...addHandlers} />}
         onOpenItinerary={ignoreEvent}
         onOpenPlace={ignoreEvent}
@@ -62,6 +66,10 @@ export const states: GalleryStates = {
   empty: () => renderItineraries(buildPagedList([])),
   offline: () => renderItineraries(buildPagedList(undefined, OFFLINE_ERROR)),
   failed: () => renderItineraries(buildPagedList(undefined, SERVER_ERROR)),
+  full: () => renderItineraries(buildPagedList([SHARE, LONG_SHARE])),
+  'refresh-offline': () => renderItineraries(buildPagedList([SHARE], OFFLINE_ERROR)),
+  'next-page-failed': () =>
+    renderItineraries({ ...buildPagedList([SHARE], OFFLINE_ERROR), isNextPageError: true }),
   'long-names': () => renderItineraries(buildPagedList([LONG_SHARE, SHARE])),
   places: () =>
     renderSection(
@@ -70,6 +78,8 @@ export const states: GalleryStates = {
     ),
   own: () => renderOwn([SHARE, LONG_SHARE], SUBMISSIONS),
   'own-empty': () => renderOwn([], []),
+  'own-loading': () => renderOwn(undefined, undefined),
+  'own-offline': () => renderOwn(undefined, undefined, OFFLINE_ERROR),
   highlights: () => (
     <Screen>
       <View className="gap-4 pt-4">

@@ -1,6 +1,7 @@
 import type { PlaceSearch } from '@/entities/place';
 import { EMPTY_FILTERS } from '@/pages/explore/model/filters';
 import { ExploreScreen, type ExploreScreenProps } from '@/pages/explore/ui/ExploreScreen';
+import { FilterSheet } from '@/pages/explore/ui/FilterSheet';
 import { OfflineExploreScreen } from '@/pages/explore/ui/OfflineExploreScreen';
 
 import { ITINERARIES } from '../fixtures/itineraries';
@@ -45,6 +46,12 @@ const fullProps = {
   pins: { items: places, isTruncated: false },
 };
 
+const offlineHandlers = {
+  onRetry: ignoreEvent,
+  onOpenItinerary: ignoreEvent,
+  onOpenPlace: ignoreEvent,
+};
+
 export const states: GalleryStates = {
   loading: () => <ExploreScreen {...props} search={{ ...search, isLoading: true }} />,
   empty: () => <ExploreScreen {...props} />,
@@ -60,8 +67,19 @@ export const states: GalleryStates = {
   offline: () => (
     <OfflineExploreScreen
       itineraries={Object.values(ITINERARIES)}
-      onRetry={ignoreEvent}
-      onOpenItinerary={ignoreEvent}
+      viewedPlaces={places}
+      {...offlineHandlers}
+    />
+  ),
+  'offline-empty': () => (
+    <OfflineExploreScreen itineraries={[]} viewedPlaces={[]} {...offlineHandlers} />
+  ),
+  filters: () => (
+    <FilterSheet
+      isOpen
+      filters={{ ...props.filters, category: ['campsite'], facility: ['dogs'] }}
+      onChange={ignoreEvent}
+      onClose={ignoreEvent}
     />
   ),
   full: () => <ExploreScreen {...fullProps} />,

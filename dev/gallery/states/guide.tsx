@@ -53,12 +53,14 @@ const progress = createStore(() => ({
   elapsedS: 4,
 }));
 
-type SampleProps = Partial<Omit<ComponentProps<typeof GuideScreen>, 'conversation' | 'voice'>> & {
+type GuideStateProps = Partial<
+  Omit<ComponentProps<typeof GuideScreen>, 'conversation' | 'voice'>
+> & {
   conversation?: Partial<Conversation>;
   voice?: Partial<VoiceInput>;
 };
 
-function Sample({ conversation, voice, ...props }: SampleProps): ReactNode {
+function GuideState({ conversation, voice, ...props }: GuideStateProps): ReactNode {
   return (
     <GuideScreen
       conversation={{
@@ -103,19 +105,23 @@ function Sample({ conversation, voice, ...props }: SampleProps): ReactNode {
 
 export const states: GalleryStates = {
   locked: () => <LockedGuideScreen onUnlock={ignoreEvent} onBack={ignoreEvent} />,
-  empty: () => <Sample conversation={{ messages: [] }} isVoiceReplyEnabled={false} />,
-  loading: () => <Sample conversation={{ messages: buildMessages(REQUEST), isPending: true }} />,
-  failed: () => <Sample conversation={{ messages: buildMessages(REQUEST), error: SERVER_ERROR }} />,
-  offline: () => <Sample isOffline />,
-  proposal: () => <Sample />,
-  revising: () => (
-    <Sample conversation={{ revisedProposal: PROPOSAL }} draft="Add a swim on day 2" />
+  empty: () => <GuideState conversation={{ messages: [] }} isVoiceReplyEnabled={false} />,
+  loading: () => (
+    <GuideState conversation={{ messages: buildMessages(REQUEST), isPending: true }} />
   ),
-  question: () => <Sample conversation={{ messages: QUESTION_MESSAGES }} />,
-  'discovered-places': () => <Sample conversation={{ messages: DISCOVERY_MESSAGES }} />,
-  'long-names': () => <Sample conversation={{ messages: LONG_MESSAGES }} />,
-  listening: () => <Sample voice={{ status: 'listening' }} />,
-  cancelling: () => <Sample voice={{ status: 'cancelling' }} />,
-  transcribing: () => <Sample voice={{ status: 'transcribing' }} />,
-  'microphone-denied': () => <Sample voice={{ disabledReason: 'permissionDenied' }} />,
+  failed: () => (
+    <GuideState conversation={{ messages: buildMessages(REQUEST), error: SERVER_ERROR }} />
+  ),
+  offline: () => <GuideState isOffline />,
+  proposal: () => <GuideState />,
+  revising: () => (
+    <GuideState conversation={{ revisedProposal: PROPOSAL }} draft="Add a swim on day 2" />
+  ),
+  question: () => <GuideState conversation={{ messages: QUESTION_MESSAGES }} />,
+  'discovered-places': () => <GuideState conversation={{ messages: DISCOVERY_MESSAGES }} />,
+  'long-names': () => <GuideState conversation={{ messages: LONG_MESSAGES }} />,
+  listening: () => <GuideState voice={{ status: 'listening' }} />,
+  cancelling: () => <GuideState voice={{ status: 'cancelling' }} />,
+  transcribing: () => <GuideState voice={{ status: 'transcribing' }} />,
+  'microphone-denied': () => <GuideState voice={{ disabledReason: 'permissionDenied' }} />,
 };

@@ -1,4 +1,5 @@
 import { HomeScreen, type HomeScreenProps } from '@/pages/home/ui/HomeScreen';
+import { CommunityHighlights } from '@/widgets/community-highlights';
 
 import { ITINERARIES } from '../fixtures/itineraries';
 import { TEMPLATES } from '../fixtures/templates';
@@ -30,6 +31,11 @@ const props: HomeScreenProps = {
 export const states: GalleryStates = {
   loading: () => <HomeScreen {...props} templateStrip={pendingStrip} />,
   empty: () => <HomeScreen {...props} />,
+  'community-locked': () => (
+    <HomeScreen {...props}>
+      <CommunityHighlights states={[]} />
+    </HomeScreen>
+  ),
   failed: () => <HomeScreen {...props} templateStrip={{ ...pendingStrip, error: SERVER_ERROR }} />,
   offline: () => (
     <HomeScreen
@@ -38,6 +44,9 @@ export const states: GalleryStates = {
       itineraries={[ITINERARIES.longNames]}
       templateStrip={{ ...pendingStrip, error: OFFLINE_ERROR }}
     />
+  ),
+  'long-name-in-progress': () => (
+    <HomeScreen {...props} itineraries={[{ ...ITINERARIES.longNames, startDate: props.today }]} />
   ),
   full: () => <HomeScreen {...props} states={['NSW']} itineraries={Object.values(ITINERARIES)} />,
 };

@@ -77,7 +77,8 @@ function renderPlace(place: PlaceRead, props: Partial<PlaceDetailScreenProps> = 
       sea={buildState('current', SEA)}
       isSeaLocked={false}
       note=""
-      onSaveNote={() => true}
+      onSaveNote={ignoreEvent}
+      onRetry={ignoreEvent}
       onUnlockSea={ignoreEvent}
       onOpenPlace={ignoreEvent}
       onPlan={ignoreEvent}
@@ -113,6 +114,7 @@ export const states: GalleryStates = {
       weather: buildState('offline', WEATHER),
       sea: buildState('offline'),
     }),
+  'refresh-failed': () => renderPlace(PLACES.polblue, { error: SERVER_ERROR }),
   'offline-stop': () =>
     renderPlace(PLACES.polblue, {
       details: undefined,

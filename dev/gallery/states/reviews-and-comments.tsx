@@ -8,7 +8,7 @@ import { ReviewList } from '@/widgets/place-community/ui/ReviewList';
 
 import { buildPagedList, COMMENTS, REVIEW } from '../fixtures/community';
 import { PLACES } from '../fixtures/places';
-import { ignoreEvent, OFFLINE_ERROR, type GalleryStates } from '../gallery-state';
+import { ignoreEvent, OFFLINE_ERROR, SERVER_ERROR, type GalleryStates } from '../gallery-state';
 
 type PostsProps = {
   reviews?: ReviewRead[];
@@ -43,6 +43,7 @@ function Posts({ reviews, comments, ownReview, error, isLocked = false }: PostsP
 
 export const states: GalleryStates = {
   loading: () => <Posts />,
+  failed: () => <Posts error={SERVER_ERROR} />,
   offline: () => <Posts error={OFFLINE_ERROR} />,
   'empty-locked': () => <Posts reviews={[]} comments={[]} isLocked />,
   full: () => <Posts reviews={[REVIEW]} comments={COMMENTS} />,

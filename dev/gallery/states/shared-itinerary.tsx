@@ -1,11 +1,12 @@
 import { ShareItineraryScreen } from '@/pages/share-itinerary/ui/ShareItineraryScreen';
 import { SharedItineraryScreen } from '@/pages/shared-itinerary/ui/SharedItineraryScreen';
 import { UnavailableScreen } from '@/pages/shared-itinerary/ui/UnavailableScreen';
+import { PendingScreen } from '@/shared/ui';
 import { CommentList } from '@/widgets/comments/ui/CommentList';
 
 import { AUTHORS, buildPagedList, COMMENTS, LONG_SHARE, SHARE } from '../fixtures/community';
 import { buildSampleTimeline, ITINERARIES } from '../fixtures/itineraries';
-import { ignoreEvent, OFFLINE_ERROR, type GalleryStates } from '../gallery-state';
+import { ignoreEvent, OFFLINE_ERROR, SERVER_ERROR, type GalleryStates } from '../gallery-state';
 
 const timeline = buildSampleTimeline({ ...ITINERARIES.barrington, startDate: null, notes: '' });
 const handlers = { onPlacePress: ignoreEvent, onBack: ignoreEvent };
@@ -39,7 +40,12 @@ const formProps = {
   onShare: ignoreEvent,
 };
 
+const pendingProps = { title: 'Shared trip', onRetry: ignoreEvent, onBack: ignoreEvent };
+
 export const states: GalleryStates = {
+  loading: () => <PendingScreen {...pendingProps} error={null} />,
+  failed: () => <PendingScreen {...pendingProps} error={SERVER_ERROR} />,
+  offline: () => <PendingScreen {...pendingProps} error={OFFLINE_ERROR} />,
   full: () => <SharedItineraryScreen {...sharedProps} share={SHARE} />,
   'own-hidden': () => (
     <SharedItineraryScreen {...sharedProps} share={{ ...LONG_SHARE, ownItineraryId: 'own' }} />

@@ -5,6 +5,7 @@ export { chooseStateCover } from './config/state-covers';
 export { buildPhotoUrl } from './lib/build-photo-url';
 export { describePlace } from './lib/describe-place';
 export { getPlaceCover } from './lib/get-place-cover';
+export { storeViewedPlace, useViewedPlaces } from './model/viewed-places';
 export { CategoryChip } from './ui/CategoryChip';
 export { PlacePickerSheet } from './ui/PlacePickerSheet';
 export { PlaceRow } from './ui/PlaceRow';

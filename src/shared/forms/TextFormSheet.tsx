@@ -16,6 +16,8 @@ type TextFormProps = PropsWithChildren<{
   isDestructive?: boolean;
   /** The sheet closes when this resolves. A rejection is displayed, and the text is kept. */
   onSubmit: (text: string) => Promise<unknown>;
+  /** Replaces the message of a rejection. */
+  failureMessage?: string;
   onClose: () => void;
 }>;
 
@@ -27,6 +29,7 @@ function TextForm({
   submitLabel,
   isDestructive = false,
   onSubmit,
+  failureMessage,
   onClose,
   onDirtyChange,
   children,
@@ -41,8 +44,17 @@ function TextForm({
   return (
     <>
       {children}
-      <TextField {...field} multiline value={text} onChangeText={setEditedText} />
-      {submission.error && <Notice tone="error" message={toApiError(submission.error).message} />}
+      <TextField
+        {...field}
+        multiline
+        // Text typed during the request would be lost when the sheet closes.
+        readOnly={submission.isPending}
+        value={text}
+        onChangeText={setEditedText}
+      />
+      {submission.error && (
+        <Notice tone="error" message={failureMessage ?? toApiError(submission.error).message} />
+      )}
       <Button
         label={submitLabel}
         variant={isDestructive ? 'destructive' : 'primary'}

@@ -10,4 +10,5 @@ export {
 export { getUsableRangeKm } from './fuel-range';
 export { insertNonBreakingSpaces } from './line-breaks';
 export { toggleItem } from './toggle-item';
+export { useCurrentTime } from './use-current-time';
 export { useDebouncedValue } from './use-debounced-value';

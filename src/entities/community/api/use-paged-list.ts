@@ -11,6 +11,8 @@ export type PagedList<Item> = {
   error: Error | null;
   hasNextPage: boolean;
   isLoadingNextPage: boolean;
+  /** True when `error` came from `loadNextPage`. */
+  isNextPageError: boolean;
   loadNextPage: () => void;
   refetchItems: () => Promise<unknown>;
 };
@@ -33,6 +35,7 @@ export function usePagedList<LoadedPage extends Page>(
     error: query.error,
     hasNextPage: query.hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,
+    isNextPageError: query.isFetchNextPageError,
     loadNextPage: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },

@@ -28,7 +28,7 @@ export function AuthorLine({ author, caption, trailing }: AuthorLineProps): Reac
     <View className="flex-row items-center gap-2.5">
       <Avatar userId={author.id} />
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={1}>
+        <Text weight="semibold" numberOfLines={2}>
           {author.displayName}
         </Text>
         {caption !== undefined && (

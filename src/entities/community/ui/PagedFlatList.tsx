@@ -38,6 +38,18 @@ export function PagedFlatList<Item extends { id: string }>({
     setIsRefreshing(false);
   }
 
+  function renderFooter(): ReactElement | null {
+    if (list.isLoadingNextPage) return <SkeletonRows count={1} />;
+    if (!error || !list.isNextPageError) return null;
+    return (
+      <LoadErrorNotice
+        error={error}
+        pluralNoun={`more ${pluralNoun}`}
+        onRetry={list.loadNextPage}
+      />
+    );
+  }
+
   const placeholder = error ? <ErrorState error={error} onRetry={refetchItems} /> : skeleton;
   return (
     <FlatList
@@ -51,13 +63,13 @@ export function PagedFlatList<Item extends { id: string }>({
       ListHeaderComponent={
         <View className="gap-3">
           {header}
-          {items && error && (
+          {items && error && !list.isNextPageError && (
             <LoadErrorNotice error={error} pluralNoun={pluralNoun} onRetry={refetchItems} />
           )}
         </View>
       }
       ListEmptyComponent={items ? emptyState : placeholder}
-      ListFooterComponent={list.isLoadingNextPage ? <SkeletonRows count={1} /> : null}
+      ListFooterComponent={renderFooter()}
       contentContainerStyle={{
         gap: 10,
         paddingHorizontal: 16,

@@ -40,6 +40,6 @@ export function usePlaceSearch(params: ListPlacesParams): PlaceSearch {
     loadNextPage: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },
-    retrySearch: () => void query.refetch(),
+    retrySearch: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };
 }

@@ -37,7 +37,7 @@ export function BlockedUsersScreen({
       <Header title="Blocked travellers" onBack={onBack} />
       <PagedFlatList
         list={users}
-        pluralNoun="changes"
+        pluralNoun="blocked travellers"
         renderItem={renderUser}
         header={
           Boolean(users.items?.length) && (

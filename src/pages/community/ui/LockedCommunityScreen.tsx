@@ -15,7 +15,7 @@ export function LockedCommunityScreen({
         <TitledCover
           cover={{ landscape: 'red-centre', category: 'campsite' }}
           title="Pull up a chair at the campfire"
-          subtitle="The best tips come from people who’ve just been"
+          subtitle="Tips from people who’ve just been"
           badge={<Badge label="Premium" icon="lock-outline" tone="surface" size="large" />}
           className="rounded-[20px]"
         />

@@ -1,10 +1,8 @@
-import { refresh as refreshConnectivity } from '@react-native-community/netinfo';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
-import { useItineraries } from '@/entities/itinerary';
 import { STATES, usePlaceSearch } from '@/entities/place';
 import { AddToItinerarySheet, usePlaceDayLabels } from '@/features/add-to-itinerary';
 import {
@@ -15,7 +13,6 @@ import {
   type PlaceRead,
   type State,
 } from '@/shared/api';
-import { showToast } from '@/shared/ui';
 
 import {
   applyFilterChange,
@@ -25,7 +22,7 @@ import {
 } from '../model/filters';
 import { usePlacePins } from '../model/use-place-pins';
 import { ExploreScreen } from './ExploreScreen';
-import { OfflineExploreScreen } from './OfflineExploreScreen';
+import { OfflineExplorePage } from './OfflineExplorePage';
 
 type ExploreParams = { states?: State[]; query?: string; focusSearch?: boolean } | undefined;
 
@@ -33,12 +30,6 @@ function createFilters(params: ExploreParams): Filters {
   // In a link, `states` is a comma-separated string, which `includes` searches just as well.
   const state = STATES.filter((candidate) => params?.states?.includes(candidate));
   return { ...EMPTY_FILTERS, q: params?.query ?? '', state };
-}
-
-async function checkConnectivity(): Promise<void> {
-  await refreshConnectivity();
-  if (!onlineManager.isOnline())
-    showToast({ message: 'Still no signal.', icon: 'cloud-off-outline' });
 }
 
 export function ExplorePage({ route: { params } }: StaticScreenProps<ExploreParams>): ReactNode {
@@ -71,7 +62,6 @@ export function ExplorePage({ route: { params } }: StaticScreenProps<ExplorePara
     },
   }).data;
   const dayLabels = usePlaceDayLabels();
-  const itineraries = useItineraries();
   const isOffline = useIsOffline();
 
   const openPlace = useCallback(
@@ -100,34 +90,33 @@ export function ExplorePage({ route: { params } }: StaticScreenProps<ExplorePara
     refetchPins();
   }
 
-  if (isOffline) {
-    return (
-      <OfflineExploreScreen
-        itineraries={itineraries}
-        onRetry={() => void checkConnectivity()}
-        onOpenItinerary={(itineraryId) => navigation.navigate('ItineraryEditor', { itineraryId })}
-      />
-    );
-  }
   return (
     <>
-      <ExploreScreen
-        filters={filters}
-        search={{ ...search, retrySearch }}
-        pins={pins}
-        sort={sort}
-        selectedPinId={selectedPinId}
-        selectedPlace={selectedPlace}
-        dayLabels={dayLabels}
-        // The sheet ignores `snapTo` until its first layout.
-        initialSnapPoint={params?.focusSearch ? 'expanded' : 'half'}
-        searchFieldRef={searchFieldRef}
-        onFiltersChange={changeFilters}
-        onSortChange={setSort}
-        onSelectPin={setSelectedPinId}
-        onOpenPlace={openPlace}
-        onAddPlace={addPlace}
-      />
+      {/* The search stays mounted while offline, to keep its viewport and scroll position. */}
+      <View aria-hidden={isOffline} collapsable={false} className="flex-1">
+        <ExploreScreen
+          filters={filters}
+          search={{ ...search, retrySearch }}
+          pins={pins}
+          sort={sort}
+          selectedPinId={selectedPinId}
+          selectedPlace={selectedPlace}
+          dayLabels={dayLabels}
+          // The sheet ignores `snapTo` until its first layout.
+          initialSnapPoint={params?.focusSearch ? 'expanded' : 'half'}
+          searchFieldRef={searchFieldRef}
+          onFiltersChange={changeFilters}
+          onSortChange={setSort}
+          onSelectPin={setSelectedPinId}
+          onOpenPlace={openPlace}
+          onAddPlace={addPlace}
+        />
+      </View>
+      {isOffline && (
+        <View style={StyleSheet.absoluteFill}>
+          <OfflineExplorePage />
+        </View>
+      )}
       <AddToItinerarySheet place={placeToAdd} onClose={() => setPlaceToAdd(null)} />
     </>
   );

@@ -3,7 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 
 import { VoiceSearchButton } from '@/features/voice-input';
 import type { ListPlacesSort, PlacePins } from '@/shared/api';
-import { Chip, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
+import { Chip, FontScaleLimit, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
 
 import { useMapViewport } from '../model/use-map-viewport';
@@ -63,13 +63,13 @@ export function ExploreScreen({
           onPress: () => selectPin(null),
         }}
         header={
-          <>
+          <FontScaleLimit>
             <View className="px-4">
               <SearchField
                 isFloating
                 ref={searchFieldRef}
                 label="Search places"
-                placeholder="Camps, tracks, towns, parks"
+                placeholder="Camps, tracks, towns"
                 maxLength={200}
                 value={filters.q}
                 onChangeText={(q) => onFiltersChange({ q })}
@@ -95,7 +95,7 @@ export function ExploreScreen({
               onChange={onFiltersChange}
               onOpenFilters={openFilterSheet}
             />
-          </>
+          </FontScaleLimit>
         }
         mapAction={
           viewport.unsearchedBounds && (
@@ -108,7 +108,9 @@ export function ExploreScreen({
           )
         }
         sheetHeader={
-          <ResultsHeader filters={filters} pins={pins} sort={sort} onSortChange={onSortChange} />
+          <FontScaleLimit>
+            <ResultsHeader filters={filters} pins={pins} sort={sort} onSortChange={onSortChange} />
+          </FontScaleLimit>
         }
       >
         <ResultList {...listProps} />

@@ -4,6 +4,7 @@ import { Linking, ScrollView, View, type TextInput } from 'react-native';
 import { ListeningPanel, MicrophoneButton, type VoiceInput } from '@/features/voice-input';
 import {
   Chip,
+  FontScaleLimit,
   Icon,
   IconButton,
   Input,
@@ -93,20 +94,25 @@ export function Composer({
 
   return (
     <View className="gap-2.5 px-4 pt-2">
-      {isOffline && (
-        <Notice
-          icon="cloud-off-outline"
-          message="You’re offline. The guide needs a signal to answer, but you can still accept its trips."
-        />
-      )}
-      {revisedTitle !== undefined && (
-        <RevisionBanner title={revisedTitle} onClose={props.onStopRevising} />
-      )}
-      {showsQuickReplies && (
-        <QuickReplies quickReplies={props.quickReplies} onSend={props.onSend} />
-      )}
-      <ListeningPanel voice={voice} />
-      <View className="flex-row items-end gap-1 rounded-[26px] border border-outline bg-surface pl-4 pr-[5px]">
+      <FontScaleLimit>
+        {' '}
+        {isOffline && (
+          <Notice
+            icon="cloud-off-outline"
+            message="You’re offline. The guide needs a signal to answer, but you can still accept its trips."
+          />
+        )}
+        {revisedTitle !== undefined && (
+          <RevisionBanner title={revisedTitle} onClose={props.onStopRevising} />
+        )}
+        {showsQuickReplies && (
+          <QuickReplies quickReplies={props.quickReplies} onSend={props.onSend} />
+        )}
+        <ListeningPanel voice={voice} />
+      </FontScaleLimit>
+      <View
+        className={`flex-row gap-1 rounded-[26px] border border-outline bg-surface pl-4 pr-[5px] ${hasDraft ? 'items-end' : 'items-center'}`}
+      >
         <Input
           ref={inputRef}
           multiline
@@ -136,7 +142,11 @@ export function Composer({
           )}
         </View>
       </View>
-      {voice.disabledReason === 'permissionDenied' && <DeniedMicrophoneLink />}
+      {voice.disabledReason === 'permissionDenied' && (
+        <FontScaleLimit>
+          <DeniedMicrophoneLink />
+        </FontScaleLimit>
+      )}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { chooseCoverArt, createItineraryFromPlan } from '@/entities/itinerary';
 import type { PlanDay, Proposal } from '@/shared/api';
 import { formatCount, formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Badge, Button, Card, CoverArt, Notice, Text } from '@/shared/ui';
+import { Badge, Button, Card, CoverArt, FontScaleLimit, Notice, Text } from '@/shared/ui';
 import { formatUnsealedRange } from '@/widgets/route-overview';
 
 const COLLAPSED_DAY_COUNT = 3;
@@ -60,13 +60,14 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
         category={cover.category === 'lookout' ? 'track' : cover.category}
         className="h-32"
       />
-      <View className="absolute right-2.5 top-2.5">
-        <Badge
-          size="large"
-          tone="surface"
-          icon="check-decagram-outline"
-          label={formatCount(placeCount, 'verified place')}
-        />
+      <View className="absolute right-2 top-2">
+        <FontScaleLimit>
+          <Badge
+            tone="surface"
+            icon="check-decagram-outline"
+            label={formatCount(placeCount, 'verified place')}
+          />
+        </FontScaleLimit>
       </View>
       <View className="gap-2 p-3.5 pt-3">
         <View>

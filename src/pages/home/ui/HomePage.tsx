@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useItineraries } from '@/entities/itinerary';
 import { useIsOffline, useListItineraryTemplates, type State } from '@/shared/api';
+import { useCurrentTime } from '@/shared/lib';
 import { CommunityHighlights } from '@/widgets/community-highlights';
 
 import { HomeScreen } from './HomeScreen';
@@ -12,6 +13,7 @@ export function HomePage(): ReactNode {
   const navigation = useNavigation();
   const itineraries = useItineraries();
   const isOffline = useIsOffline();
+  const nowMs = useCurrentTime();
   const [states, setStates] = useState<State[]>([]);
   const { data, error, refetch } = useListItineraryTemplates();
   const templates = data && [
@@ -22,7 +24,7 @@ export function HomePage(): ReactNode {
   return (
     <HomeScreen
       itineraries={itineraries}
-      today={dayjs().format('YYYY-MM-DD')}
+      today={dayjs(nowMs).format('YYYY-MM-DD')}
       states={states}
       isOffline={isOffline}
       templateStrip={{

@@ -8,6 +8,7 @@ import {
   AppIcon,
   Badge,
   Button,
+  FontScaleLimit,
   IconButton,
   Screen,
   SectionHeader,
@@ -65,22 +66,24 @@ export function HomeScreen({
         contentContainerStyle={{ gap: 20, paddingBottom }}
       >
         <View className="gap-3 px-4 pt-1.5">
-          <View className="flex-row items-center gap-2.5">
-            <AppIcon size={32} />
-            <Text role="heading" variant="display" allowFontScaling={false} className="flex-1">
-              Saltbush
-            </Text>
-            {isOffline && (
-              <Badge label="Offline" icon="cloud-off-outline" tone="warning" size="large" />
-            )}
-            <IconButton
-              icon="account-outline"
-              label="Settings"
-              variant="tonal"
-              onPress={handlers.onOpenSettings}
-            />
-          </View>
-          <SearchBar onSearch={handlers.onSearch} onAskGuide={handlers.onAskGuide} />
+          <FontScaleLimit>
+            <View className="flex-row items-center gap-2.5">
+              <AppIcon size={32} />
+              <Text role="heading" variant="display" allowFontScaling={false} className="flex-1">
+                Saltbush
+              </Text>
+              {isOffline && (
+                <Badge label="Offline" icon="cloud-off-outline" tone="warning" size="large" />
+              )}
+              <IconButton
+                icon="account-outline"
+                label="Settings"
+                variant="tonal"
+                onPress={handlers.onOpenSettings}
+              />
+            </View>
+            <SearchBar onSearch={handlers.onSearch} onAskGuide={handlers.onAskGuide} />
+          </FontScaleLimit>
           <StateChips states={states} onChange={handlers.onStatesChange} />
           {featured ? (
             <>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SHADOWS } from '@/shared/theme';
-import { Button, Icon, Text, Touchable } from '@/shared/ui';
+import { Button, Icon, Text, Touchable, useHasLargeText } from '@/shared/ui';
 
 export function SearchBar({
   onSearch,
@@ -11,6 +11,7 @@ export function SearchBar({
   onSearch: () => void;
   onAskGuide: () => void;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       className="flex-row items-center rounded-full border border-border bg-surface pr-[7px]"
@@ -29,7 +30,7 @@ export function SearchBar({
           numberOfLines={1}
           className="flex-1"
         >
-          Camps, tracks, towns
+          {hasLargeText ? 'Search' : 'Camps, tracks, towns'}
         </Text>
       </Touchable>
       <Button

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { PhotoStrip } from '@/entities/community';
 import { buildPhotoUrl, describePlace } from '@/entities/place';
 import { getSessionToken, type PlaceSubmission } from '@/shared/api';
-import { formatCoordinates } from '@/shared/lib';
+import { buildMapUrl, formatCoordinates } from '@/shared/lib';
 import { getBounds, MapView } from '@/shared/map';
 import { useUnits } from '@/shared/preferences';
-import { Text } from '@/shared/ui';
+import { IconButton, openLink, Text, TitleBlock } from '@/shared/ui';
 
 export function CasePlace({ place }: { place: PlaceSubmission }): ReactNode {
   const units = useUnits();
@@ -30,14 +30,18 @@ export function CasePlace({ place }: { place: PlaceSubmission }): ReactNode {
         accessibilityLabel={`Map of ${place.name}`}
         className="h-44 rounded-thumbnail"
       />
-      <View>
-        <Text variant="section">{place.name}</Text>
-        <Text variant="label" color="textSecondary">
-          {describePlace(place, units)}
-        </Text>
-        <Text selectable variant="label" color="textSecondary">
-          {formatCoordinates(place)}
-        </Text>
+      <View className="flex-row items-center gap-3">
+        <TitleBlock variant="section" title={place.name} subtitle={describePlace(place, units)}>
+          <Text selectable variant="label" color="textSecondary">
+            {formatCoordinates(place)}
+          </Text>
+        </TitleBlock>
+        <IconButton
+          icon="open-in-new"
+          label={`Open ${place.name} in Maps`}
+          variant="outline"
+          onPress={() => openLink(buildMapUrl(place))}
+        />
       </View>
       <PhotoStrip sources={photoSources} />
     </>

@@ -48,7 +48,9 @@ it('deletes a note that is saved blank', () => {
 it('keeps the previous note when the store is full', () => {
   savePlaceNote({ placeId, ownerId: 'user' }, 'Site 4');
 
-  const isSaved = savePlaceNote({ placeId, ownerId: 'user' }, 'x'.repeat(600_000));
+  expect(() => savePlaceNote({ placeId, ownerId: 'user' }, 'x'.repeat(600_000))).toThrow(
+    RangeError,
+  );
 
-  expect([isSaved, readNote('user')]).toEqual([false, 'Site 4']);
+  expect(readNote('user')).toBe('Site 4');
 });

@@ -39,11 +39,13 @@ export function usePlaceNote(key: NoteKey): string {
   );
 }
 
-/** Saves `text`, or deletes the note if it is blank. Returns false if the store is full. */
-export function savePlaceNote(key: NoteKey, text: string): boolean {
+/** Saves `text`, or deletes the note if it is blank. Throws if the store is full. */
+export function savePlaceNote(key: NoteKey, text: string): void {
   const notes = useNoteStore.getState().notes.filter((note) => !matchesKey(note, key));
   if (text.trim() !== '') notes.push({ ...key, text: text.trim() });
-  if (JSON.stringify(notes).length > MAX_SERIALISED_LENGTH) return false;
+  const serialisedLength = JSON.stringify(notes).length;
+  if (serialisedLength > MAX_SERIALISED_LENGTH) {
+    throw new RangeError(`serialisedLength=${serialisedLength} exceeds ${MAX_SERIALISED_LENGTH}`);
+  }
   useNoteStore.setState({ notes });
-  return true;
 }

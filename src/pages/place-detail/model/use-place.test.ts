@@ -5,6 +5,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { resetPersistedStores } from '@test/persisted-stores';
+import { storeViewedPlace } from '@/entities/place';
 
 import { usePlace } from './use-place';
 
@@ -15,11 +16,15 @@ const respondWithPlace = () => HttpResponse.json(PLACE);
 const respondNotFound = () =>
   HttpResponse.json({ code: 'place_not_found', message: '' }, { status: 404 });
 
-async function loadPlace(respond: () => Response, settledField: 'details' | 'error') {
+function servePlace(respond: () => Response) {
   server.use(
     http.get(`${API_URL}/places/${PLACE.id}`, respond),
     http.get(`${API_URL}/places/${PLACE.id}/nearest-fuel`, () => HttpResponse.json(null)),
   );
+}
+
+async function loadPlace(respond: () => Response, settledField: 'details' | 'error') {
+  servePlace(respond);
   const { result, unmount } = renderHook(() => usePlace(PLACE.id), { wrapper: createWrapper() });
   await waitFor(() => expect(result.current[settledField]).toBeTruthy(), { timeout: 10_000 });
   unmount();
@@ -51,4 +56,13 @@ it('deletes the stored copy of a place that the server has removed', async () =>
   await loadPlace(respondNotFound, 'error');
 
   expect((await loadPlace(HttpResponse.error, 'error')).summary).toBeUndefined();
+});
+
+it('discards the stored nearest fuel when the server lists none', async () => {
+  storeViewedPlace(PLACE.id, { place: PLACE, nearestFuel: { place: PLACE, distanceKm: 5 } });
+  servePlace(respondWithPlace);
+
+  const { result } = renderHook(() => usePlace(PLACE.id), { wrapper: createWrapper() });
+
+  await waitFor(() => expect(result.current.nearestFuel).toBeNull(), { timeout: 10_000 });
 });

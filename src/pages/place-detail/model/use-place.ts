@@ -1,43 +1,16 @@
 import { useEffect, useMemo } from 'react';
-import { z } from 'zod';
 
 import { useItineraries } from '@/entities/itinerary';
+import { storeViewedPlace, useViewedPlaces } from '@/entities/place';
 import {
-  apiSchemas,
   useGetNearestFuel,
   useGetPlace,
   type ApiError,
   type NearbyPlace,
   type PlaceRead,
 } from '@/shared/api';
-import { createPersistedStore } from '@/shared/storage';
 
 import { findStopSummary, type PlaceSummary } from './place-summary';
-
-const MAX_VIEWED_PLACE_COUNT = 200;
-
-type ViewedPlace = { place: PlaceRead; nearestFuel: NearbyPlace | null };
-
-const useViewedPlaces = createPersistedStore<{ entries: ViewedPlace[] }>({
-  name: 'viewed-places',
-  version: 1,
-  schema: z.object({
-    entries: z.array(
-      z.object({
-        place: apiSchemas.getPlaceResponse,
-        nearestFuel: apiSchemas.getNearestFuelResponse,
-      }),
-    ),
-  }),
-  initialState: { entries: [] },
-});
-
-/** Stores `entry` as the most recently viewed place, or removes `placeId` if it is null. */
-function storeViewedPlace(placeId: string, entry: ViewedPlace | null): void {
-  const others = useViewedPlaces.getState().entries.filter(({ place }) => place.id !== placeId);
-  const entries = entry ? [entry, ...others].slice(0, MAX_VIEWED_PLACE_COUNT) : others;
-  useViewedPlaces.setState({ entries });
-}
 
 type PlaceState = {
   summary: PlaceSummary | undefined;
@@ -52,13 +25,12 @@ type PlaceState = {
 export function usePlace(placeId: string): PlaceState {
   const placeQuery = useGetPlace(placeId);
   const fuelQuery = useGetNearestFuel(placeId);
-  const viewed = useViewedPlaces(({ entries }) =>
-    entries.find(({ place }) => place.id === placeId),
-  );
+  const viewed = useViewedPlaces().find(({ place }) => place.id === placeId);
   const itineraries = useItineraries();
 
   const isRemoved = placeQuery.error?.status === 404;
-  const nearestFuel = fuelQuery.data ?? viewed?.nearestFuel ?? null;
+  // A reply of null means that no fuel is listed nearby, so it replaces the stored value too.
+  const nearestFuel = fuelQuery.data === undefined ? (viewed?.nearestFuel ?? null) : fuelQuery.data;
   useEffect(() => {
     if (isRemoved) storeViewedPlace(placeId, null);
     else if (placeQuery.data) storeViewedPlace(placeId, { place: placeQuery.data, nearestFuel });

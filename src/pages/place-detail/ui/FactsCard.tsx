@@ -4,7 +4,15 @@ import { View } from 'react-native';
 import type { NearbyPlace, PlaceRead, PlaceSource } from '@/shared/api';
 import { formatCoordinates, formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Icon, ListGroup, openLink, Text, Touchable, type IconName } from '@/shared/ui';
+import {
+  Icon,
+  ListGroup,
+  openLink,
+  Text,
+  Touchable,
+  useHasLargeText,
+  type IconName,
+} from '@/shared/ui';
 
 import { describeFacilities } from '../lib/describe-facilities';
 import { copyCoordinates } from '../lib/place-actions';
@@ -24,12 +32,17 @@ type FactRowProps = {
 };
 
 function FactRow({ label, value, detail, action }: FactRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const labelText = (
+    <Text variant="label" color="textSecondary" className="min-w-16 self-start pt-0.5">
+      {label}
+    </Text>
+  );
   const content = (
     <View className="min-h-11 flex-row items-center gap-2 px-4 py-2.5">
-      <Text variant="label" color="textSecondary" className="min-w-16 self-start pt-0.5">
-        {label}
-      </Text>
+      {!hasLargeText && labelText}
       <View className="flex-1">
+        {hasLargeText && labelText}
         {value !== '' && <Text>{value}</Text>}
         {Boolean(detail) && (
           <Text variant="label" color="textSecondary">

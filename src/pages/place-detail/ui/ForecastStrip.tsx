@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { describeWeatherCode, formatRainfall, formatTemperature } from '@/entities/weather';
 import { useUnits } from '@/shared/preferences';
-import { Icon, Text } from '@/shared/ui';
+import { Icon, Text, useHasLargeText } from '@/shared/ui';
 
 import type { UpcomingDay } from '../lib/local-time';
 
@@ -41,13 +41,14 @@ function ForecastColumn({ day }: { day: UpcomingDay }): ReactNode {
 }
 
 export function ForecastStrip({ days }: { days: UpcomingDay[] }): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (days.length === 0) return null;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       className="border-t border-border"
-      contentContainerClassName="grow justify-between gap-1 pt-3"
+      contentContainerClassName={`grow justify-between pt-3 ${hasLargeText ? 'gap-4' : 'gap-1'}`}
     >
       {days.map((day) => (
         <ForecastColumn key={day.date} day={day} />

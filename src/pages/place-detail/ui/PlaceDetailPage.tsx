@@ -5,16 +5,19 @@ import { openPaywall, useHasCapability } from '@/entities/entitlement';
 import { useSession } from '@/entities/session';
 import { useSeaConditions, useWeather } from '@/entities/weather';
 import { AddToItinerarySheet } from '@/features/add-to-itinerary';
+import { useCurrentTime } from '@/shared/lib';
 import { CommentSection } from '@/widgets/comments';
 import { PlaceMenu, ReviewSection, SubmissionCredit } from '@/widgets/place-community';
 
 import { savePlaceNote, usePlaceNote } from '../model/place-notes';
-import { useCurrentTime } from '../model/use-current-time';
 import { usePlace } from '../model/use-place';
 import { PendingPlaceScreen } from './PendingPlaceScreen';
 import { PlaceDetailScreen, type PlaceDetailScreenProps } from './PlaceDetailScreen';
 
-type LoadedPlaceProps = Pick<PlaceDetailScreenProps, 'place' | 'details' | 'nearestFuel' | 'error'>;
+type LoadedPlaceProps = Pick<
+  PlaceDetailScreenProps,
+  'place' | 'details' | 'nearestFuel' | 'error' | 'onRetry'
+>;
 
 function LoadedPlace(props: LoadedPlaceProps): ReactNode {
   const { place, details } = props;
@@ -73,5 +76,5 @@ export function PlaceDetailPage({ route }: StaticScreenProps<{ placeId: string }
       />
     );
   }
-  return <LoadedPlace key={summary.id} place={summary} {...placeState} />;
+  return <LoadedPlace key={summary.id} place={summary} onRetry={refetchPlace} {...placeState} />;
 }

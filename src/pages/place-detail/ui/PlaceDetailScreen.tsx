@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 
 import { toZonedTime } from '@/entities/itinerary';
 import type { SeaSnapshot, SnapshotState, WeatherSnapshot } from '@/entities/weather';
@@ -9,7 +9,7 @@ import { ActionBar, Button, IconButton, Notice, openLink, Screen, Text } from '@
 import { needsCrocodileWarning } from '../lib/crocodile-warning';
 import { sharePlace } from '../lib/place-actions';
 import type { PlaceSummary } from '../model/place-summary';
-import { CoverScrollView } from './CoverScrollView';
+import { CoverScrollView, type CoverScrollViewHandle } from './CoverScrollView';
 import { FactsCard } from './FactsCard';
 import { PlaceHeading } from './PlaceHeading';
 import { PlaceMap } from './PlaceMap';
@@ -29,7 +29,8 @@ export type PlaceDetailScreenProps = PropsWithChildren<{
   isSeaLocked: boolean;
   note: string;
   menu?: ReactNode;
-  onSaveNote: (text: string) => boolean;
+  onSaveNote: (text: string) => void;
+  onRetry: () => void;
   onUnlockSea: () => void;
   onOpenPlace: (placeId: string) => void;
   onPlan: () => void;
@@ -37,7 +38,7 @@ export type PlaceDetailScreenProps = PropsWithChildren<{
   onBack: () => void;
 }>;
 
-function StoredCopyNotice({ error }: { error: ApiError }): ReactNode {
+function StoredCopyNotice({ error, onRetry }: { error: ApiError; onRetry: () => void }): ReactNode {
   if (error.status === 404) {
     return <Notice message="This place isn’t listed any more. Here’s what your trip kept." />;
   }
@@ -47,6 +48,7 @@ function StoredCopyNotice({ error }: { error: ApiError }): ReactNode {
       tone="neutral"
       icon="cloud-off-outline"
       message={`${reason}, so this is the copy saved on your phone.`}
+      action={error.isOffline ? undefined : { label: 'Try again', onPress: onRetry }}
     />
   );
 }
@@ -57,10 +59,13 @@ export function PlaceDetailScreen({
   error,
   ...props
 }: PlaceDetailScreenProps): ReactNode {
+  const scrollViewRef = useRef<CoverScrollViewHandle>(null);
   const now = toZonedTime(props.nowMs, place.timeZone);
   return (
     <Screen isFullBleed>
       <CoverScrollView
+        ref={scrollViewRef}
+        footer={props.children}
         place={details ?? place}
         onBack={props.onBack}
         toolbarActions={
@@ -75,8 +80,12 @@ export function PlaceDetailScreen({
           </>
         }
       >
-        <PlaceHeading place={place} details={details} />
-        {error && <StoredCopyNotice error={error} />}
+        <PlaceHeading
+          place={place}
+          details={details}
+          onShowReviews={() => scrollViewRef.current?.scrollToFooter()}
+        />
+        {error && <StoredCopyNotice error={error} onRetry={props.onRetry} />}
         {needsCrocodileWarning(place) && (
           <Notice
             icon="alert-outline"
@@ -105,7 +114,6 @@ export function PlaceDetailScreen({
           <Button label="Plan a trip here" icon="routes" variant="tonal" onPress={props.onPlan} />
         )}
         <PlaceNote note={props.note} onSave={props.onSaveNote} />
-        {props.children}
       </CoverScrollView>
       <ActionBar>
         <Button

@@ -1,16 +1,40 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_LABELS, RatingSummary } from '@/entities/place';
+import { CATEGORY_LABELS } from '@/entities/place';
 import type { PlaceRead } from '@/shared/api';
-import { joinDetails } from '@/shared/lib';
-import { Badge, Text } from '@/shared/ui';
+import { formatCount, joinDetails } from '@/shared/lib';
+import { Badge, Icon, Text, Touchable } from '@/shared/ui';
 
 import type { PlaceSummary } from '../model/place-summary';
 
-type PlaceHeadingProps = { place: PlaceSummary; details: PlaceRead | undefined };
+type PlaceHeadingProps = {
+  place: PlaceSummary;
+  details: PlaceRead | undefined;
+  onShowReviews: () => void;
+};
 
-export function PlaceHeading({ place, details }: PlaceHeadingProps): ReactNode {
+function ReviewsLink({ place, onPress }: { place: PlaceRead; onPress: () => void }): ReactNode {
+  const average = place.ratingAvg.toFixed(1);
+  const reviewCount = formatCount(place.ratingCount, 'review');
+  return (
+    <Touchable
+      role="link"
+      aria-label={`${average} stars from ${reviewCount}`}
+      hitSlop={13}
+      onPress={onPress}
+      className="flex-row items-center gap-1"
+    >
+      <Icon name="star" size={15} />
+      <Text variant="label" weight="semibold">{`${average} ·`}</Text>
+      <Text variant="label" className="underline">
+        {reviewCount}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PlaceHeading({ place, details, onShowReviews }: PlaceHeadingProps): ReactNode {
   const town = details?.nearestTown;
   const locality = place.parkName ?? (town && town !== place.name && `near ${town}`);
   return (
@@ -37,7 +61,7 @@ export function PlaceHeading({ place, details }: PlaceHeadingProps): ReactNode {
           {details.origin === 'community' && (
             <Badge label="Community spot" icon="account-group-outline" tone="accent" size="large" />
           )}
-          <RatingSummary ratingAvg={details.ratingAvg} ratingCount={details.ratingCount} />
+          {details.ratingCount > 0 && <ReviewsLink place={details} onPress={onShowReviews} />}
         </View>
       )}
     </View>

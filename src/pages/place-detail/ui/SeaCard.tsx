@@ -11,9 +11,11 @@ import {
   type SnapshotState,
 } from '@/entities/weather';
 import { useUnits } from '@/shared/preferences';
-import { Button, Icon, Text } from '@/shared/ui';
+import { Button, Icon, Text, useHasLargeText } from '@/shared/ui';
 
-import { Measurements, OpenMeteoCredit, SnapshotHeading } from './WeatherParts';
+import { Measurements } from './Measurements';
+import { OpenMeteoCredit } from './OpenMeteoCredit';
+import { SnapshotHeading } from './SnapshotHeading';
 
 const TITLE = 'Sea conditions';
 
@@ -42,18 +44,22 @@ function SeaIconRow({ children }: PropsWithChildren): ReactNode {
 }
 
 function SeaMessage({ message, children }: PropsWithChildren<{ message: string }>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <SeaIconRow>
-      <View className="flex-1">
-        <Text role="heading" variant="card">
-          {TITLE}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
-      </View>
-      {children}
-    </SeaIconRow>
+    <>
+      <SeaIconRow>
+        <View className="flex-1">
+          <Text role="heading" variant="card">
+            {TITLE}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        </View>
+        {!hasLargeText && children}
+      </SeaIconRow>
+      {hasLargeText && children}
+    </>
   );
 }
 

@@ -15,14 +15,22 @@ import { Card, Icon, Notice, Skeleton, Text } from '@/shared/ui';
 
 import { formatLocalTime, listUpcomingDays } from '../lib/local-time';
 import { ForecastStrip } from './ForecastStrip';
-import { Measurements, OpenMeteoCredit, SnapshotHeading } from './WeatherParts';
+import { Measurements } from './Measurements';
+import { OpenMeteoCredit } from './OpenMeteoCredit';
+import { SnapshotHeading } from './SnapshotHeading';
 
 type WeatherCardProps = SnapshotState<WeatherSnapshot> & { now: ZonedTime };
 
 export function WeatherCard({ snapshot, ...props }: WeatherCardProps): ReactNode {
   const units = useUnits();
   const { status, now, refetchSnapshot } = props;
-  if (!snapshot && status === 'loading') return <Skeleton className="h-64 rounded-card" />;
+  if (!snapshot && status === 'loading') {
+    return (
+      <View accessible role="progressbar" aria-label="Loading the weather">
+        <Skeleton className="h-64 rounded-card" />
+      </View>
+    );
+  }
   if (!snapshot) {
     const isOffline = status === 'offline';
     return (

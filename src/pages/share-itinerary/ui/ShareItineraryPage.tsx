@@ -19,16 +19,27 @@ import { MissingItineraryScreen } from '@/widgets/route-overview';
 import { getInitialOptions } from '../model/share-options';
 import { ShareItineraryScreen } from './ShareItineraryScreen';
 
-type ShareFormProps = { itinerary: Itinerary; author: Author; share: SharedItineraryRead | null };
+type ShareFormProps = {
+  itinerary: Itinerary;
+  author: Author;
+  share: SharedItineraryRead | null;
+  summary: string;
+  onSummaryChange: (summary: string) => void;
+  allowLeaving: () => void;
+};
 
-function ShareForm({ itinerary, author, share }: ShareFormProps): ReactNode {
+function ShareForm({
+  itinerary,
+  author,
+  share,
+  summary,
+  onSummaryChange,
+  allowLeaving,
+}: ShareFormProps): ReactNode {
   const navigation = useNavigation();
   const invalidateCommunity = useCommunityInvalidation();
   const unshare = useUnshare();
   const [options, setOptions] = useState(() => getInitialOptions(share?.itinerary));
-  const [editedSummary, setEditedSummary] = useState<string>();
-  const summary = editedSummary ?? share?.summary ?? '';
-  const allowLeaving = useLeaveGuard(Boolean(editedSummary?.trim()));
   const preview = useQuery({
     queryKey: ['share-preview', itinerary.id, itinerary.updatedAt, options],
     queryFn: ({ signal }) => previewSharedItinerary({ itinerary, ...options }, signal),
@@ -81,7 +92,7 @@ function ShareForm({ itinerary, author, share }: ShareFormProps): ReactNode {
       isSharing={sharing.isPending}
       error={sharing.error}
       onOptionsChange={setOptions}
-      onSummaryChange={setEditedSummary}
+      onSummaryChange={onSummaryChange}
       onShare={() => sharing.mutate(undefined, { onSuccess: openShare })}
       onUnshare={share ? () => stopSharing(share.id) : undefined}
       onPlacePress={(placeId) => navigation.navigate('PlaceDetail', { placeId })}
@@ -103,6 +114,9 @@ export function ShareItineraryPage({
     error,
     refetch,
   } = useFindOwnSharedItinerary(itineraryId, { query: { gcTime: 0 } });
+  // Held here, because the form unmounts while an expired session is renewed.
+  const [editedSummary, setEditedSummary] = useState<string>();
+  const allowLeaving = useLeaveGuard(Boolean(editedSummary?.trim()));
 
   if (!itinerary) return <MissingItineraryScreen onBack={navigation.goBack} />;
   if (share === undefined || !user) {
@@ -115,5 +129,14 @@ export function ShareItineraryPage({
       />
     );
   }
-  return <ShareForm itinerary={itinerary} author={user} share={share} />;
+  return (
+    <ShareForm
+      itinerary={itinerary}
+      author={user}
+      share={share}
+      summary={editedSummary ?? share?.summary ?? ''}
+      onSummaryChange={setEditedSummary}
+      allowLeaving={allowLeaving}
+    />
+  );
 }

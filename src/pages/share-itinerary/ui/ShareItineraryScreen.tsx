@@ -133,7 +133,7 @@ export function ShareItineraryScreen(props: ShareItineraryScreenProps): ReactNod
           <Button label="Stop sharing" variant="outline" className="flex-1" onPress={onUnshare} />
         )}
         <Button
-          label={onUnshare ? 'Publish changes' : 'Share this trip'}
+          label={onUnshare ? 'Publish' : 'Share this trip'}
           className="flex-1"
           isLoading={props.isSharing || props.isPreviewStale}
           isDisabled={!hasEnoughStops || summary.length > MAX_SUMMARY_LENGTH}

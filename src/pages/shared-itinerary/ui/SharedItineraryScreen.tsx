@@ -8,13 +8,22 @@ import { ContentMenu } from '@/features/report-content';
 import type { SharedItineraryRead } from '@/shared/api';
 import { formatCount, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { ActionBar, Button, IconButton, Notice, SegmentedControl, Text } from '@/shared/ui';
+import {
+  ActionBar,
+  Button,
+  FontScaleLimit,
+  IconButton,
+  Notice,
+  SegmentedControl,
+  Text,
+  TitleBlock,
+} from '@/shared/ui';
 import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
 import { ItineraryOutline } from '@/widgets/route-overview';
 
 const SECTION_OPTIONS = [
   { value: 'days', label: 'Day by day' },
-  { value: 'comments', label: 'Rate and comment' },
+  { value: 'comments', label: 'Reviews' },
 ] as const;
 
 type Section = (typeof SECTION_OPTIONS)[number]['value'];
@@ -33,7 +42,7 @@ type SharedItineraryScreenProps = {
 
 function Introduction({ share }: { share: SharedItineraryRead }): ReactNode {
   return (
-    <View className="gap-2.5 pt-1">
+    <View className="gap-2.5 pt-3">
       {share.status === 'hidden' && (
         <Notice icon="eye-off-outline" message="A moderator has hidden this trip from others." />
       )}
@@ -81,6 +90,14 @@ export function SharedItineraryScreen(props: SharedItineraryScreenProps): ReactN
     if (value === 'comments') sheetRef.current?.snapTo('expanded');
   }
 
+  const sectionControl = (
+    <SegmentedControl
+      label="Show"
+      options={SECTION_OPTIONS}
+      value={section}
+      onChange={showSection}
+    />
+  );
   return (
     <MapSheet
       ref={sheetRef}
@@ -100,24 +117,16 @@ export function SharedItineraryScreen(props: SharedItineraryScreenProps): ReactN
         </View>
       }
       sheetHeader={
-        <View className="px-4 pb-2">
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {share.title}
-          </Text>
-          <Text
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}
-            className="pb-2.5"
-          >
-            {joinDetails(formatCount(share.dayCount, 'day'), ...routeDetails)}
-          </Text>
-          <SegmentedControl
-            label="Show"
-            options={SECTION_OPTIONS}
-            value={section}
-            onChange={showSection}
-          />
+        <View className="flex-row px-4 pb-2">
+          <FontScaleLimit>
+            <TitleBlock
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              title={share.title}
+              subtitle={joinDetails(formatCount(share.dayCount, 'day'), ...routeDetails)}
+            />
+          </FontScaleLimit>
         </View>
       }
       footer={<Footer {...props} />}
@@ -125,11 +134,17 @@ export function SharedItineraryScreen(props: SharedItineraryScreenProps): ReactN
       {section === 'days' ? (
         <ItineraryOutline
           timeline={timeline}
-          header={<Introduction share={share} />}
+          header={
+            <>
+              {sectionControl}
+              <Introduction share={share} />
+            </>
+          }
           onPlacePress={props.onPlacePress}
         />
       ) : (
-        <ScrollView contentContainerClassName="gap-2 px-4 pb-4 pt-1">
+        <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
+          {sectionControl}
           <RatingCard item={share} noun="rating">
             {!share.ownItineraryId && (
               <>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { Touchable } from '../primitives/Touchable';
 import { ListRow, type ListRowProps } from './ListRow';
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
@@ -8,19 +10,22 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
   onChange: (isOn: boolean) => void;
 };
 
+/** The whole row is the control. Its Switch only displays `isOn`. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
+  const indicator = (
+    <View aria-hidden pointerEvents="none">
+      <Switch value={isOn} />
+    </View>
+  );
   return (
-    <ListRow
-      {...props}
-      trailing={
-        // The native Switch does not translate `aria-label`.
-        <Switch
-          accessibilityLabel={props.title}
-          hitSlop={12}
-          value={isOn}
-          onValueChange={onChange}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={props.title}
+      aria-checked={isOn}
+      accessibilityHint={props.subtitle}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow {...props} trailing={indicator} />
+    </Touchable>
   );
 }
