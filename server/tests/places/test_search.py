@@ -34,6 +34,12 @@ def search_names(search):
         ("Uluṟu Sunset Viewing", "uluru"),
         ("Kati Thanda-Lake Eyre", "thanda lake"),
         ("Burke & Wills Dig Tree", "burke and wills"),
+        ("Port Lincoln", "Pt. Lincoln"),
+        ("Cradle Mountain", "cradle mt"),
+        ("Eighty Mile Beach", "80 mile beach"),
+        ("William Creek Hotel", "william creek pub"),
+        ("Canning Stock Route", "CSR"),
+        ("Bourke", "Bourke N.S.W. 2840, Australia"),
     ],
 )
 async def test_finds_a_name_as_people_type_it(create_place, search_names, name, text):
@@ -61,6 +67,54 @@ async def test_corrects_one_typo(create_place, search_names, text):
     await create_place("Unrelated")
 
     assert await search_names(q=text) == ["Wineglass Bay"]
+
+
+async def test_corrects_two_typos_in_a_long_word(create_place, search_names):
+    await create_place("Oodnadatta")
+
+    assert await search_names(q="odnadata") == ["Oodnadatta"]
+
+
+async def test_does_not_correct_a_whole_word_to_a_prefix(create_place, search_names):
+    await create_place("Dubbo", category="town")
+    await create_place("Dumboy Creek", category="campsite")
+
+    assert await search_names(q="camping near dubbo") == []
+
+
+async def test_a_possessive_also_finds_the_name_without_it(create_place, search_names):
+    await create_place("Coopers Creek Campground")
+    await create_place("Cooper Creek")
+
+    assert await search_names(q="Cooper's Creek") == ["Cooper Creek", "Coopers Creek Campground"]
+
+
+async def test_a_name_followed_by_its_state_ranks_as_exact(create_place, search_names):
+    await create_place("Longford", state="TAS", nearest_town="Perth", importance=90)
+    await create_place("Perth", state="TAS")
+    await create_place("Perth", state="WA")
+
+    assert await search_names(q="Perth, Tas") == ["Perth", "Longford"]
+
+
+async def test_finds_a_name_that_ends_with_another_state(create_place, search_names):
+    await create_place("Mount Victoria", state="NSW")
+
+    assert await search_names(q="mt victoria") == ["Mount Victoria"]
+
+
+async def test_a_facility_in_the_text_filters_by_it(create_place, search_names):
+    await create_place("Allowed", nearest_town="Marree", facilities={"allows_dogs": True})
+    await create_place("Not recorded", nearest_town="Marree")
+
+    assert await search_names(q="dog friendly camping near Marree") == ["Allowed"]
+
+
+async def test_diesel_excludes_only_a_station_known_to_lack_it(create_place, search_names):
+    await create_place("Marla Roadhouse", category="fuel")
+    await create_place("Marla Store", category="fuel", facilities={"has_diesel": False})
+
+    assert await search_names(q="diesel marla") == ["Marla Roadhouse"]
 
 
 async def test_does_not_correct_a_name_that_a_filter_excludes(create_place, search_names):

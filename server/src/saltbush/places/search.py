@@ -5,10 +5,10 @@ from itertools import combinations
 from typing import NamedTuple, Self
 from uuid import UUID
 
-from sqlalchemy import desc, not_, or_, select, true, tuple_
+from sqlalchemy import desc, not_, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from saltbush.places.filters import Filter, build_query_filters, build_rank_filters
+from saltbush.places.filters import Filter, build_query_filters
 from saltbush.places.models import Place
 from saltbush.places.names import normalise_name
 from saltbush.places.regions import find_region
@@ -21,6 +21,7 @@ from saltbush.places.schemas import (
     PlaceQuery,
     PlaceRead,
 )
+from saltbush.places.text_filters import build_rank_filters, parse_phrase
 from saltbush.places.typos import find_corrections, find_unknown_word
 from saltbush.places.visibility import build_visibility_filter
 
@@ -52,10 +53,12 @@ class PlaceSearch:
 
     def __init__(self, session: AsyncSession, query: PlaceQuery, *, is_premium: bool) -> None:
         self.session = session
-        self.text = query.q.strip()
+        self.phrase = parse_phrase(query.q)
         self.visibility_filter = build_visibility_filter(is_premium=is_premium)
         self.query_filters = build_query_filters(query)
-        self.rank_filters = build_rank_filters([self.text]) if self.text else [true()]
+        # Text with no word, such as "!!!", matches nothing. Blank text matches everything.
+        is_wordless = bool(query.q.strip()) and not self.phrase
+        self.rank_filters = build_rank_filters([] if is_wordless else [self.phrase])
 
     def get_filters(self, omitted_names: Collection[FilterName] = ()) -> list[Filter]:
         kept_names = [name for name in self.query_filters if name not in omitted_names]
@@ -70,9 +73,9 @@ class PlaceSearch:
     async def fetch_with_correction[Item](
         self, fetch_items: Callable[[], Awaitable[list[Item]]]
     ) -> list[Item]:
-        """Corrects one typo if the text matches no place even without the other filters."""
-        phrase = normalise_name(self.text)
-        unknown_word = await find_unknown_word(self.session, phrase) if phrase else None
+        """Corrects a typo if the text matches no place even without the other filters."""
+        phrase = normalise_name(self.phrase)
+        unknown_word = await find_unknown_word(self.session, phrase)
         if unknown_word is None:
             items = await fetch_items()
             if items or await self.has_match(omitted_names=self.query_filters):
@@ -97,7 +100,7 @@ class PlaceSearch:
         sort_columns = RATING_COLUMNS if is_by_rating else IMPORTANCE_COLUMNS
         # Adding 0 stops PostgreSQL from scanning the sort index until it has a page of matches,
         # which reads most of the table for the name of a minor place, such as a fuel brand.
-        is_selective = len(self.text) >= MIN_SELECTIVE_LENGTH and not find_region(self.text)
+        is_selective = len(self.phrase) >= MIN_SELECTIVE_LENGTH and not find_region(self.phrase)
         order_columns = (sort_columns[0] + 0, *sort_columns[1:]) if is_selective else sort_columns
         results: list[tuple[Cursor, Place]] = []
         for rank in range(after.rank if after else 0, len(rank_filters)):

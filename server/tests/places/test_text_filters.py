@@ -1,4 +1,4 @@
-from saltbush.places.filters import format_tsquery
+from saltbush.places.text_filters import format_tsquery
 
 
 def test_a_term_that_alternatives_share_is_written_once():
