@@ -18,12 +18,6 @@ export function findStop(itinerary: Itinerary, stopId: string): { day: Day; stop
   return null;
 }
 
-/** Returns the stop driven before `stopId`, which may be on an earlier day. */
-export function findPreviousStop(itinerary: Itinerary, stopId: string): Stop | null {
-  const stops = listStops(itinerary);
-  return stops[stops.findIndex(({ id }) => id === stopId) - 1] ?? null;
-}
-
 /** Returns the states that the stops lie in, in the order first visited. */
 export function listStates(itinerary: Itinerary): State[] {
   return [...new Set(listStops(itinerary).flatMap((stop) => stop.state ?? []))];

@@ -5,11 +5,14 @@ import type { Position, Stop } from './itinerary';
 /** The end of a leg, which passes through `viaPoints` in order on the way. */
 export type StopWaypoint = Position & { viaPoints: Position[] };
 
+/** The order in which a track's points are driven. */
+export type TrackDirection = 'forward' | 'backward';
+
 export function measureStraightKm(start: Position, end: Position): number {
   return getDistance([start.lng, start.lat], [end.lng, end.lat]) / 1000;
 }
 
-export function resolveTrackDirection(stop: Stop, origin: Position | null): 'forward' | 'backward' {
+export function resolveTrackDirection(stop: Stop, origin: Position | null): TrackDirection {
   if (stop.trackDirection !== 'auto') return stop.trackDirection;
   const firstPoint = stop.track?.points[0];
   const lastPoint = stop.track?.points.at(-1);

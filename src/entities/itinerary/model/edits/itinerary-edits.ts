@@ -1,7 +1,7 @@
 import type { PlanRequest, RoadPreference } from '@/shared/api';
 
 import { createItineraryFromPlan, createStop, type PlanContent } from '../factories';
-import { itinerarySchema, type Itinerary, type Stop } from '../itinerary';
+import { itinerarySchema, type Itinerary } from '../itinerary';
 import {
   ItineraryLimitError,
   MAX_TITLE_LENGTH,
@@ -13,8 +13,7 @@ import type { WarningFix } from '../timeline/timeline';
 import { setDepartureMinute, splitDay } from './day-edits';
 import { mergeChanges, replaceDays } from './replace-days';
 import { addStop } from './stop-edits';
-
-const OPPOSITE_DIRECTIONS = { auto: 'auto', forward: 'backward', backward: 'forward' } as const;
+import { getOppositeDirection, getTrackDirections, setTrackDirections } from './track-directions';
 
 export function setTitle(itinerary: Itinerary, title: string): Itinerary {
   const normalisedTitle = removeLoneSurrogates(title).trim().replace(/\s+/g, ' ');
@@ -41,13 +40,9 @@ export function setRoadPreference(itinerary: Itinerary, roadPreference: RoadPref
   return mergeChanges(itinerary, { roadPreference });
 }
 
-function reverseStop(stop: Stop): Stop {
-  return mergeChanges(stop, { trackDirection: OPPOSITE_DIRECTIONS[stop.trackDirection] });
-}
-
 /** Reverses the route. Each day covers the same road as before, so every night stays where it is. */
 export function reverseItinerary(itinerary: Itinerary): Itinerary {
-  const remainingStops = listStops(itinerary).map(reverseStop).reverse();
+  const remainingStops = listStops(itinerary).reverse();
   const stopCount = remainingStops.length;
   const days = [...itinerary.days].reverse().map((day) => {
     if (day.stops.length === 0) return day;
@@ -55,7 +50,10 @@ export function reverseItinerary(itinerary: Itinerary): Itinerary {
     const startCount = remainingStops.length === stopCount ? 1 : 0;
     return { ...day, stops: remainingStops.splice(0, day.stops.length + startCount) };
   });
-  return replaceDays(itinerary, days);
+  const directions = [...getTrackDirections(itinerary)].map(
+    ([stopId, direction]) => [stopId, getOppositeDirection(direction)] as const,
+  );
+  return setTrackDirections(replaceDays(itinerary, days), new Map(directions));
 }
 
 /** Replaces the title, days and road preference with those of `plan`. Keeps dates and notes. */
@@ -78,7 +76,8 @@ export function applyWarningFix(itinerary: Itinerary, fix: WarningFix): Itinerar
       const found = findStop(itinerary, fix.beforeStopId);
       if (!found) return itinerary;
       const destination = { dayId: found.day.id, index: found.stop.order };
-      return addStop(itinerary, createStop(fix.place), destination);
+      const result = addStop(itinerary, createStop(fix.place), destination);
+      return setTrackDirections(result, getTrackDirections(itinerary));
     }
   }
 }

@@ -2,9 +2,9 @@ import { DEFAULT_STAY_DURATION_MIN } from '../../config/defaults';
 import type { Itinerary, PlaceSnapshot, Stop } from '../itinerary';
 import { ItineraryLimitError, MAX_STAY_DURATION_MIN, normaliseNote } from '../limits';
 import { normaliseCustomLocationName } from '../place-snapshot';
-import { findPreviousStop, findStop, listStops } from '../selectors';
-import { buildWaypoints, resolveTrackDirection } from '../waypoints';
+import { findStop } from '../selectors';
 import { insertItem, mergeChanges, replaceDay } from './replace-days';
+import { getOppositeDirection, getTrackDirections, setTrackDirections } from './track-directions';
 
 /** `index` is the stop's index in the day after the edit. The default is the end of the day. */
 export type StopDestination = { dayId: string; index?: number };
@@ -57,14 +57,19 @@ export function moveStop(
   return addStop(removeStop(itinerary, stopId), found.stop, destination);
 }
 
-/** Orders a day's stops as `stopIds`. Changes nothing unless `stopIds` names exactly those stops. */
+/**
+ * Orders a day's stops as `stopIds`, and keeps the direction of every track. Changes nothing unless
+ * `stopIds` names exactly those stops.
+ */
 export function reorderStops(itinerary: Itinerary, dayId: string, stopIds: string[]): Itinerary {
-  return replaceDay(itinerary, dayId, (day) => {
+  const reordered = replaceDay(itinerary, dayId, (day) => {
     const stops = [...new Set(stopIds)].flatMap((id) => day.stops.filter((stop) => stop.id === id));
     const isPermutation = stops.length === day.stops.length && stops.length === stopIds.length;
     const isChanged = stops.some((stop, index) => stop.order !== index);
     return isPermutation && isChanged ? { ...day, stops } : day;
   });
+  if (reordered === itinerary) return itinerary;
+  return setTrackDirections(reordered, getTrackDirections(itinerary));
 }
 
 export function setStopNote(itinerary: Itinerary, stopId: string, note: string): Itinerary {
@@ -109,11 +114,9 @@ export function replaceStopPlace(
 }
 
 export function reverseTrack(itinerary: Itinerary, stopId: string): Itinerary {
-  const previousStop = findPreviousStop(itinerary, stopId);
-  const origin = previousStop && buildWaypoints(listStops(itinerary)).get(previousStop.id);
-  return replaceStop(itinerary, stopId, (stop) => {
-    if (!stop.track) return {};
-    const isForward = resolveTrackDirection(stop, origin ?? null) === 'forward';
-    return { trackDirection: isForward ? 'backward' : 'forward' };
-  });
+  const direction = getTrackDirections(itinerary).get(stopId);
+  if (!direction) return itinerary;
+  return replaceStop(itinerary, stopId, () => ({
+    trackDirection: getOppositeDirection(direction),
+  }));
 }
