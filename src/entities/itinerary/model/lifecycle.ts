@@ -3,21 +3,25 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { TextFileStore } from '@/shared/device';
 
 import { itineraryStore, legCache, legRouter } from './instances';
-import { listLegRequests } from './legs/leg-requests';
+import { listLegRequests, needsRouting, type LegRequest } from './legs/leg-requests';
 import { selectListedRecords } from './store/itinerary-store';
 import type { RecordState } from './store/record-store';
 
+function listUsedRequests(): LegRequest[] {
+  const records = Object.values(itineraryStore.state.getState().records);
+  return records.flatMap(({ itinerary }) => listLegRequests(itinerary)).filter(needsRouting);
+}
+
 async function deleteUnusedLegFiles(): Promise<void> {
-  const { records, unreadableIds } = itineraryStore.state.getState();
   // The legs of an unreadable row are unknown, and the row may be readable at the next launch.
-  if (unreadableIds.length > 0) return;
-  const requests = Object.values(records).flatMap(({ itinerary }) => listLegRequests(itinerary));
-  await legCache.deleteUnusedFiles(new Set(requests.map(({ key }) => key)));
+  if (itineraryStore.state.getState().unreadableIds.length > 0) return;
+  await legCache.deleteUnusedFiles(new Set(listUsedRequests().map(({ key }) => key)));
 }
 
 export async function loadItineraries(legFiles: TextFileStore): Promise<void> {
   await Promise.all([itineraryStore.loadRecords(), legCache.openFiles(legFiles)]);
-  await deleteUnusedLegFiles();
+  // A missing leg means an edit made offline. Reverting that edit needs the legs that it replaced.
+  if (listUsedRequests().every(({ key }) => legCache.hasLeg(key))) await deleteUnusedLegFiles();
 }
 
 /** Removes a deleted account's itineraries, queued edits and leg files from the device. */

@@ -12,6 +12,7 @@ import {
 } from '@test/itineraries';
 
 import { editItinerary, undoEdit } from './actions';
+import { setRoadPreference } from './edits/itinerary-edits';
 import { moveStop, removeStop } from './edits/stop-edits';
 import { itineraryStore, legCache } from './instances';
 import { clearAccountItineraries, loadItineraries, startRouting } from './lifecycle';
@@ -125,6 +126,24 @@ describe('after a relaunch', () => {
     const { result } = await renderTimeline();
 
     expect(result.current?.unroutedLegCount).toBe(0);
+  });
+
+  it('still has the legs to revert an edit that was made offline', async () => {
+    onlineManager.setOnline(false);
+    editItinerary(ITINERARY.id, (current) => setRoadPreference(current, 'preferSealed'));
+    await launchApp();
+
+    editItinerary(ITINERARY.id, (current) => setRoadPreference(current, 'any'));
+
+    expect((await renderTimeline()).result.current?.unroutedLegCount).toBe(0);
+  });
+
+  it('deletes the leg files that no itinerary uses', async () => {
+    removeTestStop('scone');
+
+    await launchApp();
+
+    expect(fileStore.files.size).toBe(3);
   });
 
   it('routes again a leg whose file is corrupt', async () => {
