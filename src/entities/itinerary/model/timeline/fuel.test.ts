@@ -100,20 +100,40 @@ it('does not suggest a second fill in the town of the last one', () => {
   ]);
 });
 
-it('offers no fix for fuel part-way along a track', () => {
-  const track = {
-    lengthKm: 500,
-    points: [
-      { lat: -17, lng: 124 },
-      { lat: -16, lng: 128 },
-    ],
-  };
+it('says when the suggested fuel stop has no diesel', () => {
+  const fuelStops = [{ ...buildFuelStop('Store', 300), hasDiesel: false }];
+
+  const { warnings } = assessFuel(A_TO_B, { B: { distanceKm: 600, fuelStops } });
+
+  expect(warnings[0].detail).toContain('no diesel');
+});
+
+describe('with fuel part-way along a track', () => {
+  const track = { lengthKm: 700, points: [124, 128].map((lng) => ({ lat: -17, lng })) };
   const itinerary = buildItinerary([['A', buildTestStop('B', { track })]]);
-  const fuelStops = [buildFuelStop('Mt Barnett', 300)];
+  const assessTrack = (distanceKm: number) =>
+    assessFuel(itinerary, { B: { distanceKm, fuelStops: [buildFuelStop('Mt Barnett', 350)] } });
 
-  const { warnings } = assessFuel(itinerary, { B: { distanceKm: 600, fuelStops } });
+  it('ends a gap at a fill that the range needs', () => {
+    expect(assessTrack(720).gaps).toMatchObject([
+      { to: { name: 'Mt Barnett' }, startKm: 0, distanceKm: 350, status: 'withinRange' },
+      { to: { name: 'B' }, startKm: 350, distanceKm: 370, status: 'withinRange' },
+    ]);
+  });
 
-  expect(warnings).toMatchObject([{ title: 'Fill up at Mt Barnett', fix: null }]);
+  it('names that fill on the leg, as information', () => {
+    expect(assessTrack(720).warnings).toMatchObject([
+      { title: 'Fill up at Mt Barnett', severity: 'info', fix: null },
+    ]);
+  });
+
+  it('reports a gap after that fill that still exceeds the range', () => {
+    expect(assessTrack(800).gaps.map(({ status }) => status)).toEqual(['withinRange', 'noFuel']);
+  });
+
+  it('counts no fill that the range does not need', () => {
+    expect(assessTrack(390).gaps).toHaveLength(1);
+  });
 });
 
 it('never calls a trip within range while a leg is approximate', () => {

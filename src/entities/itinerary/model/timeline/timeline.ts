@@ -50,8 +50,9 @@ export type RouteWarning = {
 
 /** The drive between two consecutive fills. The trip starts with a full tank. */
 export type FuelGap = {
-  from: Stop;
-  to: Stop;
+  /** Each is a stop, or a fuel stop part-way along a track. */
+  from: Pick<Stop, 'name' | 'hasFuel'>;
+  to: Pick<Stop, 'name' | 'hasFuel'>;
   /** The distances from the start of the trip to `from` and `to`. */
   startKm: number;
   endKm: number;

@@ -71,12 +71,12 @@ export function FuelPlanSheet({ isOpen, timeline, actions }: ItinerarySheetProps
       {gaps.length > 0 && (
         <ListGroup title="Between fills">
           {gaps.map((gap) => (
-            <FuelGapRow key={gap.to.id} gap={gap} usableRangeKm={fuelPlan.usableRangeKm} />
+            <FuelGapRow key={gap.endKm} gap={gap} usableRangeKm={fuelPlan.usableRangeKm} />
           ))}
         </ListGroup>
       )}
       <Text variant="label" color="textSecondary" className="px-1">
-        This assumes that you fill up at every stop with fuel. Remote outlets keep short hours and
+        This assumes that you fill up at each of these. Remote outlets keep short hours and
         can run out, so ring ahead.
       </Text>
       <Button
