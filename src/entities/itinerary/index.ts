@@ -13,13 +13,14 @@ export * from './model/edits/day-edits';
 export * from './model/edits/itinerary-edits';
 export * from './model/edits/stop-edits';
 export {
-  buildCopyTitle,
   copyItinerary,
   createDay,
   createItinerary,
   createItineraryFromPlan,
   createStop,
+  duplicateItinerary,
 } from './model/factories';
 export { EMPTY_HISTORY, ItineraryStore } from './model/store/itinerary-store';
 export { confirmAndAddItinerary, runWithinLimits } from './model/confirm-and-add';
 export { StartDatePickerSheet } from './ui/StartDatePickerSheet';
+export { confirmAndDeleteItinerary } from './model/confirm-and-delete';

@@ -18,8 +18,3 @@ export function undoEdit(id: string): void {
 export function redoEdit(id: string): void {
   itineraryStore.redoEdit(id);
 }
-
-/** Returns a function that restores the itinerary. */
-export function deleteItinerary(id: string): () => void {
-  return itineraryStore.deleteItinerary(id);
-}

@@ -90,3 +90,8 @@ export function buildCopyTitle(title: string): string {
   const suffix = ' (copy)';
   return removeLoneSurrogates(title.slice(0, MAX_TITLE_LENGTH - suffix.length)).trimEnd() + suffix;
 }
+
+/** The copy has no plan request, so that the editor does not take it for an unedited plan. */
+export function duplicateItinerary(itinerary: Itinerary): Itinerary {
+  return copyItinerary(itinerary, { title: buildCopyTitle(itinerary.title), planRequest: null });
+}

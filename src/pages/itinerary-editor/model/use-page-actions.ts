@@ -4,13 +4,12 @@ import useLatestCallback from 'use-latest-callback';
 
 import { openPaywall, useCapabilityGuard } from '@/entities/entitlement';
 import {
-  buildCopyTitle,
-  copyItinerary,
-  deleteItinerary,
+  confirmAndDeleteItinerary,
+  duplicateItinerary,
   type Itinerary,
 } from '@/entities/itinerary';
 import { useStartItinerary } from '@/features/start-itinerary';
-import { confirmAction, showToast } from '@/shared/ui';
+import { showToast } from '@/shared/ui';
 
 import { createEditActions } from './edit-actions';
 import type { PageActions } from './editor-actions';
@@ -23,31 +22,13 @@ export function usePageActions(itinerary: Itinerary, onReplan: () => void): Page
   const guardSharing = useCapabilityGuard('community');
   const replanItinerary = useLatestCallback(onReplan);
 
-  const duplicateItinerary = useLatestCallback(() => {
-    const copy = copyItinerary(itinerary, {
-      title: buildCopyTitle(itinerary.title),
-      planRequest: null,
-    });
-    // A free user has one draft, which a copy would replace.
-    guardSaving(() => void startItinerary(copy, { replacesScreen: true }));
-  });
-
-  const confirmDeletion = useLatestCallback(async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this trip?',
-      message: `“${itinerary.title}” will be deleted with its stops and notes.`,
-      confirmLabel: 'Delete trip',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.goBack();
-    const restoreItinerary = deleteItinerary(itineraryId);
-    showToast({
-      message: 'Trip deleted',
-      icon: 'trash-can-outline',
-      action: { label: 'Undo', onPress: restoreItinerary },
-    });
-  });
+  // A free user has one draft, which a copy would replace.
+  const startDuplicate = useLatestCallback(() =>
+    guardSaving(() => void startItinerary(duplicateItinerary(itinerary), { replacesScreen: true })),
+  );
+  const deleteItinerary = useLatestCallback(
+    () => void confirmAndDeleteItinerary(itinerary, navigation.goBack),
+  );
 
   return useMemo(
     () => ({
@@ -62,11 +43,11 @@ export function usePageActions(itinerary: Itinerary, onReplan: () => void): Page
         openPaywall('saveItineraries', () => showToast({ message: 'Trip saved' })),
       shareItinerary: () =>
         guardSharing(() => navigation.navigate('ShareItinerary', { itineraryId })),
-      duplicateItinerary,
-      deleteItinerary: () => void confirmDeletion(),
+      duplicateItinerary: startDuplicate,
+      deleteItinerary,
       replanItinerary,
       goBack: () => navigation.goBack(),
     }),
-    [itineraryId, navigation, guardSharing, duplicateItinerary, confirmDeletion, replanItinerary],
+    [itineraryId, navigation, guardSharing, startDuplicate, deleteItinerary, replanItinerary],
   );
 }

@@ -3,33 +3,14 @@ import type { ReactNode } from 'react';
 
 import { openPaywall, useCapabilityGuard, useHasCapability } from '@/entities/entitlement';
 import {
-  buildCopyTitle,
-  copyItinerary,
+  confirmAndDeleteItinerary,
   createItinerary,
-  deleteItinerary,
+  duplicateItinerary,
   useItineraries,
-  type Itinerary,
 } from '@/entities/itinerary';
 import { useStartItinerary } from '@/features/start-itinerary';
-import { confirmAction, showToast } from '@/shared/ui';
 
 import { ItineraryListScreen } from './ItineraryListScreen';
-
-async function confirmAndDeleteItinerary({ id, title }: Itinerary): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: 'Delete this trip?',
-    message: `“${title}” and its notes will be deleted.`,
-    confirmLabel: 'Delete trip',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  const restoreItinerary = deleteItinerary(id);
-  showToast({
-    message: 'Trip deleted',
-    icon: 'trash-can-outline',
-    action: { label: 'Undo', onPress: restoreItinerary },
-  });
-}
 
 export function ItineraryListPage(): ReactNode {
   const navigation = useNavigation();
@@ -49,7 +30,7 @@ export function ItineraryListPage(): ReactNode {
       onExport={({ id }) => navigation.navigate('ItineraryExport', { itineraryId: id })}
       onDuplicate={(itinerary) =>
         guardSaving(() =>
-          startItinerary(copyItinerary(itinerary, { title: buildCopyTitle(itinerary.title) })),
+          startItinerary(duplicateItinerary(itinerary)),
         )
       }
       onDelete={confirmAndDeleteItinerary}
