@@ -27,3 +27,9 @@ it.each([
 
   expect(formatSurface(totals, 'metric')).toBe(expected);
 });
+
+it('describes an unsealed leg of 80 m as unsealed', () => {
+  const legs = { polblue: { distanceKm: 0.08, unsealedKm: 0.08 } };
+
+  expect(formatSurface(buildTestTimeline(ITINERARY, legs).totals, 'metric')).toBe('Unsealed');
+});
