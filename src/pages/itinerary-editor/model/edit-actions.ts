@@ -72,7 +72,7 @@ export function createEditActions(itineraryId: string): EditActions {
     return itinerary && findStop(itinerary, stopId);
   }
 
-  function moveStopTo(stopId: string, destination: StopDestination): void {
+  function moveStopTo(stopId: string, destination: Required<StopDestination>): void {
     const source = findStoredStop(stopId);
     const day = getItinerary(itineraryId)?.days.find(({ id }) => id === destination.dayId);
     if (!source || !day) return;

@@ -34,7 +34,7 @@ export function findAdjacentDestination(
   itinerary: Itinerary,
   stopId: string,
   step: -1 | 1,
-): StopDestination | null {
+): Required<StopDestination> | null {
   const found = findStop(itinerary, stopId);
   if (!found) return null;
   const index = found.stop.order + step;
@@ -44,7 +44,7 @@ export function findAdjacentDestination(
   return { dayId: adjacentDay.id, index: step === 1 ? 0 : adjacentDay.stops.length };
 }
 
-/** Returns the end of the day at `dayIndex`, else of the first day that needs stops, else of the last. */
+/** Returns the day at `dayIndex`, else the first day that needs stops, else the last. */
 export function getDefaultDestination(
   { days }: Itinerary,
   dayIndex: number | null,

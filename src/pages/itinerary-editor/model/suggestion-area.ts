@@ -1,5 +1,6 @@
 import {
   buildWaypoints,
+  getNewStopIndex,
   listStops,
   type Itinerary,
   type Stop,
@@ -21,7 +22,7 @@ export function findAdjacentStops(
   const day = itinerary.days.find(({ id }) => id === dayId);
   if (!day) return {};
   const earlierStopCount = itinerary.days.slice(0, day.index).flatMap(({ stops }) => stops).length;
-  const nextIndex = earlierStopCount + (index ?? day.stops.length);
+  const nextIndex = earlierStopCount + (index ?? getNewStopIndex(itinerary, day));
   const stops = listStops(itinerary);
   return { previous: stops[nextIndex - 1], next: stops[nextIndex] };
 }

@@ -26,7 +26,7 @@ describe('moveStop', () => {
   });
 
   it('keeps the day that its only stop leaves', () => {
-    const result = moveStop(buildItinerary([['A'], []]), 'A', { dayId: 'day-1' });
+    const result = moveStop(buildItinerary([['A'], []]), 'A', { dayId: 'day-1', index: 0 });
 
     expect(getStopIdsByDay(result)).toEqual([[], ['A']]);
   });
@@ -44,7 +44,7 @@ describe('moveStop', () => {
   });
 
   it('refuses a day that no longer exists', () => {
-    expect(() => moveStop(buildItinerary([['A']]), 'A', { dayId: 'removed' })).toThrow('no longer');
+    expect(() => moveStop(buildItinerary([['A']]), 'A', { dayId: 'removed', index: 0 })).toThrow('no longer');
   });
 });
 
@@ -55,6 +55,27 @@ it('keeps stops in the order in which they are added', () => {
   );
 
   expect(getStopIdsByDay(result)).toEqual([['Sydney', 'Dubbo', 'Katoomba']]);
+});
+
+describe('addStop with no index', () => {
+  const addToFirstDay = (days: string[][]) =>
+    getStopIdsByDay(addStop(buildItinerary(days), buildTestStop('new'), { dayId: 'day-0' }))?.[0];
+
+  it('keeps a campsite as the overnight stop when a later day continues from it', () => {
+    expect(addToFirstDay([['A', 'polblue'], ['B']])).toEqual(['A', 'new', 'polblue']);
+  });
+
+  it('appends after a campsite that ends the route', () => {
+    expect(addToFirstDay([['A', 'polblue'], []])).toEqual(['A', 'polblue', 'new']);
+  });
+
+  it('appends after a town that starts the route', () => {
+    expect(addToFirstDay([['scone'], ['B']])).toEqual(['scone', 'new']);
+  });
+
+  it('appends after a lookout', () => {
+    expect(addToFirstDay([['A', 'cobark'], ['B']])).toEqual(['A', 'cobark', 'new']);
+  });
 });
 
 it('removes only the chosen visit to a place that is visited twice', () => {

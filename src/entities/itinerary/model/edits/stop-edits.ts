@@ -2,11 +2,11 @@ import { DEFAULT_STAY_DURATION_MIN } from '../../config/defaults';
 import type { Itinerary, PlaceSnapshot, Stop } from '../itinerary';
 import { ItineraryLimitError, MAX_STAY_DURATION_MIN, normaliseNote } from '../limits';
 import { normaliseCustomLocationName } from '../place-snapshot';
-import { findStop } from '../selectors';
+import { findStop, getNewStopIndex } from '../selectors';
 import { insertItem, mergeChanges, replaceDay } from './replace-days';
 import { getOppositeDirection, getTrackDirections, setTrackDirections } from './track-directions';
 
-/** `index` is the stop's index in the day after the edit. The default is the end of the day. */
+/** `index` is the stop's index in the day after the edit. Default: see `getNewStopIndex`. */
 export type StopDestination = { dayId: string; index?: number };
 
 function replaceStop(
@@ -25,14 +25,11 @@ function replaceStop(
 }
 
 export function addStop(itinerary: Itinerary, stop: Stop, destination: StopDestination): Itinerary {
+  const day = itinerary.days.find(({ id }) => id === destination.dayId);
   // A sync from another device can remove the day while a sheet still refers to it.
-  if (!itinerary.days.some((day) => day.id === destination.dayId)) {
-    throw new ItineraryLimitError('That day is no longer in this trip.');
-  }
-  return replaceDay(itinerary, destination.dayId, (day) => ({
-    ...day,
-    stops: insertItem(day.stops, stop, destination.index),
-  }));
+  if (!day) throw new ItineraryLimitError('That day is no longer in this trip.');
+  const index = destination.index ?? getNewStopIndex(itinerary, day);
+  return replaceDay(itinerary, day.id, () => ({ ...day, stops: insertItem(day.stops, stop, index) }));
 }
 
 export function removeStop(itinerary: Itinerary, stopId: string): Itinerary {
@@ -47,12 +44,12 @@ export function removeStop(itinerary: Itinerary, stopId: string): Itinerary {
 export function moveStop(
   itinerary: Itinerary,
   stopId: string,
-  destination: StopDestination,
+  destination: Required<StopDestination>,
 ): Itinerary {
   const found = findStop(itinerary, stopId);
   if (!found) return itinerary;
   const lastIndex = found.day.stops.length - 1;
-  const indexInSameDay = Math.max(0, Math.min(destination.index ?? lastIndex, lastIndex));
+  const indexInSameDay = Math.max(0, Math.min(destination.index, lastIndex));
   if (found.day.id === destination.dayId && found.stop.order === indexInSameDay) return itinerary;
   return addStop(removeStop(itinerary, stopId), found.stop, destination);
 }

@@ -10,6 +10,7 @@ import {
   resolveLocalTime,
   type ZonedTime,
 } from '../../lib/zoned-time';
+import { isOvernightCategory } from '../selectors';
 import { createWarning } from './create-warning';
 import type { RouteWarning, TimelineDay, TimelineStop, WarningFix } from './timeline';
 
@@ -29,9 +30,7 @@ function suggestSplit(day: TimelineDay, candidates: TimelineStop[]): WarningFix 
   const innerStops = candidates.filter(
     (entry) => entry.leg?.distanceKm && entry !== day.stops.at(-1),
   );
-  const overnightStops = innerStops.filter(({ stop }) =>
-    ['campsite', 'town'].includes(stop.category),
-  );
+  const overnightStops = innerStops.filter(({ stop }) => isOvernightCategory(stop));
   const splitStop = overnightStops.at(-1) ?? innerStops.at(-1);
   if (!splitStop) return null;
   return { kind: 'splitDay', label: 'Split the day', afterStopId: splitStop.stop.id };

@@ -73,7 +73,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
           icon="map-marker-plus-outline"
           title="Add a stop"
           onPress={() =>
-            actions.openSheet({ kind: 'addStop', destination: { dayId, index: stopCount } })
+            actions.openSheet({ kind: 'addStop', destination: { dayId } })
           }
         />
         {stopCount + Number(origin !== null) >= MIN_OPTIMISABLE_WAYPOINT_COUNT && (
