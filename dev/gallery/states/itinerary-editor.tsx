@@ -55,6 +55,7 @@ const SHEET_ACTIONS: EditorActions = {
   ...ACTIONS,
   openSheet: ignoreEvent,
   closeSheet: ignoreEvent,
+  closeAndEdit: ignoreEvent,
   selectDay: ignoreEvent,
   startPinDrop: ignoreEvent,
   endPinDrop: ignoreEvent,

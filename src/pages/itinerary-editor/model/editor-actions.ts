@@ -53,6 +53,7 @@ export type PageActions = EditActions & {
 export type EditorActions = PageActions & {
   openSheet: (sheet: EditorSheet) => void;
   closeSheet: () => void;
+  closeAndEdit: (edit: ItineraryEdit, confirmation?: EditConfirmation) => void;
   /** Null selects all days. */
   selectDay: (dayIndex: number | null) => void;
   /** Makes the next tap on the map add a custom location at `destination`. */

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
 import type { StopDestination } from '@/entities/itinerary';
-import { hideToast } from '@/shared/ui';
 
 import type { EditorActions, EditorSheet, PageActions } from './editor-actions';
 
@@ -24,12 +23,12 @@ export function useEditorState(pageActions: PageActions, dayCount: number): Edit
   const actions = useMemo<EditorActions>(
     () => ({
       ...pageActions,
-      openSheet: (newSheet) => {
-        // A toast's Undo button would cover the sheet's last button.
-        hideToast();
-        setSheet(newSheet);
-      },
+      openSheet: setSheet,
       closeSheet: () => setSheet(null),
+      closeAndEdit: (edit, confirmation) => {
+        setSheet(null);
+        pageActions.applyEdit(edit, confirmation);
+      },
       selectDay: setDayIndex,
       startPinDrop: (destination) => {
         setSheet(null);

@@ -9,13 +9,11 @@ import {
   formatTotals,
   removeDay,
   setRestDay,
-  type ItineraryEdit,
 } from '@/entities/itinerary';
 import { formatCount, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { ListGroup, ListRow, Sheet, SwitchRow } from '@/shared/ui';
 
-import type { EditConfirmation } from '../../../model/editor-actions';
 import { NoteRow } from '../NoteRow';
 import type { DaySheetProps } from '../sheet-props';
 
@@ -34,11 +32,6 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
     stopCount > 0 && formatTotals(totals, units),
     sunset && `Sunset ${formatClockTime(sunset)}`,
   );
-
-  function closeAndEdit(edit: ItineraryEdit, confirmation: EditConfirmation): void {
-    actions.closeSheet();
-    actions.applyEdit(edit, confirmation);
-  }
 
   return (
     <Sheet isOpen={isOpen} title={title} subtitle={subtitle} onClose={actions.closeSheet}>
@@ -104,7 +97,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
           title="Insert a day before"
           trailing={null}
           onPress={() =>
-            closeAndEdit((itinerary) => addDay(itinerary, day.index), {
+            actions.closeAndEdit((itinerary) => addDay(itinerary, day.index), {
               message: `New ${title} added`,
             })
           }
@@ -114,7 +107,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
           title="Add a rest day after"
           trailing={null}
           onPress={() =>
-            closeAndEdit((itinerary) => addRestDay(itinerary, day.index + 1), {
+            actions.closeAndEdit((itinerary) => addRestDay(itinerary, day.index + 1), {
               message: 'Rest day added',
             })
           }
@@ -127,7 +120,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
               stopCount > 0 ? `Remove day and its ${formatCount(stopCount, 'stop')}` : 'Remove day'
             }
             onPress={() =>
-              closeAndEdit((itinerary) => removeDay(itinerary, dayId), {
+              actions.closeAndEdit((itinerary) => removeDay(itinerary, dayId), {
                 message: `${title} removed`,
                 icon: 'trash-can-outline',
               })

@@ -23,8 +23,7 @@ export function DepartureSheet({ isOpen, timelineDay, actions }: DaySheetProps):
   const startStop = origin ?? day.stops[0];
 
   function saveDeparture(): void {
-    actions.closeSheet();
-    actions.applyEdit((itinerary) => setDepartureMinute(itinerary, day.id, departureMinute));
+    actions.closeAndEdit((itinerary) => setDepartureMinute(itinerary, day.id, departureMinute));
   }
 
   return (

@@ -22,8 +22,7 @@ export function MoveDaySheet({
   const otherDays = days.filter(({ id }) => id !== day.id);
 
   function moveToIndex(index: number): void {
-    actions.closeSheet();
-    actions.applyEdit((itinerary) => moveDay(itinerary, day.id, index), {
+    actions.closeAndEdit((itinerary) => moveDay(itinerary, day.id, index), {
       message: `Day ${day.index + 1} is now Day ${index + 1}`,
     });
   }

@@ -62,8 +62,7 @@ function OptimisationPreview({ timeline, timelineDay, actions }: DaySheetProps):
   const firstNumber = timelineDay.stops[0]?.number ?? 1;
 
   function applyOrder(): void {
-    actions.closeSheet();
-    actions.applyEdit((itinerary) => reorderStops(itinerary, timelineDay.day.id, stopIds), {
+    actions.closeAndEdit((itinerary) => reorderStops(itinerary, timelineDay.day.id, stopIds), {
       message: `${saving} less driving`,
     });
   }

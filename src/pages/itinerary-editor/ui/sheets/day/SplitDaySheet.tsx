@@ -29,12 +29,9 @@ export function SplitDaySheet({ isOpen, timelineDay, actions }: DaySheetProps): 
               describeCategory(stop, units),
               arrival && `Arrive ${formatClockTime(arrival, departure)}`,
             )}
-            onPress={() => {
-              actions.closeSheet();
-              actions.applyEdit((itinerary) => splitDay(itinerary, stop.id), {
+            onPress={() => actions.closeAndEdit((itinerary) => splitDay(itinerary, stop.id), {
                 message: 'Day split in two',
-              });
-            }}
+              })}
           />
         ))}
       </ListGroup>

@@ -16,8 +16,7 @@ export function ReplaceStopSheet({
   const { stop } = timelineStop;
 
   function replacePlace(place: PlaceRead): void {
-    actions.closeSheet();
-    actions.applyEdit((itinerary) => replaceStopPlace(itinerary, stop.id, snapshotPlace(place)), {
+    actions.closeAndEdit((itinerary) => replaceStopPlace(itinerary, stop.id, snapshotPlace(place)), {
       message: `Replaced with ${place.name}`,
     });
   }
