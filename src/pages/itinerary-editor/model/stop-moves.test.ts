@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { listStops, moveStop, setRestDay } from '@/entities/itinerary';
+import { listStops, moveStop } from '@/entities/itinerary';
 import { buildItinerary, buildTestTimeline, getStopIdsByDay } from '@test/itineraries';
 
 import { getNumberAfterDrop } from './drag-store';
 import { buildRows } from './rows';
-import { findAdjacentDestination, getDefaultDestination, resolveDrop } from './stop-moves';
+import { findAdjacentDestination, resolveDrop } from './stop-moves';
 
 /** Drags the row of `stopId` to `toIndex`, in the list of all days or of the day at `dayIndex`. */
 function dropStop(
@@ -86,21 +86,5 @@ describe('findAdjacentDestination', () => {
     ['C', 1, null],
   ] as const)('moves %s by %i to %j', (stopId, step, expected) => {
     expect(findAdjacentDestination(itinerary, stopId, step)).toEqual(expected);
-  });
-});
-
-describe('getDefaultDestination', () => {
-  it('prefers the selected day', () => {
-    expect(getDefaultDestination(buildItinerary([['A'], []]), 0)).toEqual({ dayId: 'day-0' });
-  });
-
-  it('chooses the first empty day that is not a rest day', () => {
-    const itinerary = setRestDay(buildItinerary([['A'], [], [], ['B']]), 'day-1', true);
-
-    expect(getDefaultDestination(itinerary, null)).toEqual({ dayId: 'day-2' });
-  });
-
-  it('falls back to the last day', () => {
-    expect(getDefaultDestination(buildItinerary([['A'], ['B']]), null)).toEqual({ dayId: 'day-1' });
   });
 });

@@ -43,13 +43,3 @@ export function findAdjacentDestination(
   if (!adjacentDay) return null;
   return { dayId: adjacentDay.id, index: step === 1 ? 0 : adjacentDay.stops.length };
 }
-
-/** Returns the day at `dayIndex`, else the first day that needs stops, else the last. */
-export function getDefaultDestination(
-  { days }: Itinerary,
-  dayIndex: number | null,
-): StopDestination {
-  const selectedDay = dayIndex === null ? undefined : days[dayIndex];
-  const emptyDay = days.find((day) => day.stops.length === 0 && !day.isRestDay);
-  return { dayId: (selectedDay ?? emptyDay ?? days.at(-1))?.id ?? '' };
-}

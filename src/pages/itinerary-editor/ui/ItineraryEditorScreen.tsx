@@ -6,8 +6,8 @@ import { Screen, useBackHandler } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
 import { DayPills, useRouteOverlay } from '@/widgets/route-overview';
 
+import { getDefaultDestination } from '../model/destination';
 import type { PageActions } from '../model/editor-actions';
-import { getDefaultDestination } from '../model/stop-moves';
 import { useEditorState } from '../model/use-editor-state';
 import type { ReplanState } from '../model/use-replan';
 import { EditorFooter } from './EditorFooter';

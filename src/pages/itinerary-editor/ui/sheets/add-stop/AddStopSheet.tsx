@@ -8,7 +8,8 @@ import { formatCoordinates } from '@/shared/lib';
 import { Button, Notice } from '@/shared/ui';
 
 import { parseCoordinates, resemblesCoordinates } from '../../../lib/parse-coordinates';
-import { describeDestination, getSuggestionArea } from '../../../model/suggestion-area';
+import { canChooseDay, describeDestination } from '../../../model/destination';
+import { getSuggestionArea } from '../../../model/suggestion-area';
 import { DayChips } from '../DayChips';
 import type { DestinationSheetProps, StopSheetProps } from '../sheet-props';
 import { SuggestionList } from './SuggestionList';
@@ -22,7 +23,6 @@ export function AddStopSheet({
   const { itinerary } = timeline;
   const [destination, setDestination] = useState(props.destination);
   const dayIndex = itinerary.days.findIndex(({ id }) => id === destination.dayId);
-  const canChooseDay = destination.index === undefined && itinerary.days.length > 1;
 
   function addPlace(place: PlaceRead): void {
     actions.closeSheet();
@@ -53,7 +53,7 @@ export function AddStopSheet({
 
   const header = (
     <View className="gap-2 pb-3">
-      {canChooseDay && (
+      {canChooseDay(itinerary, destination) && (
         <DayChips
           days={itinerary.days}
           selectedDayId={destination.dayId}

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import {
   MAX_STOP_NAME_LENGTH,
@@ -13,7 +14,8 @@ import { useUnits } from '@/shared/preferences';
 import { Button, Sheet, TextField } from '@/shared/ui';
 
 import { parseCoordinates } from '../../../lib/parse-coordinates';
-import { describeDestination, findAdjacentStops } from '../../../model/suggestion-area';
+import { canChooseDay, describeDestination, findAdjacentStops } from '../../../model/destination';
+import { DayChips } from '../DayChips';
 import type { DestinationSheetProps } from '../sheet-props';
 
 type CustomLocationFormProps = {
@@ -90,10 +92,11 @@ function CustomLocationForm({
 export function CustomLocationSheet({
   isOpen,
   timeline: { itinerary },
-  destination,
   position,
   actions,
+  ...props
 }: DestinationSheetProps): ReactNode {
+  const [destination, setDestination] = useState(props.destination);
   const { setIsDirty, requestClose } = useDiscardGuard(actions.closeSheet);
   const { previous, next } = findAdjacentStops(itinerary, destination);
   const adjacentStop = previous ?? next;
@@ -111,6 +114,11 @@ export function CustomLocationSheet({
       subtitle={describeDestination(itinerary, destination)}
       onClose={requestClose}
     >
+      {canChooseDay(itinerary, destination) && (
+        <View className="-mx-4 -my-1">
+          <DayChips days={itinerary.days} selectedDayId={destination.dayId} onSelect={(dayId) => setDestination({ dayId })} />
+        </View>
+      )}
       <CustomLocationForm
         initialText={position ? formatCoordinates(position) : ''}
         adjacentStop={adjacentStop}
