@@ -65,21 +65,27 @@ export class LegRouter {
     this.isRunRequested = true;
     if (this.isRunning) return;
     this.isRunning = true;
-    while (this.isRunRequested && this.isStarted && this.debounceTimer === undefined) {
+    while (this.isRunRequested && this.canRoute()) {
       this.isRunRequested = false;
-      await this.routeNextBatches();
+      await this.routeDueLegs();
     }
     this.isRunning = false;
   }
 
-  private async routeNextBatches(): Promise<void> {
-    const batches = groupIntoBatches(this.listDueRequests()).slice(0, MAX_CONCURRENT_REQUEST_COUNT);
-    const routedCounts = await Promise.all(batches.map((batch) => this.routeBatch(batch)));
+  private canRoute(): boolean {
+    return this.isStarted && this.debounceTimer === undefined;
+  }
+
+  private async routeDueLegs(): Promise<void> {
+    const requests = this.listDueRequests();
+    const legs = await this.fetchBatches(groupIntoBatches(requests));
+    // Each cache update rebuilds the whole timeline and map, so all batches share one.
+    this.cache.putLegs(legs);
     await this.cache.storeLegs(this.storedRequests.map(getKey));
-    if (routedCounts.some((routedCount) => routedCount > 0)) {
+    if (legs.size > 0) {
       this.retryTimer.reset();
       this.isRunRequested = true;
-    } else if (batches.length > 0) {
+    } else if (requests.length > 0) {
       this.markPendingLegsApproximate();
       if (this.isStarted) this.retryTimer.scheduleRetry();
     }
@@ -89,13 +95,17 @@ export class LegRouter {
     return [...this.displayedRequests].flatMap(({ requests }) => requests);
   }
 
-  /** Returns the missing legs, displayed ones first, or else the displayed legs to refresh. */
+  private filterMissing(requests: LegRequest[]): LegRequest[] {
+    return requests.filter((request) => needsRouting(request) && !this.cache.hasLeg(request.key));
+  }
+
+  /** Returns the missing displayed legs, else the missing stored legs, else those to refresh. */
   private listDueRequests(): LegRequest[] {
     const displayedRequests = this.listDisplayedRequests();
-    const missingRequests = [...displayedRequests, ...this.storedRequests].filter(
-      (request) => needsRouting(request) && !this.cache.hasLeg(request.key),
-    );
-    if (missingRequests.length > 0) return missingRequests;
+    for (const requests of [displayedRequests, this.storedRequests]) {
+      const missingRequests = this.filterMissing(requests);
+      if (missingRequests.length > 0) return missingRequests;
+    }
     const outdatedRequests = displayedRequests.filter(({ key }) => {
       const leg = this.cache.getLeg(key);
       return leg && leg.dataVersion !== this.latestDataVersion && !this.answeredKeys.has(key);
@@ -104,21 +114,34 @@ export class LegRouter {
     return this.latestDataVersion === null ? outdatedRequests.slice(0, 1) : outdatedRequests;
   }
 
-  /** Returns the number of legs that got a final result. A failure replaces no cached leg. */
-  private async routeBatch(batch: LegBatch): Promise<number> {
-    const legs = await fetchLegs(batch).catch(() => new Map<string, TimelineLeg>());
-    const finalLegs = new Map([...legs].filter(([, leg]) => !isUnrouted(leg)));
+  /** Returns early after a failed request, an edit or a request for another run. */
+  private async fetchBatches(batches: LegBatch[]): Promise<Map<string, TimelineLeg>> {
+    const legs = new Map<string, TimelineLeg>();
+    for (let index = 0; index < batches.length; index += MAX_CONCURRENT_REQUEST_COUNT) {
+      const concurrentBatches = batches.slice(index, index + MAX_CONCURRENT_REQUEST_COUNT);
+      const results = await Promise.all(concurrentBatches.map((batch) => this.fetchBatch(batch)));
+      for (const [key, leg] of results.flat()) legs.set(key, leg);
+      const hasFailure = results.some((entries) => entries.length === 0);
+      if (hasFailure || this.isRunRequested || !this.canRoute()) break;
+    }
+    return legs;
+  }
+
+  /** Returns the legs that got a final result, so that a failure replaces no cached leg. */
+  private async fetchBatch(batch: LegBatch): Promise<[string, TimelineLeg][]> {
+    const legs = await fetchLegs(batch).catch(() => []);
+    const finalLegs = [...legs].filter(([, leg]) => !isUnrouted(leg));
     for (const [key, leg] of finalLegs) {
       this.answeredKeys.add(key);
       this.latestDataVersion = leg.dataVersion ?? this.latestDataVersion;
     }
-    this.cache.putLegs(finalLegs);
-    return finalLegs.size;
+    return finalLegs;
   }
 
   private markPendingLegsApproximate(): void {
+    const requests = [...this.listDisplayedRequests(), ...this.storedRequests];
     const straightLegs = new Map<string, TimelineLeg>();
-    for (const request of this.listDueRequests()) {
+    for (const request of this.filterMissing(requests)) {
       if (this.cache.getLeg(request.key)) continue;
       straightLegs.set(request.key, buildStraightLeg(request, 'approximate'));
     }
