@@ -25,7 +25,9 @@ export function formatSurface(totals: RouteTotals, units: Units): string {
     { distanceKm: totals.unsealedKm, suffix: 'unsealed', label: 'Unsealed' },
     { distanceKm: totals.unrecordedKm, suffix: 'not recorded', label: 'Surface not recorded' },
     { distanceKm: totals.ferryKm, suffix: 'by ferry', label: 'Ferry' },
-  ].filter(({ distanceKm }) => distanceKm >= MIN_DISPLAYED_KM || distanceKm > totals.distanceKm / 2);
+  ].filter(
+    ({ distanceKm }) => distanceKm >= MIN_DISPLAYED_KM || distanceKm > totals.distanceKm / 2,
+  );
   const [firstSurface] = surfaces;
   if (!firstSurface) return totals.isApproximate ? 'Surface unknown' : 'Sealed';
   const isOneSurface = surfaces.length === 1 && totals.sealedKm < MIN_DISPLAYED_KM;

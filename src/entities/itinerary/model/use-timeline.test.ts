@@ -82,7 +82,9 @@ it('requests only the missing leg, once, after a burst of edits', async () => {
 it('has every leg at once after an undo', async () => {
   const { result } = await renderTimeline();
   act(() =>
-    editItinerary(ITINERARY.id, (current) => moveStop(current, 'cobark', { dayId: 'day-0', index: 4 })),
+    editItinerary(ITINERARY.id, (current) =>
+      moveStop(current, 'cobark', { dayId: 'day-0', index: 4 }),
+    ),
   );
 
   act(() => undoEdit(ITINERARY.id));

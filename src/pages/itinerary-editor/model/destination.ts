@@ -1,4 +1,10 @@
-import { getNewStopIndex, listStops, type Itinerary, type Stop, type StopDestination } from '@/entities/itinerary';
+import {
+  getNewStopIndex,
+  listStops,
+  type Itinerary,
+  type Stop,
+  type StopDestination,
+} from '@/entities/itinerary';
 
 /** Returns the day at `dayIndex`, else the first day that needs stops, else the last. */
 export function getDefaultDestination(

@@ -28,11 +28,7 @@ export function ItineraryListPage(): ReactNode {
       onUnlockSaving={() => openPaywall('saveItineraries')}
       onOpen={({ id }) => navigation.navigate('ItineraryEditor', { itineraryId: id })}
       onExport={({ id }) => navigation.navigate('ItineraryExport', { itineraryId: id })}
-      onDuplicate={(itinerary) =>
-        guardSaving(() =>
-          startItinerary(duplicateItinerary(itinerary)),
-        )
-      }
+      onDuplicate={(itinerary) => guardSaving(() => startItinerary(duplicateItinerary(itinerary)))}
       onDelete={confirmAndDeleteItinerary}
     />
   );

@@ -44,7 +44,9 @@ describe('moveStop', () => {
   });
 
   it('refuses a day that no longer exists', () => {
-    expect(() => moveStop(buildItinerary([['A']]), 'A', { dayId: 'removed', index: 0 })).toThrow('no longer');
+    expect(() => moveStop(buildItinerary([['A']]), 'A', { dayId: 'removed', index: 0 })).toThrow(
+      'no longer',
+    );
   });
 });
 

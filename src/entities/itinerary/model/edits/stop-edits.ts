@@ -29,7 +29,10 @@ export function addStop(itinerary: Itinerary, stop: Stop, destination: StopDesti
   // A sync from another device can remove the day while a sheet still refers to it.
   if (!day) throw new ItineraryLimitError('That day is no longer in this trip.');
   const index = destination.index ?? getNewStopIndex(itinerary, day);
-  return replaceDay(itinerary, day.id, () => ({ ...day, stops: insertItem(day.stops, stop, index) }));
+  return replaceDay(itinerary, day.id, () => ({
+    ...day,
+    stops: insertItem(day.stops, stop, index),
+  }));
 }
 
 export function removeStop(itinerary: Itinerary, stopId: string): Itinerary {

@@ -87,7 +87,13 @@ export function locateFuelPoints({ from, to, stops }: FuelSection): SectionPoint
     if (!nextStop.leg) continue;
     for (const fuelStop of nextStop.leg.fuelStops) {
       const { name, fromStart } = fuelStop;
-      points.push({ ...addDistances(distances, fromStart), name, hasFuel: true, nextStop, fuelStop });
+      points.push({
+        ...addDistances(distances, fromStart),
+        name,
+        hasFuel: true,
+        nextStop,
+        fuelStop,
+      });
     }
     distances = addDistances(distances, nextStop.leg);
   }

@@ -44,7 +44,10 @@ function buildGap(start: FuelPoint, end: FuelPoint, status: FuelStatus): FuelGap
 }
 
 /** Returns the passed points at which to fill, each as late as the range allows. */
-function chooseFills({ start, passedPoints, end }: SectionPoints, options: FuelOptions): FuelPoint[] {
+function chooseFills(
+  { start, passedPoints, end }: SectionPoints,
+  options: FuelOptions,
+): FuelPoint[] {
   const fills: FuelPoint[] = [];
   for (const [index, point] of passedPoints.entries()) {
     const lastFill = fills.at(-1) ?? start;
@@ -83,7 +86,10 @@ function assessRoutedSection(points: SectionPoints, options: FuelOptions): Secti
   return { gaps, warnings };
 }
 
-function assessApproximateSection({ start, end }: SectionPoints, options: FuelOptions): SectionResult {
+function assessApproximateSection(
+  { start, end }: SectionPoints,
+  options: FuelOptions,
+): SectionResult {
   return {
     gaps: [buildGap(start, end, 'unknown')],
     warnings: exceedsRange(start, end, options)

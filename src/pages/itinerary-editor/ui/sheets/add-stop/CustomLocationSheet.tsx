@@ -116,7 +116,11 @@ export function CustomLocationSheet({
     >
       {canChooseDay(itinerary, destination) && (
         <View className="-mx-4 -my-1">
-          <DayChips days={itinerary.days} selectedDayId={destination.dayId} onSelect={(dayId) => setDestination({ dayId })} />
+          <DayChips
+            days={itinerary.days}
+            selectedDayId={destination.dayId}
+            onSelect={(dayId) => setDestination({ dayId })}
+          />
         </View>
       )}
       <CustomLocationForm

@@ -65,9 +65,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
         <ListRow
           icon="map-marker-plus-outline"
           title="Add a stop"
-          onPress={() =>
-            actions.openSheet({ kind: 'addStop', destination: { dayId } })
-          }
+          onPress={() => actions.openSheet({ kind: 'addStop', destination: { dayId } })}
         />
         {stopCount + Number(origin !== null) >= MIN_OPTIMISABLE_WAYPOINT_COUNT && (
           <ListRow

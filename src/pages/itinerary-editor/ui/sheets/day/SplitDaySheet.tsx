@@ -29,9 +29,11 @@ export function SplitDaySheet({ isOpen, timelineDay, actions }: DaySheetProps): 
               describeCategory(stop, units),
               arrival && `Arrive ${formatClockTime(arrival, departure)}`,
             )}
-            onPress={() => actions.closeAndEdit((itinerary) => splitDay(itinerary, stop.id), {
+            onPress={() =>
+              actions.closeAndEdit((itinerary) => splitDay(itinerary, stop.id), {
                 message: 'Day split in two',
-              })}
+              })
+            }
           />
         ))}
       </ListGroup>

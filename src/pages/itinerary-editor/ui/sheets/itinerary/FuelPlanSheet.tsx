@@ -76,8 +76,8 @@ export function FuelPlanSheet({ isOpen, timeline, actions }: ItinerarySheetProps
         </ListGroup>
       )}
       <Text variant="label" color="textSecondary" className="px-1">
-        This assumes that you fill up at each of these. Remote outlets keep short hours and
-        can run out, so ring ahead.
+        This assumes that you fill up at each of these. Remote outlets keep short hours and can run
+        out, so ring ahead.
       </Text>
       <Button
         label="Change your vehicle’s range"

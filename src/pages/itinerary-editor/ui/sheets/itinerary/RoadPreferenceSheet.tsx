@@ -38,9 +38,11 @@ export function RoadPreferenceSheet({ isOpen, timeline, actions }: ItineraryShee
             key={roadPreference}
             {...ROAD_PREFERENCE_TEXTS[roadPreference]}
             isSelected={roadPreference === timeline.itinerary.roadPreference}
-            onPress={() => actions.closeAndEdit((itinerary) => setRoadPreference(itinerary, roadPreference), {
+            onPress={() =>
+              actions.closeAndEdit((itinerary) => setRoadPreference(itinerary, roadPreference), {
                 message: 'Roads changed',
-              })}
+              })
+            }
           />
         ))}
       </ListGroup>

@@ -16,9 +16,12 @@ export function ReplaceStopSheet({
   const { stop } = timelineStop;
 
   function replacePlace(place: PlaceRead): void {
-    actions.closeAndEdit((itinerary) => replaceStopPlace(itinerary, stop.id, snapshotPlace(place)), {
-      message: `Replaced with ${place.name}`,
-    });
+    actions.closeAndEdit(
+      (itinerary) => replaceStopPlace(itinerary, stop.id, snapshotPlace(place)),
+      {
+        message: `Replaced with ${place.name}`,
+      },
+    );
   }
 
   return (

@@ -76,9 +76,11 @@ export function StopSheet(props: StopSheetProps): ReactNode {
             icon="weather-night"
             title="Stay another night"
             trailing={null}
-            onPress={() => actions.closeAndEdit((itinerary) => addRestDay(itinerary, day.index + 1), {
+            onPress={() =>
+              actions.closeAndEdit((itinerary) => addRestDay(itinerary, day.index + 1), {
                 message: 'Rest day added',
-              })}
+              })
+            }
           />
         )}
         <NoteRow note={stop.note} onPress={() => actions.openSheet({ kind: 'stopNote', stopId })} />
@@ -88,9 +90,11 @@ export function StopSheet(props: StopSheetProps): ReactNode {
             title="Drive it the other way"
             subtitle="The route follows this track from end to end."
             trailing={null}
-            onPress={() => actions.closeAndEdit((itinerary) => reverseTrack(itinerary, stopId), {
+            onPress={() =>
+              actions.closeAndEdit((itinerary) => reverseTrack(itinerary, stopId), {
                 message: 'Track reversed',
-              })}
+              })
+            }
           />
         )}
         {placeId === null && (
