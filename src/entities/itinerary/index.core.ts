@@ -35,7 +35,7 @@ export {
 export { snapshotCustomLocation, snapshotFuelStop, snapshotPlace } from './model/place-snapshot';
 export * from './model/selectors';
 export { buildTimeline } from './model/timeline/build-timeline';
-export { suggestFuelStop } from './model/timeline/fuel';
+export { suggestFuelStop } from './model/timeline/fuel-warnings';
 export type * from './model/timeline/timeline';
 export { buildWaypoints, measureStraightKm } from './model/waypoints';
 export { itinerarySchema } from './model/itinerary';

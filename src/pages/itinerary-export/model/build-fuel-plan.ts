@@ -34,7 +34,7 @@ function buildGap(gap: FuelGap, stops: TimelineStop[], options: GapOptions): Exp
   function buildMarker(
     kind: FuelMarker['kind'],
     label: string,
-    stop: Stop,
+    stop: Pick<Stop, 'name'>,
     distanceFromStartKm: number,
   ): FuelMarker {
     const detailText = joinDetails(
@@ -46,7 +46,9 @@ function buildGap(gap: FuelGap, stops: TimelineStop[], options: GapOptions): Exp
   const { endKm } = gap;
   const overnightStops = stops.filter(
     (entry) =>
-      entry.isOvernight && entry.stop !== gap.to && entry.distanceFromStartKm > gap.startKm,
+      entry.isOvernight &&
+      entry.distanceFromStartKm < endKm &&
+      entry.distanceFromStartKm > gap.startKm,
   );
   return {
     label: `${formatRouteDistance(gap, units)} ${gap.to.hasFuel ? 'between fills' : 'to the finish'}`,
@@ -72,10 +74,13 @@ export function buildFuelPlan({ fuelPlan, stops }: Timeline, units: Units): Expo
   // Any approximate gap could be the longest once it is routed.
   const isApproximate = fuelPlan.gaps.some((gap) => gap.isApproximate);
   const options = { usableRangeKm: fuelPlan.usableRangeKm, units, isApproximate };
-  const stopCountsByStop = new Map(stops.map((entry, index) => [entry.stop, index + 1]));
-  const gaps = fuelPlan.gaps.map((gap, gapIndex) => {
-    const startIndex = gapIndex === 0 ? 0 : stopCountsByStop.get(gap.from);
-    return buildGap(gap, stops.slice(startIndex, stopCountsByStop.get(gap.to)), options);
+  const gaps = fuelPlan.gaps.map((gap) => {
+    const gapStops = stops.filter(
+      ({ leg, distanceFromStartKm }) =>
+        distanceFromStartKm > gap.startKm &&
+        distanceFromStartKm - (leg?.distanceKm ?? 0) < gap.endKm - MIN_DRAWN_GAP_KM,
+    );
+    return buildGap(gap, gapStops, options);
   });
   return {
     ...describeFuelPlan(fuelPlan, units),

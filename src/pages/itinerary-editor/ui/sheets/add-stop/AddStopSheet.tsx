@@ -2,12 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { snapshotPlace } from '@/entities/itinerary';
-import { PlacePickerSheet } from '@/entities/place';
+import { parseCoordinates, PlacePickerSheet, resemblesCoordinates } from '@/entities/place';
 import type { PlaceRead } from '@/shared/api';
 import { formatCoordinates } from '@/shared/lib';
 import { Button, Notice } from '@/shared/ui';
 
-import { parseCoordinates, resemblesCoordinates } from '../../../lib/parse-coordinates';
 import { canChooseDay, describeDestination } from '../../../model/destination';
 import { getSuggestionArea } from '../../../model/suggestion-area';
 import { DayChips } from '../DayChips';

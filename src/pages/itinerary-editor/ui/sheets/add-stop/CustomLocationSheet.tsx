@@ -7,13 +7,13 @@ import {
   snapshotCustomLocation,
   type Stop,
 } from '@/entities/itinerary';
+import { parseCoordinates } from '@/entities/place';
 import type { Coordinates } from '@/shared/api';
 import { useDiscardGuard } from '@/shared/forms';
 import { formatCoordinates, formatDistance, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Button, Sheet, TextField } from '@/shared/ui';
 
-import { parseCoordinates } from '../../../lib/parse-coordinates';
 import { canChooseDay, describeDestination, findAdjacentStops } from '../../../model/destination';
 import { DayChips } from '../DayChips';
 import type { DestinationSheetProps } from '../sheet-props';

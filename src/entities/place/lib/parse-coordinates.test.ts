@@ -70,6 +70,7 @@ describe('parseCoordinates', () => {
     ['-31.9575', 'only half'],
     ['https://maps.app.goo.gl/Ab12Cd34', 'short link'],
     ['https://www.google.com/maps/place/Polblue', 'holds no position'],
+    ['https://maps.google.com/?q=-31.9575,151.425E', 'holds no position'],
     ['https://www.google.com/maps/dir/Scone/Gloucester/@-32.0,151.4,10z', 'several places'],
     ['56H 351234 6463210', 'grid reference'],
     [`31°75'27"S 151°25'30"E`, 'less than 60'],

@@ -32,7 +32,7 @@ const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const LINK_PATTERNS = [
   new RegExp(`.*!3d(${NUMBER})!4d(${NUMBER})`),
   new RegExp(
-    `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?(${NUMBER})[,+ ]+(${NUMBER})(?![\\w°])`,
+    `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?(${NUMBER})[,+ ]+(${NUMBER})(?![\\w°]|\\.\\d)`,
   ),
   new RegExp(`/(?:place|search)/(${NUMBER}),[+ ]*(${NUMBER})`),
   new RegExp(`(?:^geo:|[?&]ll=|/@)(${NUMBER}),(${NUMBER})`),
