@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ThemeProvider, useTheme } from 'react-native-paper';
+import { ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
+import { MIN_TOUCH_TARGET } from '@/shared/theme';
 import { Button, Sheet } from '@/shared/ui';
 
 const LOCALE = 'en-AU';
@@ -16,6 +17,21 @@ type StartDatePickerSheetProps = {
   onChange: (startDate: string | null) => void;
   onClose: () => void;
 };
+
+function buildCalendarTheme(theme: MD3Theme): MD3Theme {
+  const { colors, fonts } = theme;
+  return {
+    ...theme,
+    colors: {
+      ...colors,
+      elevation: { ...colors.elevation, level3: colors.background },
+      // The calendar dims its month label, which leaves secondary text short of contrast.
+      onSurfaceVariant: colors.onSurface,
+    },
+    // The month button is as tall as its label.
+    fonts: { ...fonts, titleSmall: { ...fonts.titleMedium, lineHeight: MIN_TOUCH_TARGET } },
+  };
+}
 
 export function StartDatePickerSheet({
   isOpen,
@@ -43,17 +59,7 @@ export function StartDatePickerSheet({
       onClose={onClose}
     >
       <View className="-mx-2 -mt-4 h-[420px]">
-        {/* The calendar dims its month label, which leaves secondary text short of contrast. */}
-        <ThemeProvider
-          theme={{
-            ...paperTheme,
-            colors: {
-              ...paperTheme.colors,
-              elevation: { ...paperTheme.colors.elevation, level3: paperTheme.colors.background },
-              onSurfaceVariant: paperTheme.colors.onSurface,
-            },
-          }}
-        >
+        <ThemeProvider theme={buildCalendarTheme(paperTheme)}>
           <Calendar
             mode="single"
             locale={LOCALE}
