@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ItineraryTemplateSummary } from '@/shared/api';
 import { formatCount, formatDistance, joinDetails } from '@/shared/lib';
@@ -11,8 +12,12 @@ type TemplateCardProps = {
   onPress: () => void;
 };
 
+const SMALL_WIDTH = 156;
+const MAX_WIDTH_SCALE = 1.5;
+
 export function TemplateCard({ template, size, onPress }: TemplateCardProps): ReactNode {
   const units = useUnits();
+  const { fontScale } = useWindowDimensions();
   const cover = { landscape: template.landscape, category: template.coverCategory };
   const details = joinDetails(
     template.state,
@@ -35,8 +40,9 @@ export function TemplateCard({ template, size, onPress }: TemplateCardProps): Re
       </Touchable>
     );
   }
+  const width = SMALL_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
   return (
-    <Touchable onPress={onPress} className="w-[156px]">
+    <Touchable onPress={onPress} style={{ width }}>
       <CoverArt {...cover} className="mb-1.5 h-[102px] rounded-[14px]" />
       <Text weight="semibold" numberOfLines={2}>
         {template.title}
