@@ -12,8 +12,9 @@ export type DayRow = RowBase &
     kind: 'day';
     hasStops: boolean;
     previousNight: Night | null;
-    /** Null unless the day's drive starts at an earlier day's stop. */
-    start: { stopName: string; departure: ZonedTime } | null;
+    /** Null on an empty day, and when the first stop's card shows it. */
+    departure: ZonedTime | null;
+    originName: string | null;
   };
 
 export type EmptyDayRow = RowBase & {
@@ -39,7 +40,12 @@ function buildStopRow(entry: TimelineStop, timelineDay: TimelineDay): StopRow {
 
 function buildDayRows(timelineDay: TimelineDay, previousDay: TimelineDay | undefined): EditorRow[] {
   const { day, date, totals, warnings, origin, departure, stops } = timelineDay;
-  const dayFields = { dayId: day.id, dayIndex: day.index, isRestDay: day.isRestDay };
+  const dayFields = {
+    dayId: day.id,
+    dayIndex: day.index,
+    isRestDay: day.isRestDay,
+    originName: origin?.name ?? null,
+  };
   const dayRow: DayRow = {
     ...dayFields,
     kind: 'day',
@@ -50,11 +56,10 @@ function buildDayRows(timelineDay: TimelineDay, previousDay: TimelineDay | undef
     note: day.note,
     hasStops: stops.length > 0,
     previousNight: getNight(previousDay),
-    start: origin && departure && { stopName: origin.name, departure },
+    departure: stops[0]?.leg ? departure : null,
   };
   if (stops.length > 0) return [dayRow, ...stops.map((entry) => buildStopRow(entry, timelineDay))];
-  const originName = origin?.name ?? null;
-  return [dayRow, { ...dayFields, kind: 'emptyDay', key: `${day.id}-empty`, originName }];
+  return [dayRow, { ...dayFields, kind: 'emptyDay', key: `${day.id}-empty` }];
 }
 
 /** Returns the rows of the day at `dayIndex`, or of every day when it is null. */

@@ -23,14 +23,19 @@ function summariseDay({ hasStops, isRestDay, totals }: DayRow, units: Units): st
   return isRestDay ? 'No driving' : 'No stops yet';
 }
 
+function describeDeparture({ departure, originName }: DayRow): string | null {
+  if (!departure) return null;
+  const time = formatClockTime(departure);
+  return originName ? `Leave ${shortenStopName(originName)} at ${time}` : `Leave at ${time}`;
+}
+
 export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingProps): ReactNode {
-  const { dayId, dayIndex, previousNight, start, note, warnings } = row;
+  const { dayId, dayIndex, previousNight, note, warnings } = row;
   const stopCountChange = useDragStore(({ drop }) => getStopCountChange(dayIndex, drop));
   const summary = summariseDay(row, useUnits());
   const title = `Day ${dayIndex + 1}`;
   const date = row.date && formatDayDate(row.date);
-  const departure =
-    start && `Leave ${shortenStopName(start.stopName)} at ${formatClockTime(start.departure)}`;
+  const departure = describeDeparture(row);
 
   return (
     <View className="px-4">
