@@ -46,7 +46,7 @@ function Editor(props: Partial<ComponentProps<typeof ItineraryEditorScreen>>): R
   return (
     <ItineraryEditorScreen
       timeline={buildSampleTimeline(barrington)}
-      history={{ canUndo: false, canRedo: false }}
+      undoState={{ canUndo: false, canRedo: false }}
       replanState={{ isUnedited: false, isPending: false }}
       isDraft={false}
       isOffline={false}
@@ -109,7 +109,7 @@ export const states: GalleryStates = {
   routing: () => <Editor timeline={buildSampleTimeline(barrington, { getLeg: () => undefined })} />,
   offline: () => <Editor isOffline timeline={OFFLINE_TIMELINE} />,
   'long-names': () => (
-    <Editor history={{ canUndo: true, canRedo: true }} timeline={LONG_NAMES_TIMELINE} />
+    <Editor undoState={{ canUndo: true, canRedo: true }} timeline={LONG_NAMES_TIMELINE} />
   ),
   '30-stops': () => <Editor isDraft timeline={buildSampleTimeline(buildLongItinerary(10, 3))} />,
   '600-stops': () => <Editor timeline={buildSampleTimeline(buildLongItinerary(100, 6))} />,

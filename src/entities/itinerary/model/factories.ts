@@ -4,6 +4,7 @@ import type { PlanStop, RoadPreference } from '@/shared/api';
 
 import { DEFAULT_DEPARTURE_MINUTE, DEFAULT_STAY_DURATION_MIN } from '../config/defaults';
 import { replaceDays } from './edits/replace-days';
+import { directTrack } from './edits/track-directions';
 import type { Day, Itinerary, PlaceSnapshot, Position, Stop } from './itinerary';
 import { MAX_TITLE_LENGTH, removeLoneSurrogates } from './limits';
 import { snapshotPlace } from './place-snapshot';
@@ -59,9 +60,7 @@ export function createItinerary(fields: Partial<Itinerary> = {}): Itinerary {
 function createPlannedStop({ place, waypoint }: PlanStop, origin: Position | null): Stop {
   const stop = createStop(snapshotPlace(place));
   const plannedDirection = resolveTrackDirection(stop, waypoint.viaPoints?.[0] ?? origin);
-  return plannedDirection === resolveTrackDirection(stop, origin)
-    ? stop
-    : { ...stop, trackDirection: plannedDirection };
+  return directTrack(stop, plannedDirection, origin);
 }
 
 export function createItineraryFromPlan(

@@ -24,7 +24,9 @@ export function useIsDraft(id: string): boolean {
   return useRecordState((state) => selectRecord(state, id)?.isDraft ?? false);
 }
 
-export function useEditHistory(id: string): { canUndo: boolean; canRedo: boolean } {
+export type UndoState = { canUndo: boolean; canRedo: boolean };
+
+export function useUndoState(id: string): UndoState {
   return useRecordState((state) => {
     const { past, future } = state.histories[id] ?? EMPTY_HISTORY;
     return { canUndo: past.length > 0, canRedo: future.length > 0 };

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatTotals, type RouteTotals, type Timeline } from '@/entities/itinerary';
+import {
+  formatTotals,
+  type RouteTotals,
+  type Timeline,
+  type UndoState,
+} from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Icon, IconButton, Text, Touchable } from '@/shared/ui';
@@ -10,11 +15,9 @@ import { RouteSummaryBar, summariseSurface } from '@/widgets/route-overview';
 import type { EditorActions } from '../model/editor-actions';
 import { RemoveTarget } from './RemoveTarget';
 
-export type EditHistory = { canUndo: boolean; canRedo: boolean };
-
 type EditorHeaderProps = {
   timeline: Timeline;
-  history: EditHistory;
+  undoState: UndoState;
   /** Replaces the summary bar with one line of text. */
   isCompact: boolean;
   actions: EditorActions;
@@ -46,7 +49,7 @@ function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => 
 
 export function EditorHeader({
   timeline,
-  history,
+  undoState,
   isCompact,
   actions,
   onOpenRouteMap,
@@ -70,7 +73,7 @@ export function EditorHeader({
           {isCompact && <SummaryLine totals={totals} onPress={onOpenRouteMap} />}
         </View>
         {/* Redo appears on the left, so that Undo stays under the finger for repeated taps. */}
-        {history.canRedo && (
+        {undoState.canRedo && (
           <IconButton
             icon="redo-variant"
             label="Redo"
@@ -79,14 +82,14 @@ export function EditorHeader({
             onPress={actions.redoEdit}
           />
         )}
-        {(history.canUndo || history.canRedo) && (
+        {(undoState.canUndo || undoState.canRedo) && (
           <IconButton
             icon="undo-variant"
             label="Undo last change"
             variant="tonal"
             size={36}
             className="ml-1"
-            isDisabled={!history.canUndo}
+            isDisabled={!undoState.canUndo}
             onPress={actions.undoEdit}
           />
         )}

@@ -2,10 +2,10 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 
 import {
-  useEditHistory,
   useIsDraft,
   useItinerary,
   useTimeline,
+  useUndoState,
   type Timeline,
 } from '@/entities/itinerary';
 import { useIsOffline } from '@/shared/api';
@@ -25,13 +25,13 @@ function ConnectedEditor({ timeline, isNew }: { timeline: Timeline; isNew: boole
   const { itinerary } = timeline;
   const { replanState, replanItinerary } = useReplan(itinerary, isNew);
   const actions = usePageActions(itinerary, replanItinerary);
-  const history = useEditHistory(itinerary.id);
+  const undoState = useUndoState(itinerary.id);
   const isDraft = useIsDraft(itinerary.id);
   const isOffline = useIsOffline();
   return (
     <ItineraryEditorScreen
       timeline={timeline}
-      history={history}
+      undoState={undoState}
       replanState={replanState}
       isDraft={isDraft}
       isOffline={isOffline}

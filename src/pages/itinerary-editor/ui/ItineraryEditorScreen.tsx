@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
-import { listStates, type Timeline } from '@/entities/itinerary';
+import { listStates, type Timeline, type UndoState } from '@/entities/itinerary';
 import type { Coordinates } from '@/shared/api';
 import { Screen, useBackHandler } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
@@ -11,7 +11,7 @@ import type { PageActions } from '../model/editor-actions';
 import { useEditorState } from '../model/use-editor-state';
 import type { ReplanState } from '../model/use-replan';
 import { EditorFooter } from './EditorFooter';
-import { EditorHeader, type EditHistory } from './EditorHeader';
+import { EditorHeader } from './EditorHeader';
 import { ListFooter } from './list/ListFooter';
 import { ListNotices } from './list/ListNotices';
 import { StopList } from './list/StopList';
@@ -20,7 +20,7 @@ import { EditorSheets } from './sheets/EditorSheets';
 
 type ItineraryEditorScreenProps = {
   timeline: Timeline;
-  history: EditHistory;
+  undoState: UndoState;
   replanState: ReplanState;
   isDraft: boolean;
   isOffline: boolean;
@@ -28,7 +28,7 @@ type ItineraryEditorScreenProps = {
 };
 
 export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactNode {
-  const { timeline, history, replanState, isDraft, isOffline } = props;
+  const { timeline, undoState, replanState, isDraft, isOffline } = props;
   const { itinerary } = timeline;
   const dayCount = itinerary.days.length;
   const { actions, sheet, dayIndex, pinDestination } = useEditorState(props.actions, dayCount);
@@ -102,7 +102,7 @@ export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactN
         sheetHeader={
           <EditorHeader
             timeline={timeline}
-            history={history}
+            undoState={undoState}
             isCompact={snapPoint === 'expanded'}
             actions={actions}
             onOpenRouteMap={() => actions.openRouteMap(dayIndex)}

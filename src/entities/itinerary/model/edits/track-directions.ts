@@ -18,14 +18,15 @@ export function getTrackDirections(itinerary: Itinerary): Map<string, TrackDirec
   return directions;
 }
 
-function directTrack(stop: Stop, direction: TrackDirection, origin: Position | null): Stop {
+/** Leaves `stop` on `auto` when the end nearer to `origin` already gives `direction`. */
+export function directTrack(stop: Stop, direction: TrackDirection, origin: Position | null): Stop {
   const nearerEndDirection = resolveTrackDirection({ ...stop, trackDirection: 'auto' }, origin);
   return mergeChanges(stop, {
     trackDirection: direction === nearerEndDirection ? 'auto' : direction,
   });
 }
 
-/** Drives each track in `directions` that way. It stays `auto` where that gives the same route. */
+/** `directions` is keyed by stop id. */
 export function setTrackDirections(
   itinerary: Itinerary,
   directions: ReadonlyMap<string, TrackDirection>,

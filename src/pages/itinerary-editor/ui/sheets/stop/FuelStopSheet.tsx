@@ -23,20 +23,23 @@ export function FuelStopSheet({
   if (!found) return null;
   const { fuelStop, legEnd, remainingKm } = found;
   const fix = suggestFuelStop(fuelStop, legEnd);
+  const distance = formatDistance(remainingKm, units);
+  const addItem = fix && {
+    icon: 'plus' as const,
+    title: `Add to Day ${legEnd.dayIndex + 1}`,
+    onPress: () => actions.applyFix(fix),
+  };
   return (
     <MenuSheet
       isOpen={isOpen}
       title={fuelStop.name}
-      subtitle={`Fuel ${formatDistance(remainingKm, units)} before ${legEnd.stop.name}`}
+      subtitle={
+        fix
+          ? `Fuel ${distance} before ${legEnd.stop.name}`
+          : `You pass this fuel ${distance} before the end of ${legEnd.stop.name}`
+      }
       items={[
-        {
-          icon: 'plus',
-          title: fix
-            ? `Add to Day ${legEnd.dayIndex + 1}`
-            : 'You pass this while driving the track',
-          isDisabled: !fix,
-          onPress: () => fix && actions.applyFix(fix),
-        },
+        ...(addItem ? [addItem] : []),
         {
           icon: 'information-outline',
           title: 'About this place',
