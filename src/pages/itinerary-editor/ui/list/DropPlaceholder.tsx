@@ -13,7 +13,7 @@ export function DropPlaceholder(): ReactNode {
   return (
     <View aria-hidden className="flex-1 px-4">
       {hasLeg && (
-        <View className="h-[30px] flex-row items-center gap-1.5">
+        <View className="h-11 flex-row items-center gap-1.5">
           <View className="ml-[11px] mr-[23px] w-0.5 self-stretch bg-border" />
           <Icon name="car-estate" size={17} color="textSecondary" />
           <View className="h-2 w-[92px] rounded-full bg-border" />

@@ -19,18 +19,17 @@ export function LegConnector({ row, leg, actions }: LegConnectorProps): ReactNod
       <View className="absolute inset-y-0 left-[27px] w-0.5 bg-border" />
       <Touchable
         aria-label={`Add a stop before ${name}`}
-        hitSlop={{ top: 5, bottom: 5 }}
-        className="h-[34px] w-[50px] justify-center pl-[19px]"
+        className="h-11 w-[50px] justify-center pl-[17px]"
         onPress={() => actions.openSheet({ kind: 'addStopBefore', stopId })}
       >
-        <View className="h-[18px] w-[18px] items-center justify-center rounded-full border border-outline bg-background">
-          <Icon name="plus" size={12} color="textSecondary" />
+        <View className="h-[22px] w-[22px] items-center justify-center rounded-full border border-outline bg-background">
+          <Icon name="plus" size={15} color="textSecondary" />
         </View>
       </Touchable>
       <View className="flex-1 pr-4">
         <Touchable
           aria-label={`Drive to ${name}: ${formatTotals(leg, units)}, ${formatSurface(leg, units)}`}
-          hitSlop={{ top: 5, bottom: 5 }}
+          className="min-h-11 justify-center"
           onPress={() => actions.openSheet({ kind: 'leg', stopId })}
         >
           <LegSummary leg={leg} />
