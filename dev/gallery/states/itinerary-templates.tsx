@@ -14,6 +14,7 @@ export const states: GalleryStates = {
     <ItineraryTemplatesScreen {...props} templates={undefined} error={OFFLINE_ERROR} />
   ),
   failed: () => <ItineraryTemplatesScreen {...props} templates={undefined} error={SERVER_ERROR} />,
+  empty: () => <ItineraryTemplatesScreen {...props} templates={[]} />,
   full: () => <ItineraryTemplatesScreen {...props} templates={TEMPLATES} />,
   'preview-loading': () => <PendingScreen {...props} title="Ready-made trip" />,
   'preview-failed': () => <PendingScreen {...props} title="Ready-made trip" error={SERVER_ERROR} />,

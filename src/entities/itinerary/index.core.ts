@@ -2,6 +2,7 @@
 export { chooseCoverArt } from './lib/cover-art';
 export {
   describeFuelPlan,
+  formatItinerarySize,
   formatRouteDistance,
   formatSurface,
   formatTotals,

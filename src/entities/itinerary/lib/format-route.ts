@@ -1,9 +1,19 @@
-import { formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
+import { formatCount, formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
 
+import type { Itinerary } from '../model/itinerary';
+import { countStops } from '../model/selectors';
 import type { FuelPlan, RouteTotals } from '../model/timeline/timeline';
 
 // The smallest distance that formatDistance does not write as 0.
 const MIN_DISPLAYED_KM = 0.1;
+
+/** Returns "2 days · 5 stops". */
+export function formatItinerarySize(itinerary: Itinerary): string {
+  return joinDetails(
+    formatCount(itinerary.days.length, 'day'),
+    formatCount(countStops(itinerary), 'stop'),
+  );
+}
 
 /** Returns "69 km" or "approx. 69 km". */
 export function formatRouteDistance(

@@ -66,7 +66,7 @@ export function EditorHeader({
             hitSlop={{ top: 12, bottom: 8 }}
             onPress={() => actions.openSheet({ kind: 'title' })}
           >
-            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text role="heading" variant="title" numberOfLines={1}>
               {itinerary.title}
             </Text>
           </Touchable>

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { listStates, type Timeline, type UndoState } from '@/entities/itinerary';
 import type { Coordinates } from '@/shared/api';
-import { Screen, useBackHandler } from '@/shared/ui';
+import { FontScaleLimit, Screen, useBackHandler, useHasLargeText } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
 import { DayPills, useRouteOverlay } from '@/widgets/route-overview';
 
@@ -15,7 +15,8 @@ import { EditorHeader } from './EditorHeader';
 import { ListFooter } from './list/ListFooter';
 import { ListNotices } from './list/ListNotices';
 import { StopList } from './list/StopList';
-import { MapActions, PinDropPrompt } from './MapActions';
+import { MapActions } from './MapActions';
+import { PinDropPrompt } from './PinDropPrompt';
 import { EditorSheets } from './sheets/EditorSheets';
 
 type ItineraryEditorScreenProps = {
@@ -36,6 +37,7 @@ export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactN
   const mapSheetRef = useRef<MapSheetHandle>(null);
   const [snapPoint, setSnapPoint] = useState<SheetSnapPoint>('half');
   const [showsFuel, setShowsFuel] = useState(false);
+  const hasLargeText = useHasLargeText();
   const destination = pinDestination ?? getDefaultDestination(itinerary, dayIndex);
   const isDroppingPin = pinDestination !== null;
 
@@ -88,25 +90,29 @@ export function ItineraryEditorScreen(props: ItineraryEditorScreenProps): ReactN
           />
         }
         mapAction={
-          isDroppingPin ? (
-            <PinDropPrompt onCancel={actions.endPinDrop} />
-          ) : (
-            <MapActions
-              warningCount={timeline.warnings.length}
-              replanState={replanState}
-              isDraft={isDraft}
-              actions={actions}
-            />
-          )
+          <FontScaleLimit>
+            {isDroppingPin ? (
+              <PinDropPrompt onCancel={actions.endPinDrop} />
+            ) : (
+              <MapActions
+                warnings={timeline.warnings}
+                replanState={replanState}
+                isDraft={isDraft}
+                actions={actions}
+              />
+            )}
+          </FontScaleLimit>
         }
         sheetHeader={
-          <EditorHeader
-            timeline={timeline}
-            undoState={undoState}
-            isCompact={snapPoint === 'expanded'}
-            actions={actions}
-            onOpenRouteMap={() => actions.openRouteMap(dayIndex)}
-          />
+          <FontScaleLimit>
+            <EditorHeader
+              timeline={timeline}
+              undoState={undoState}
+              isCompact={snapPoint === 'expanded' || hasLargeText}
+              actions={actions}
+              onOpenRouteMap={() => actions.openRouteMap(dayIndex)}
+            />
+          </FontScaleLimit>
         }
         footer={
           <EditorFooter

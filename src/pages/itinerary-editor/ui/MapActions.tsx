@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SHADOWS } from '@/shared/theme';
-import { Button, Chip, Icon, Text } from '@/shared/ui';
+import type { RouteWarning } from '@/entities/itinerary';
+import { Chip, useHasLargeText, useTheme } from '@/shared/ui';
 
 import type { EditorActions } from '../model/editor-actions';
 import type { ReplanState } from '../model/use-replan';
 
 type MapActionsProps = {
-  warningCount: number;
+  warnings: RouteWarning[];
   replanState: ReplanState;
   isDraft: boolean;
   actions: EditorActions;
 };
 
 export function MapActions({
-  warningCount,
+  warnings,
   replanState,
   isDraft,
   actions,
 }: MapActionsProps): ReactNode {
+  const { colors } = useTheme();
+  const hasDanger = warnings.some(({ severity }) => severity === 'danger');
+  // With large text, three chips fit on one line only without their decorative icons.
+  const hasIcons = !useHasLargeText();
   return (
     <View
       className="flex-row flex-wrap justify-center gap-1.5"
@@ -28,39 +32,29 @@ export function MapActions({
       {(replanState.isUnedited || replanState.isPending) && (
         <Chip
           isFloating
-          icon="shuffle-variant"
+          icon={hasIcons ? 'shuffle-variant' : undefined}
           label={replanState.isPending ? 'Planning…' : 'Try another'}
           aria-busy={replanState.isPending}
           onPress={actions.replanItinerary}
         />
       )}
-      {warningCount > 0 && (
+      {warnings.length > 0 && (
         <Chip
           isFloating
-          icon="alert-outline"
-          label={`${warningCount} to check`}
+          icon={hasDanger ? 'alert' : 'alert-outline'}
+          iconTint={hasDanger ? colors.error : undefined}
+          label={`${warnings.length} to check`}
           onPress={() => actions.openSheet({ kind: 'warnings' })}
         />
       )}
       {isDraft && (
-        <Chip isFloating icon="bookmark-outline" label="Save" onPress={actions.saveItinerary} />
+        <Chip
+          isFloating
+          icon={hasIcons ? 'bookmark-outline' : undefined}
+          label="Save"
+          onPress={actions.saveItinerary}
+        />
       )}
-    </View>
-  );
-}
-
-export function PinDropPrompt({ onCancel }: { onCancel: () => void }): ReactNode {
-  return (
-    <View
-      role="status"
-      className="flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-3.5"
-      style={SHADOWS.floating}
-    >
-      <Icon name="map-marker-plus-outline" color="accent" />
-      <Text weight="medium" className="shrink">
-        Tap the map to drop a pin
-      </Text>
-      <Button label="Cancel" variant="text" size="medium" onPress={onCancel} />
     </View>
   );
 }

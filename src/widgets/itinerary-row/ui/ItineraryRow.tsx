@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import {
   chooseCoverArt,
@@ -12,7 +11,7 @@ import {
 import { SyncStatusLabel } from '@/features/sync-itineraries';
 import { formatCount, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Card, Icon, Text, Thumbnail, Touchable } from '@/shared/ui';
+import { Card, Icon, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type ItineraryRowProps = {
   itinerary: Itinerary;
@@ -34,15 +33,9 @@ export function ItineraryRow({ itinerary, onPress, trailing }: ItineraryRowProps
     <Card className="flex-row items-center pr-1">
       <Touchable onPress={() => onPress()} className="flex-1 flex-row items-center gap-3 p-2.5">
         <Thumbnail {...chooseCoverArt(itinerary)} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="card" numberOfLines={2}>
-            {itinerary.title}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {details}
-          </Text>
+        <TitleBlock title={itinerary.title} subtitle={details} numberOfLines={2}>
           <SyncStatusLabel itineraryId={itinerary.id} />
-        </View>
+        </TitleBlock>
         {!trailing && <Icon name="chevron-right" color="textSecondary" />}
       </Touchable>
       {trailing}

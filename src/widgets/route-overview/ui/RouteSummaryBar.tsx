@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { RouteTotals } from '@/entities/itinerary';
 import { formatDistance, formatDuration, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Icon, Skeleton, Text, Touchable, useHasLargeText } from '@/shared/ui';
+import { FontScaleLimit, Icon, Skeleton, Text, Touchable, useHasLargeText } from '@/shared/ui';
 
 import { formatUnsealedRange } from '../lib/summarise-surface';
 
@@ -34,15 +34,15 @@ export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarP
   const columns = statistics.map(({ label, value }, index) => (
     <Fragment key={index}>
       {index > 0 && !hasLargeText && <View className="w-px self-stretch bg-outline" />}
-      <View className="shrink grow">
+      <View className="shrink grow justify-between">
         {value === null && isRouting ? (
           <Skeleton className="my-1 h-3 w-14 rounded-full" />
         ) : (
-          <Text variant="card" weight="bold" maxFontSizeMultiplier={1.3}>
+          <Text variant="card" weight="bold">
             {value ?? '–'}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary">
           {label}
         </Text>
       </View>
@@ -50,7 +50,7 @@ export function RouteSummaryBar({ totals, isRouting, onPress }: RouteSummaryBarP
   ));
   const content = (
     <View className={`flex-1 flex-row gap-x-2.5 gap-y-1 ${hasLargeText ? 'flex-wrap' : ''}`}>
-      {columns}
+      <FontScaleLimit>{columns}</FontScaleLimit>
     </View>
   );
 

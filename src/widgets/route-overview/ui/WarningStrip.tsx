@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { RouteWarning, WarningFix } from '@/entities/itinerary';
 import type { ColorName } from '@/shared/theme';
-import { Button, Icon, Text, type IconName } from '@/shared/ui';
+import { Button, Icon, Text, useHasLargeText, type IconName } from '@/shared/ui';
 
 import { WarningSourceLink } from './WarningSourceLink';
 
@@ -37,14 +37,15 @@ type WarningStripProps = {
 export function WarningStrip({ warning, onFix, className = '' }: WarningStripProps): ReactNode {
   const { kind, severity, title, detail, fix, source } = warning;
   const { color, background } = SEVERITY_STYLES[severity];
+  const basis = useHasLargeText() ? 'basis-full' : 'basis-[152px]';
   return (
     <View
       className={`min-h-[54px] flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1.5 py-[9px] pl-3 pr-2 ${background} ${className}`}
     >
-      <View className="max-w-full grow flex-row items-center gap-2">
+      <View className={`grow flex-row items-center gap-2 ${basis}`}>
         <Icon name={WARNING_ICONS[kind]} size={20} color={color} />
         <View className="shrink">
-          <Text variant="label" weight="semibold" color={color}>
+          <Text variant="label" weight="semibold" color={severity === 'info' ? 'text' : color}>
             {title}
           </Text>
           <Text variant="caption" color={color}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Icon, Text } from '@/shared/ui';
+import { Button, Icon, Text, TitleBlock, useHasLargeText } from '@/shared/ui';
 import { shortenStopName } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../../model/editor-actions';
@@ -12,6 +12,7 @@ type EmptyDayPromptProps = { row: EmptyDayRow; actions: EditorActions };
 export function EmptyDayPrompt({ row, actions }: EmptyDayPromptProps): ReactNode {
   const { dayId, dayIndex, isRestDay } = row;
   const originName = row.originName && shortenStopName(row.originName);
+  const basis = useHasLargeText() ? 'basis-full' : 'basis-0';
 
   if (isRestDay) {
     return (
@@ -24,21 +25,19 @@ export function EmptyDayPrompt({ row, actions }: EmptyDayPromptProps): ReactNode
     );
   }
   return (
-    <View className="mx-4 min-h-[82px] flex-row items-center gap-2 rounded-card border-[1.5px] border-dashed border-outline py-3 pl-4 pr-3.5">
-      <View className="flex-1 gap-0.5">
-        <Text variant="card" numberOfLines={2}>
-          {originName ? `Where to from ${originName}?` : 'Where do you start?'}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {originName ? 'Add a stop, or drag one here.' : 'Add a town, a camp or a pin.'}
-        </Text>
+    <View className="mx-4 min-h-[82px] flex-row flex-wrap content-center items-center gap-2 rounded-card border-[1.5px] border-dashed border-outline py-3 pl-4 pr-3.5">
+      <View className={`grow flex-row ${basis}`}>
+        <TitleBlock
+          title={originName ? `Where to from ${originName}?` : 'Where do you start?'}
+          subtitle={originName ? 'Add a stop, or drag one here.' : 'Add a town, a camp or a pin.'}
+          numberOfLines={2}
+        />
       </View>
       <Button
         label="Add stop"
         aria-label={`Add stop to Day ${dayIndex + 1}`}
         icon="plus"
         size="small"
-        className="max-w-[50%]"
         onPress={() => actions.openSheet({ kind: 'addStop', destination: { dayId, index: 0 } })}
       />
     </View>

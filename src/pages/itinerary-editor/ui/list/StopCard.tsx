@@ -80,7 +80,7 @@ export function StopCard({ row, isDragged, actions, onDragStart }: StopCardProps
         >
           <StopSummary
             details={row}
-            noteLineCount={2}
+            noteLineCount={3}
             overline={
               dropDayIndex === row.dayIndex ? undefined : (
                 <DayChange fromIndex={row.dayIndex} toIndex={dropDayIndex} />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatDateRange, reverseItinerary } from '@/entities/itinerary';
-import { formatCount, joinDetails } from '@/shared/lib';
+import { formatDateRange, formatItinerarySize, reverseItinerary } from '@/entities/itinerary';
 import { ListGroup, ListRow, MenuSheet } from '@/shared/ui';
 
 import { RouteChecks } from '../../RouteChecks';
@@ -15,7 +14,7 @@ export function OptionsSheet({
   isDraft,
   actions,
 }: ItinerarySheetProps): ReactNode {
-  const { itinerary, days, stops } = timeline;
+  const { itinerary, stops } = timeline;
 
   const replanItem = {
     icon: 'shuffle-variant',
@@ -37,7 +36,7 @@ export function OptionsSheet({
     <MenuSheet
       isOpen={isOpen}
       title={itinerary.title}
-      subtitle={joinDetails(formatCount(days.length, 'day'), formatCount(stops.length, 'stop'))}
+      subtitle={formatItinerarySize(itinerary)}
       onClose={actions.closeSheet}
       items={[
         ...(itinerary.planRequest ? [replanItem] : []),
