@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +30,8 @@ export function PagedFlatList<Item extends { id: string }>({
   renderItem,
 }: PagedFlatListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { items, error, refetchItems } = list;
 
@@ -53,6 +56,7 @@ export function PagedFlatList<Item extends { id: string }>({
   const placeholder = error ? <ErrorState error={error} onRetry={refetchItems} /> : skeleton;
   return (
     <FlatList
+      ref={listRef}
       data={items}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={4}

@@ -13,14 +13,20 @@ import { ItinerarySection, OwnSection, PlaceSection } from './Sections';
 import { TabScrollView } from './TabScrollView';
 
 export function CommunityPage({
-  route,
+  route: { params },
 }: StaticScreenProps<{ section?: CommunitySection } | undefined>): ReactNode {
   const navigation = useNavigation();
   const hasCommunity = useHasCapability('community');
   const { user } = useSession();
   const [filters, setFilters] = useState<FeedFilters>({ sort: 'newest', state: [] });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const section = route.params?.section ?? 'itineraries';
+  const [section, setSection] = useState(params?.section ?? 'itineraries');
+  // Pressing the tab clears `params`, which must not reset the section.
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params?.section && params !== appliedParams) {
+    setAppliedParams(params);
+    setSection(params.section);
+  }
 
   if (!hasCommunity) {
     return (
@@ -36,9 +42,7 @@ export function CommunityPage({
   return (
     <CommunityScreen
       section={section}
-      onSectionChange={(value) =>
-        navigation.navigate('Tabs', { screen: 'Community', params: { section: value } })
-      }
+      onSectionChange={setSection}
       onShareItinerary={onShareItinerary}
       onSubmitPlace={onSubmitPlace}
     >

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -87,6 +88,7 @@ function EmptyResults({ filters, search, onFiltersChange }: ResultListProps): Re
 export function ResultList(props: ResultListProps): ReactNode {
   const { search, selectedPlace, dayLabels, onOpenPlace, onAddPlace } = props;
   const listRef = useRef<FlatList<PlaceRead>>(null);
+  useScrollToTop(listRef);
   const tabBarInset = useTabBarInset();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const places = useMemo(

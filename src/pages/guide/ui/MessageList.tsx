@@ -41,7 +41,7 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const listRef = useRef<ListRef['current']>(null);
   const listHeightRef = useRef(Infinity);
-  const revealedIdRef = useRef<string | null>(null);
+  const lastLayoutRef = useRef({ id: '', height: 0 });
   const items = useMemo(() => messages.map(toListItem).reverse(), [messages]);
   const isAllToday = dayjs().isSame(messages[0]?.at, 'day');
   // Stable handlers keep the rows from rendering on each keystroke in the composer.
@@ -53,11 +53,13 @@ export function MessageList({
     onReport: useLatestCallback(props.onReport),
   };
 
-  /** The list is inverted, so a reply taller than it would otherwise open at its last line. */
+  /** The list is inverted, so a tall reply would otherwise open, or expand, at its last line. */
   function scrollToMessageStart(id: string, { nativeEvent }: LayoutChangeEvent): void {
-    if (id !== messages.at(-1)?.id || id === revealedIdRef.current) return;
-    revealedIdRef.current = id;
-    const offset = Math.max(nativeEvent.layout.height - listHeightRef.current, 0);
+    const height = Math.round(nativeEvent.layout.height);
+    const isNewOrTaller = id !== lastLayoutRef.current.id || height > lastLayoutRef.current.height;
+    if (id !== messages.at(-1)?.id || !isNewOrTaller) return;
+    lastLayoutRef.current = { id, height };
+    const offset = Math.max(height - listHeightRef.current, 0);
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 

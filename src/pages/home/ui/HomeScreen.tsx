@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Itinerary } from '@/entities/itinerary';
@@ -57,11 +58,14 @@ export function HomeScreen({
   ...handlers
 }: HomeScreenProps): ReactNode {
   const paddingBottom = useTabBarInset();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   const featured = chooseFeaturedItinerary(itineraries, today);
   const otherItineraries = itineraries.filter((itinerary) => itinerary !== featured?.itinerary);
   return (
     <Screen>
       <ScrollView
+        ref={scrollViewRef}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ gap: 20, paddingBottom }}
       >

@@ -40,6 +40,7 @@ export function ModerationQueueScreen({
         />
       </View>
       <PagedFlatList
+        key={String(isDecided)}
         list={cases}
         pluralNoun="reports"
         renderItem={(item) => (

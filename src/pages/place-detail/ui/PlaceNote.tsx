@@ -18,7 +18,7 @@ export function PlaceNote({ note, onSave }: PlaceNoteProps): ReactNode {
         <ListRow
           icon="note-edit-outline"
           title={note ? 'Your private note' : 'Add a private note'}
-          subtitle={note || 'Only you see it.'}
+          subtitle={note || 'Only you see it. Kept on this phone, and not backed up.'}
           onPress={() => setIsEditing(true)}
         />
       </ListGroup>

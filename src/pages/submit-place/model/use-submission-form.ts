@@ -30,7 +30,7 @@ export function useSubmissionForm(): SubmissionFormState {
     const photoWarning = form.photos.length > 0 ? ' You’ll need to add the photos again.' : '';
     const choice = await showDialog({
       title: 'Keep this spot for later?',
-      message: `It will be here next time you submit a spot.${photoWarning}`,
+      message: `To finish it, choose Submit a spot again.${photoWarning}`,
       actions: [
         { value: 'keep', label: 'Keep for later' },
         { value: 'discard', label: 'Discard', variant: 'tonal' },

@@ -5,9 +5,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SHADOWS } from '@/shared/theme';
 
 import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { useTabBarInset } from '../layout/TabBar';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { FontScaleLimit } from '../theme/FontScaleLimit';
 import { hideToast, useToastStore } from './toast';
 
 const SHORT_DURATION_MS = 2500;
@@ -39,21 +41,34 @@ export function ToastHost(): ReactNode {
       className="absolute inset-x-4 min-h-[52px] flex-row items-center gap-2.5 rounded-button border border-outline bg-surface pl-4"
       style={[SHADOWS.raised, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
     >
-      <Icon name={icon} color={isError ? 'error' : 'textSecondary'} />
-      <Text variant="card" weight="regular" className="flex-1 py-3 pr-2">
-        {message}
-      </Text>
-      {action && (
-        <Button
-          label={action.label}
-          variant="text"
-          size="medium"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
+      <FontScaleLimit>
+        {!action && <Icon name={icon} color={isError ? 'error' : 'textSecondary'} />}
+        <Text variant="card" weight="regular" className="flex-1 py-3 pr-2">
+          {message}
+        </Text>
+        {action && (
+          <View className="-ml-4 flex-row items-center">
+            <Button
+              label={action.label}
+              variant="text"
+              size="small"
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+            {/* A toast with an action takes touches, so it blocks the controls beneath it. */}
+            <IconButton
+              icon="close"
+              label="Hide message"
+              size={36}
+              className="mr-1.5"
+              color="textSecondary"
+              onPress={hideToast}
+            />
+          </View>
+        )}
+      </FontScaleLimit>
     </View>
   );
 }
