@@ -24,6 +24,7 @@ NAME_REPLACEMENTS = {
     " Ra.": " Range",
     " Pen.": " Peninsula",
     "Fraser Island": "K'gari",
+    "King Leopold": "Wunaamin Miliwundi",
     "Lake Disappointment": "Kumpupintil Lake",
 }
 
