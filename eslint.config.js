@@ -2,6 +2,12 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
 
 module.exports = defineConfig([
   { ignores: ['server', '.data', 'dist', '**/.expo', '**/generated'] },
@@ -31,6 +37,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((entry) => ({
+          ...entry,
+          message: 'Hermes does not implement it.',
+        })),
+      ],
       'no-restricted-imports': [
         'error',
         {
