@@ -24,21 +24,22 @@ const REQUESTS = fc.sample(
 
 /** Sends `REQUESTS`, of which a null title is a deletion. Returns the replies and the final titles. */
 async function replayRequests(server: SyncApi, id: string) {
-  const replies = [{ revision: 0, isCurrent: true }];
+  const replies = [];
+  const revisions = new Set([0]);
   for (const [index, { deviceIndex, sequence, revisionLag, minute, title }] of REQUESTS.entries()) {
     const changeId = `${id.slice(0, -2)}${Math.floor(index / 8)}${deviceIndex}`;
-    const baseRevision = Math.max(0, replies[index].revision - revisionLag);
+    const baseRevision = [...revisions].at(-1 - revisionLag) ?? 0;
     const change = { changeId, sequence, baseRevision };
     const updatedAt = new Date(Date.UTC(2025, 0, 1, 0, index + minute)).toISOString();
     const itinerary = title && assembleItinerary([[]], { id, title, updatedAt });
-    replies.push(
-      itinerary
-        ? await server.putRecord(id, { ...change, itinerary })
-        : await server.deleteRecord(id, { ...change, updatedAt }),
-    );
+    const { revision, isCurrent } = itinerary
+      ? await server.putRecord(id, { ...change, itinerary })
+      : await server.deleteRecord(id, { ...change, updatedAt });
+    // A revision depends on the clock, so only the number of revisions is comparable.
+    replies.push({ revisionCount: revisions.add(revision).size, isCurrent });
   }
-  const revisions = await server.listRevisions();
-  const records = await Promise.all(revisions.map((item) => server.getRecord(item.id)));
+  const items = await server.listRevisions();
+  const records = await Promise.all(items.map((item) => server.getRecord(item.id)));
   const titles = records.map((record) => `${record.conflictOfId} ${record.itinerary?.title}`);
   return { replies, titles: titles.sort() };
 }

@@ -4,8 +4,13 @@ import type { Itinerary } from '@/entities/itinerary';
 import type { RemoteRecord, SyncApi } from '@/features/sync-itineraries/api/sync-api';
 import { ApiError, type DeleteSavedItineraryParams, type ItineraryWrite } from '@/shared/api';
 
-type Version = Omit<RemoteRecord, 'revision'> & { updatedAtMs: number };
-type Row = Version & { revision: number; changeId?: string; sequences: Record<string, number> };
+type Version = Pick<RemoteRecord, 'itinerary' | 'conflictOfId'> & { updatedAtMs: number };
+type Row = Version & {
+  revision: number;
+  pastRevisions: number[];
+  changeId?: string;
+  sequences: Record<string, number>;
+};
 type Change = Omit<DeleteSavedItineraryParams, 'updatedAt'>;
 
 const EMPTY_ROW = { itinerary: null, conflictOfId: null, updatedAtMs: 0, revision: 0 };
@@ -26,10 +31,12 @@ export class FakeServer implements SyncApi {
     return this.listItineraries().map(({ id }) => ({ id, revision: this.rows.get(id)!.revision }));
   }
 
-  async getRecord(id: string) {
+  async getRecord(id: string, baseRevision = 0) {
     const row = this.rows.get(id);
     if (!row) throw new ApiError('itinerary_not_found', 'Not found.', 404);
-    return { revision: row.revision, itinerary: row.itinerary, conflictOfId: row.conflictOfId };
+    const { revision, pastRevisions, itinerary, conflictOfId } = row;
+    const isBaseRevisionLost = ![0, revision, ...pastRevisions].includes(baseRevision);
+    return { revision, itinerary, conflictOfId, isBaseRevisionLost };
   }
 
   async putRecord(id: string, { itinerary, conflictOfId = null, ...change }: ItineraryWrite) {
@@ -44,7 +51,7 @@ export class FakeServer implements SyncApi {
   }
 
   private receiveChange(id: string, change: Change, version: Version) {
-    const row: Row = this.rows.get(id) ?? { ...EMPTY_ROW, sequences: {} };
+    const row: Row = this.rows.get(id) ?? { ...EMPTY_ROW, pastRevisions: [], sequences: {} };
     this.rows.set(id, row);
     const receivedSequence = row.sequences[change.changeId] ?? -1;
     if (change.sequence > receivedSequence) {
@@ -66,7 +73,8 @@ export class FakeServer implements SyncApi {
     Object.assign(row, incoming, {
       updatedAtMs: Math.max(row.updatedAtMs, incoming.updatedAtMs),
       changeId: change.changeId,
-      revision: row.revision + 1,
+      revision: Math.max(row.revision + 1, Date.now()),
+      pastRevisions: [...row.pastRevisions, row.revision],
     });
   }
 
@@ -78,6 +86,7 @@ export class FakeServer implements SyncApi {
       conflictOfId,
       updatedAtMs,
       revision: 1,
+      pastRevisions: [],
       sequences: {},
     });
   }

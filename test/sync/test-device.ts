@@ -45,7 +45,7 @@ export class TestDevice {
       isSignedIn: () => this.accountId === accountId,
       api: {
         listRevisions: () => this.transport(() => server.listRevisions()),
-        getRecord: (id) => this.transport(() => server.getRecord(id)),
+        getRecord: (id, revision) => this.transport(() => server.getRecord(id, revision)),
         putRecord: (id, change) => this.transport(() => server.putRecord(id, change)),
         deleteRecord: (id, change) => this.transport(() => server.deleteRecord(id, change)),
       },

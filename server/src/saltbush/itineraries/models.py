@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey
+from sqlalchemy import ARRAY, JSON, BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saltbush.auth.models import User
@@ -16,7 +16,9 @@ class Itinerary(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
-    revision: Mapped[int]
+    revision: Mapped[int] = mapped_column(BigInteger)
+    # The latest revisions that `revision` has replaced, oldest first.
+    past_revisions: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), server_default="{}")
     updated_at: Mapped[datetime]
     # An ItineraryDocument, or NULL for a tombstone. JSONB would reject a note that holds U+0000.
     document: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

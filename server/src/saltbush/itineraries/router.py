@@ -43,12 +43,20 @@ async def list_itinerary_revisions(
 
 @router.get("/itineraries/{itinerary_id}")
 async def get_saved_itinerary(
-    itinerary_id: UUID, user: BasicUser, session: DatabaseSession
+    itinerary_id: UUID,
+    user: BasicUser,
+    session: DatabaseSession,
+    base_revision: Annotated[int, Query(alias="baseRevision", ge=0)] = 0,
 ) -> ItineraryRead:
+    """`baseRevision` is the revision that the device holds, or 0 when it holds none."""
     row = await service.get_owned_itinerary(session, user.id, itinerary_id)
     itinerary = ItineraryDocument.model_validate(row.document) if row.document else None
     return ItineraryRead(
-        id=row.id, revision=row.revision, itinerary=itinerary, conflict_of_id=row.conflict_of_id
+        id=row.id,
+        revision=row.revision,
+        itinerary=itinerary,
+        conflict_of_id=row.conflict_of_id,
+        is_base_revision_lost=base_revision not in (0, row.revision, *row.past_revisions),
     )
 
 

@@ -130,3 +130,6 @@ class ItineraryRevision(ApiModel):
 class ItineraryRead(ItineraryRevision):
     itinerary: ItineraryDocument | None = Field(description="Null for a tombstone.")
     conflict_of_id: UUID | None = Field(description="Set on the losing version of a conflict.")
+    is_base_revision_lost: bool = Field(
+        description="True when this version does not descend from the request's baseRevision."
+    )

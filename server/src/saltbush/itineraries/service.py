@@ -1,5 +1,6 @@
 """Last-write-wins storage of itineraries. The losing version of a conflict is kept as a copy."""
 
+import time
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
@@ -23,7 +24,8 @@ from saltbush.live.events import publish_change
 LIVE_TOPIC = "itineraries"
 MAX_ITINERARY_COUNT = 500
 MAX_EXTRA_CONFLICT_COPY_COUNT = 100
-MAX_REMEMBERED_CHANGE_COUNT = 50
+MAX_RECORDED_CHANGE_COUNT = 50
+MAX_PAST_REVISION_COUNT = 5000
 EARLIEST_UPDATED_AT = datetime(2000, 1, 1, tzinfo=UTC)
 
 
@@ -84,7 +86,7 @@ async def receive_change(
     change: ItineraryChange,
     version: Version,
 ) -> ItineraryChangeResult:
-    """Applies `change` unless it is a repeated or overtaken request."""
+    """Applies `change` unless it is a duplicate or out-of-order request."""
     # An empty row at revision 0 gives concurrent first writes something to lock.
     empty_row = insert(Itinerary).values(
         id=itinerary_id, owner_id=owner_id, revision=0, updated_at=EARLIEST_UPDATED_AT
@@ -97,7 +99,7 @@ async def receive_change(
     if change.sequence > received_sequence:
         await apply_change(session, row, change, version)
         sequences = {**row.received_sequences, change_key: change.sequence}
-        row.received_sequences = dict(list(sequences.items())[-MAX_REMEMBERED_CHANGE_COUNT:])
+        row.received_sequences = dict(list(sequences.items())[-MAX_RECORDED_CHANGE_COUNT:])
         await publish_change(session, LIVE_TOPIC, user_id=owner_id)
     is_current = row.change_id == change.change_id and change.sequence >= received_sequence
     return ItineraryChangeResult(revision=row.revision, is_current=is_current)
@@ -119,7 +121,17 @@ async def apply_change(
         row.conflict_of_id = incoming.conflict_of_id
         row.updated_at = max(stored.updated_at, incoming.updated_at)
         row.change_id = change.change_id
-        row.revision += 1
+        advance_revision(row)
+
+
+def get_time_ms() -> int:
+    return time.time_ns() // 1_000_000
+
+
+def advance_revision(row: Itinerary) -> None:
+    """Uses the clock, because a counter would reuse its values after a database restore."""
+    row.past_revisions = [*row.past_revisions, row.revision][-MAX_PAST_REVISION_COUNT:]
+    row.revision = max(row.revision + 1, get_time_ms())
 
 
 def have_same_content(first: Version, second: Version) -> bool:

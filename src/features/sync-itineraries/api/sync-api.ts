@@ -18,6 +18,7 @@ const remoteRecordSchema = z.object({
   revision: z.int(),
   itinerary: itinerarySchema.nullable(),
   conflictOfId: z.string().nullable(),
+  isBaseRevisionLost: z.boolean(),
 });
 
 /** `itinerary` is null for a tombstone. */
@@ -25,7 +26,7 @@ export type RemoteRecord = z.infer<typeof remoteRecordSchema>;
 
 export type SyncApi = {
   listRevisions(): Promise<ItineraryRevision[]>;
-  getRecord(id: string): Promise<RemoteRecord>;
+  getRecord(id: string, baseRevision?: number): Promise<RemoteRecord>;
   putRecord(id: string, change: ItineraryWrite): Promise<ItineraryChangeResult>;
   deleteRecord(id: string, change: DeleteSavedItineraryParams): Promise<ItineraryChangeResult>;
 };
@@ -34,7 +35,8 @@ export type SyncApi = {
 export const syncApi: SyncApi = {
   listRevisions: async () =>
     apiSchemas.listItineraryRevisionsResponse.parse(await listItineraryRevisions()).items,
-  getRecord: async (id) => remoteRecordSchema.parse(await getSavedItinerary(id)),
+  getRecord: async (id, baseRevision) =>
+    remoteRecordSchema.parse(await getSavedItinerary(id, { baseRevision })),
   putRecord: async (id, change) =>
     apiSchemas.putSavedItineraryResponse.parse(await putSavedItinerary(id, change)),
   deleteRecord: async (id, change) =>

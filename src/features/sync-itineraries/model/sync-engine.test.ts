@@ -169,6 +169,22 @@ it('uploads an itinerary again when the server has lost it', async () => {
   expect(listServerTitles()).toEqual(['Original']);
 });
 
+it('keeps an edit that a server restore erased, when another device edits first', async () => {
+  const backup = structuredClone([...server.rows]);
+  renameOn(first, 'Before the restore');
+  await advanceTime(2000);
+  server.rows = new Map(backup);
+  for (const title of ['After', 'After the restore']) {
+    renameOn(second, title);
+    await advanceTime(2000);
+  }
+
+  await reconnectDevice(first);
+  await advanceTime(2000);
+
+  expect(listTitles(first)).toEqual(['After the restore', 'Before the restore']);
+});
+
 it('downloads an itinerary again after its row was quarantined', async () => {
   first.storage.rows.set(RECORD_KEY_PREFIX + id, '{');
 

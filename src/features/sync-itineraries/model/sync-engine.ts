@@ -30,7 +30,7 @@ function guardApi(api: SyncApi, isActive: () => boolean): SyncApi {
   }
   return {
     listRevisions: () => sendIfActive(() => api.listRevisions()),
-    getRecord: (id) => sendIfActive(() => api.getRecord(id)),
+    getRecord: (id, baseRevision) => sendIfActive(() => api.getRecord(id, baseRevision)),
     putRecord: (id, change) => sendIfActive(() => api.putRecord(id, change)),
     deleteRecord: (id, change) => sendIfActive(() => api.deleteRecord(id, change)),
   };

@@ -85,14 +85,14 @@ async function uploadOrReject(context: SyncContext, id: string): Promise<void> {
 }
 
 async function downloadRecord(context: SyncContext, id: string): Promise<void> {
-  const remote = await context.api.getRecord(id).catch((error: unknown) => {
+  const baseRevision = context.store.getRecord(id)?.revision;
+  const remote = await context.api.getRecord(id, baseRevision).catch((error: unknown) => {
     if (toApiError(error).code === 'itinerary_not_found') return null;
     throw error;
   });
-  const local = context.store.getRecord(id);
-  if (local?.pendingChange) return;
+  if (context.store.getRecord(id)?.pendingChange) return;
   // Only a tombstone deletes. A server that was restored from a backup gets the record again.
-  if (remote && remote.revision >= (local?.revision ?? 0)) adoptRemoteRecord(context, id, remote);
+  if (remote && !remote.isBaseRevisionLost) adoptRemoteRecord(context, id, remote);
   else context.store.requeueRecord(id);
 }
 
