@@ -123,3 +123,12 @@ async def test_maps_an_api_error(verifier, play_api, status, expected_error):
 
     with pytest.raises(expected_error):
         await verifier.verify_proof("proof")
+
+
+async def test_does_not_log_the_purchase_token(verifier, play_api, caplog):
+    play_api.status = 503
+
+    with pytest.raises(StoreUnavailableError):
+        await verifier.verify_proof("secret-token")
+
+    assert "secret-token" not in caplog.text

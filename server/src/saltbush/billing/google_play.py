@@ -87,7 +87,8 @@ class GooglePlayVerifier:
             if subscription.needs_acknowledgement:
                 await self._acknowledge_purchase(subscription.line_items[0].product_id, token)
         except (httpx.HTTPError, ValidationError) as error:
-            logger.error("The Google Play Developer API request failed: %r", error)
+            reason = repr(error).replace(token, "REDACTED")
+            logger.error("The Google Play Developer API request failed: %s", reason)
             raise StoreUnavailableError from None
         return purchase
 
