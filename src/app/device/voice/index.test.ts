@@ -16,6 +16,7 @@ jest.mock('expo-speech-recognition', () => ({
       return { remove: () => mockListeners.delete(name) };
     },
     start: jest.fn(),
+    stop: jest.fn(),
     abort: jest.fn(),
     setCategoryIOS: jest.fn(),
     supportsOnDeviceRecognition: () => true,
@@ -85,6 +86,30 @@ it('keeps the words heard before an interruption', async () => {
   emitEvent('end');
 
   expect(await result).toBe('three days');
+});
+
+it('returns the text when the audio category cannot be restored', async () => {
+  recognition.setCategoryIOS.mockImplementationOnce(() => {
+    throw new Error('insufficient priority');
+  });
+  const { result } = speechRecogniser.startRecognition(options);
+
+  emitResult('three days', true);
+  emitEvent('end');
+
+  expect(await result).toBe('three days');
+});
+
+it.each([
+  ['stop', 'stop'],
+  ['cancel', 'abort'],
+])('defers %s until the recogniser has started', (method, nativeMethod) => {
+  speechRecogniser.startRecognition(options)[method]();
+  expect(recognition[nativeMethod]).not.toHaveBeenCalled();
+
+  emitEvent('start');
+
+  expect(recognition[nativeMethod]).toHaveBeenCalledTimes(1);
 });
 
 it.each(['language-not-supported', 'service-not-allowed'])(

@@ -24,16 +24,35 @@ function isSupported(): boolean {
   return !isOldAndroid && recognition.supportsOnDeviceRecognition();
 }
 
+/** The recording category would play spoken replies at a low volume. */
+function restorePlaybackCategory(): void {
+  try {
+    recognition.setCategoryIOS({
+      category: 'playback',
+      categoryOptions: ['mixWithOthers'],
+      mode: 'default',
+    });
+  } catch {
+    // AVAudioSession can refuse, and an error in an event listener would terminate the app.
+  }
+}
+
 function startRecognition({ expectedPhrases, onLevel, onPartialText }: CaptureOptions): Capture {
   // iOS 18 emits several final results, and Android can omit the last one after stop().
   const finalTexts: string[] = [];
   let interimText = '';
   let errorCode: ExpoSpeechRecognitionErrorCode | null = null;
   let isCancelled = false;
+  let hasStarted = false;
+  let endOnStart: (() => void) | undefined;
   const joinTexts = (): string => [...finalTexts, interimText].filter(Boolean).join(' ');
 
   const result = new Promise<string>((resolve, reject) => {
     const subscriptions = [
+      recognition.addListener('start', () => {
+        hasStarted = true;
+        endOnStart?.();
+      }),
       recognition.addListener('result', ({ isFinal, results }) => {
         const text = results[0]?.transcript.trim() || interimText;
         if (isFinal) finalTexts.push(text);
@@ -53,14 +72,7 @@ function startRecognition({ expectedPhrases, onLevel, onPartialText }: CaptureOp
 
     function settleResult(): void {
       subscriptions.forEach((subscription) => subscription.remove());
-      // The recording category would play spoken replies quietly.
-      if (Platform.OS === 'ios') {
-        recognition.setCategoryIOS({
-          category: 'playback',
-          categoryOptions: ['mixWithOthers'],
-          mode: 'default',
-        });
-      }
+      if (Platform.OS === 'ios') restorePlaybackCategory();
       const message = `Speech recognition for locale=${LOCALE} failed with error=${errorCode}`;
       if (isCancelled) resolve('');
       else if (!errorCode || joinTexts() || SILENCE_CODES.includes(errorCode)) resolve(joinTexts());
@@ -69,6 +81,12 @@ function startRecognition({ expectedPhrases, onLevel, onPartialText }: CaptureOp
       else reject(new Error(message));
     }
   });
+
+  /** iOS starts asynchronously, and an earlier stop or abort would leave the microphone on. */
+  function endOnceStarted(endRecognition: () => void): void {
+    if (hasStarted) endRecognition();
+    else endOnStart = endRecognition;
+  }
 
   recognition.start({
     lang: LOCALE,
@@ -80,10 +98,10 @@ function startRecognition({ expectedPhrases, onLevel, onPartialText }: CaptureOp
   });
   return {
     result,
-    stop: () => recognition.stop(),
+    stop: () => endOnceStarted(() => recognition.stop()),
     cancel: () => {
       isCancelled = true;
-      recognition.abort();
+      endOnceStarted(() => recognition.abort());
     },
   };
 }
