@@ -40,6 +40,12 @@ it('calls only the listeners of the announced topic', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+it.each(['ping', '{"kind":"ping"}'])('ignores the unknown message %s', (data) => {
+  FakeWebSocket.instances[0].onmessage({ data });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('subscribes again after the connection drops', () => {
   FakeWebSocket.instances[0].close();
 

@@ -6,6 +6,15 @@ import { RetryTimer } from '../retry';
 
 const messageSchema = z.object({ topic: z.string() });
 
+/** Returns null for an unknown message. An error in a socket handler would terminate the app. */
+function parseTopic(text: string): string | null {
+  try {
+    return messageSchema.parse(JSON.parse(text)).topic;
+  } catch {
+    return null;
+  }
+}
+
 type Subscription = { topic: string; listener: () => void };
 
 /** One WebSocket, open while there are subscriptions and the app is online and in the foreground. */
@@ -61,10 +70,10 @@ export class LiveConnection {
   }
 
   private handleMessage(text: string): void {
-    const message = messageSchema.parse(JSON.parse(text));
+    const changedTopic = parseTopic(text);
     this.retryTimer.reset();
     for (const { topic, listener } of this.subscriptions) {
-      if (topic === message.topic) listener();
+      if (topic === changedTopic) listener();
     }
   }
 }
