@@ -10,6 +10,7 @@ const OFFERS: Offer[] = [
   { tier: 'basic', displayPrice: '$4.99', period: 'month', trialDayCount: 3 },
   { tier: 'premium', displayPrice: '$9.99', period: 'month', trialDayCount: 3 },
 ];
+const OFFERS_WITHOUT_TRIAL = OFFERS.map((offer) => ({ ...offer, trialDayCount: 0 }));
 
 const props: ComponentProps<typeof PaywallScreen> = {
   reason: 'unlimitedDays',
@@ -27,11 +28,15 @@ const props: ComponentProps<typeof PaywallScreen> = {
 export const states: GalleryStates = {
   trial: () => <PaywallScreen {...props} />,
   upgrade: () => (
+    <PaywallScreen {...props} reason="guide" currentTier="basic" offers={OFFERS_WITHOUT_TRIAL} />
+  ),
+  'current-plan': () => (
     <PaywallScreen
       {...props}
-      reason="guide"
-      currentTier="basic"
-      offers={OFFERS.map((offer) => ({ ...offer, trialDayCount: 0 }))}
+      reason={undefined}
+      currentTier="premium"
+      offers={OFFERS_WITHOUT_TRIAL}
+      notice={PURCHASE_NOTICES.deferred}
     />
   ),
   loading: () => <PaywallScreen {...props} offers="loading" />,
@@ -41,5 +46,8 @@ export const states: GalleryStates = {
   'purchase-pending': () => <PaywallScreen {...props} notice={PURCHASE_NOTICES.pending} />,
   'purchase-unconfirmed': () => <PaywallScreen {...props} notice={PURCHASE_NOTICES.unconfirmed} />,
   'purchase-cancelled': () => <PaywallScreen {...props} notice={PURCHASE_NOTICES.cancelled} />,
+  'nothing-to-restore': () => (
+    <PaywallScreen {...props} notice={PURCHASE_NOTICES.nothingToRestore} />
+  ),
   'purchase-failed': () => <PaywallScreen {...props} notice={buildFailureNotice(new Error())} />,
 };

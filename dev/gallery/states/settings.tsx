@@ -1,12 +1,14 @@
-import type { ComponentProps } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 
 import { OfflineMapSettings } from '@/features/download-offline-map';
 import { DeleteAccountScreen } from '@/pages/delete-account/ui/DeleteAccountScreen';
 import { DataCreditsPage, PrivacyPage, TermsPage } from '@/pages/legal';
+import { confirmSignOut } from '@/pages/settings/model/confirm-sign-out';
 import { DisplayNameSheet } from '@/pages/settings/ui/DisplayNameSheet';
 import { SettingsScreen } from '@/pages/settings/ui/SettingsScreen';
 import type { Entitlement, UserRead } from '@/shared/api';
 import { usePreferences } from '@/shared/preferences';
+import { useDialogStore } from '@/shared/ui/overlays/dialog';
 
 import { ignoreEvent, OFFLINE_ERROR, type GalleryStates } from '../gallery-state';
 
@@ -54,6 +56,14 @@ const deletionProps: ComponentProps<typeof DeleteAccountScreen> = {
   onBack: ignoreEvent,
 };
 
+function OfflineSignOut(): ReactNode {
+  useEffect(() => {
+    void confirmSignOut(2, true);
+    return () => useDialogStore.setState({ dialogs: [] });
+  }, []);
+  return <SettingsScreen {...props} />;
+}
+
 export const states: GalleryStates = {
   trial: () => <SettingsScreen {...props} />,
   anonymous: () => <SettingsScreen {...anonymousProps} />,
@@ -61,6 +71,7 @@ export const states: GalleryStates = {
   lapsed: () => <SettingsScreen {...props} tier="free" entitlement={{ ...TRIAL, tier: 'free' }} />,
   offline: () => <SettingsScreen {...props} tier="free" />,
   'long-names': () => <SettingsScreen {...props} user={LONG_NAMED_USER} />,
+  'sign-out-offline': OfflineSignOut,
   'display-name': () => (
     <DisplayNameSheet
       isOpen
@@ -70,6 +81,9 @@ export const states: GalleryStates = {
     />
   ),
   'delete-account': () => <DeleteAccountScreen {...deletionProps} />,
+  'delete-account-loading': () => (
+    <DeleteAccountScreen {...deletionProps} hasSubscription={false} isDeleting />
+  ),
   'delete-account-offline': () => (
     <DeleteAccountScreen {...deletionProps} errorMessage={OFFLINE_ERROR.message} />
   ),
