@@ -60,13 +60,7 @@ export function DeleteAccountScreen({
           />
         </ListGroup>
       </ScrollView>
-      <ActionBar
-        caption={
-          errorMessage !== null && (
-            <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />
-          )
-        }
-      >
+      <ActionBar caption={errorMessage !== null && <Notice tone="error" message={errorMessage} />}>
         <Button label="Keep it" variant="outline" onPress={onBack} />
         <Button
           label="Delete my account"

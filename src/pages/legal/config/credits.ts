@@ -4,7 +4,7 @@ export const CREDITS: Record<string, Credit[]> = {
   Data: [
     {
       name: 'OpenStreetMap',
-      description: 'Roads, tracks, places and maps. © OpenStreetMap contributors, ODbL.',
+      description: 'Roads, tracks, places and maps. ©\u00a0OpenStreetMap contributors, ODbL.',
       url: 'https://www.openstreetmap.org/copyright',
     },
     {
@@ -20,7 +20,7 @@ export const CREDITS: Record<string, Credit[]> = {
     {
       name: 'Gazetteer of Australia',
       description:
-        'The positions of some waterfalls and gorges. © Commonwealth of Australia (Geoscience Australia) 2013, CC\u00a0BY\u00a03.0\u00a0AU.',
+        'The positions of some waterfalls and gorges. ©\u00a0Commonwealth of Australia (Geoscience Australia) 2013, CC\u00a0BY\u00a03.0\u00a0AU.',
       url: 'https://www.ga.gov.au/',
     },
     {

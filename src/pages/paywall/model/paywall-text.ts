@@ -6,7 +6,7 @@ import type { Offer } from '@/shared/device';
 import { formatCount } from '@/shared/lib';
 
 const REASON_MESSAGES: Record<PaywallReason, string> = {
-  unlimitedDays: `Free trips stop at ${FREE_DAY_LIMIT} days. Pick a plan to keep going.`,
+  unlimitedDays: `Free trips stop at ${FREE_DAY_LIMIT} days. Pick a plan for more.`,
   saveItineraries: 'Pick a plan to save every trip and back it up.',
   export: 'Pick a plan to take your trip as a PDF or photo.',
   reviews: 'Pick a plan to rate and review places.',
@@ -41,5 +41,5 @@ export function formatRenewalTerms(offer: Offer): string {
   const price = `${offer.displayPrice} a ${offer.period}`;
   const trialEndDate = dayjs().add(offer.trialDayCount, 'day').format('ddd D MMM');
   const charge = offer.trialDayCount > 0 ? `Free until ${trialEndDate}, then ${price}` : price;
-  return `${charge}.\nRenews automatically. Cancel any time in Settings.`;
+  return `${charge}.\nRenews automatically. Cancel any time.`;
 }

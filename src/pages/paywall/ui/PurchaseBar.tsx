@@ -9,9 +9,6 @@ import { Button, Notice, Text, Touchable } from '@/shared/ui';
 import { formatPurchaseLabel, formatRenewalTerms } from '../model/paywall-text';
 import type { PurchaseNotice } from '../model/purchase-notices';
 
-// The bar does not scroll, so its text must leave room for the content above it.
-const MAX_FONT_SCALE = 1.3;
-
 export type PurchaseBarProps = {
   currentTier: Tier;
   notice: PurchaseNotice | null;
@@ -49,12 +46,7 @@ export function PurchaseBar({
             isDisabled={offer.tier === currentTier}
             onPress={() => onPurchase(offer.tier)}
           />
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="text-center"
-          >
+          <Text variant="caption" color="textSecondary" className="text-center">
             {formatRenewalTerms(offer)}
           </Text>
         </View>
@@ -65,7 +57,7 @@ export function PurchaseBar({
           disabled={isBusy}
           onPress={() => onRestore()}
         >
-          <Text variant="label" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="label" weight="semibold">
             Restore purchases
           </Text>
         </Touchable>
@@ -76,7 +68,7 @@ export function PurchaseBar({
             className="min-h-11 justify-center px-3"
             onPress={() => onDocumentPress(routeName)}
           >
-            <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="label" color="textSecondary">
               {routeName}
             </Text>
           </Touchable>

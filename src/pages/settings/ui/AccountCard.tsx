@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { UserRead } from '@/shared/api';
-import { Button, Card, CoverArt, IconButton, Text } from '@/shared/ui';
+import { Button, Card, CoverArt, IconButton, Text, useHasLargeText } from '@/shared/ui';
 
 function Avatar(): ReactNode {
+  // Large text needs the width for the name.
+  if (useHasLargeText()) return null;
   return (
     <CoverArt
       landscape="red-centre"

@@ -59,8 +59,12 @@ export function SettingsScreen(props: SettingsScreenProps): ReactNode {
         <ListGroup title="Subscription">
           <ListRow
             icon="star-four-points-outline"
-            title={`${TIER_LABELS[tier]} plan`}
-            subtitle={describeSubscription(tier, entitlement)}
+            title={isSessionExpired ? 'Your plan' : `${TIER_LABELS[tier]} plan`}
+            subtitle={
+              isSessionExpired
+                ? 'Sign in again to use it.'
+                : describeSubscription(tier, entitlement)
+            }
           />
           <ListRow icon="format-list-checks" title="See plans" onPress={props.onShowPlans} />
           {Boolean(entitlement?.expiresAt) && (

@@ -1,14 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDistance, KM_PER_MILE, type Units } from '@/shared/lib';
 import type { Vehicle } from '@/shared/preferences';
-import { ListGroup, ListRow, Stepper, Text } from '@/shared/ui';
+import { ListGroup, ListRow, Stepper, Text, useHasLargeText, type IconName } from '@/shared/ui';
 
 const RANGE_SCALES = {
   metric: { kmPerUnit: 1, min: 100, max: 3000, step: 50 },
   imperial: { kmPerUnit: KM_PER_MILE, min: 75, max: 1850, step: 25 },
 };
+
+type StepperRowProps = ComponentProps<typeof Stepper> & { icon: IconName; title: string };
+
+function StepperRow({ icon, title, ...stepperProps }: StepperRowProps): ReactNode {
+  const stepper = <Stepper {...stepperProps} />;
+  return useHasLargeText() ? (
+    <ListRow icon={icon} title={title} badge={stepper} />
+  ) : (
+    <ListRow icon={icon} title={title} trailing={stepper} />
+  );
+}
 
 type VehicleGroupProps = { vehicle: Vehicle; units: Units; onChange: (vehicle: Vehicle) => void };
 
@@ -24,33 +35,25 @@ export function VehicleGroup({ vehicle, units, onChange }: VehicleGroupProps): R
   return (
     <View className="gap-2">
       <ListGroup title="Vehicle">
-        <ListRow
+        <StepperRow
+          {...rangeScale}
           icon="gas-station-outline"
           title="Fuel range"
-          trailing={
-            <Stepper
-              {...rangeScale}
-              label="fuel range"
-              value={Math.round(vehicle.fuelRangeKm / kmPerUnit)}
-              formatValue={(range) => formatDistance(range * kmPerUnit, units)}
-              onChange={changeRange}
-            />
-          }
+          label="fuel range"
+          value={Math.round(vehicle.fuelRangeKm / kmPerUnit)}
+          formatValue={(range) => formatDistance(range * kmPerUnit, units)}
+          onChange={changeRange}
         />
-        <ListRow
+        <StepperRow
           icon="gauge-low"
           title="Reserve"
-          trailing={
-            <Stepper
-              label="fuel reserve"
-              value={vehicle.fuelReservePercent}
-              min={0}
-              max={50}
-              step={5}
-              formatValue={(percent) => `${percent}%`}
-              onChange={(fuelReservePercent) => onChange({ ...vehicle, fuelReservePercent })}
-            />
-          }
+          label="fuel reserve"
+          value={vehicle.fuelReservePercent}
+          min={0}
+          max={50}
+          step={5}
+          formatValue={(percent) => `${percent}%`}
+          onChange={(fuelReservePercent) => onChange({ ...vehicle, fuelReservePercent })}
         />
       </ListGroup>
       <Text variant="caption" color="textSecondary" className="px-1">
