@@ -18,6 +18,14 @@ const TABS = [
 
 export function NavigationTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const currentRouteName = state.routes[state.index]?.name;
+
+  function pressTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(routeName);
+  }
+
   // The guide's composer occupies the bottom edge, and its header has a back button.
   if (currentRouteName === 'Guide') return null;
   return (
@@ -25,7 +33,7 @@ export function NavigationTabBar({ state, navigation }: BottomTabBarProps): Reac
       tabs={TABS.map((tab) => ({
         ...tab,
         isSelected: tab.routeName === currentRouteName,
-        onPress: () => navigation.navigate(tab.routeName),
+        onPress: () => pressTab(tab.routeName),
       }))}
     />
   );
