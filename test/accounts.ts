@@ -19,6 +19,7 @@ export function buildEntitlement(tier: Tier, fields: Partial<Entitlement> = {}):
 
 export function createTokenStorage(token: string | null = null): TokenStorage {
   let storedToken = token;
+  let revocationQueue: string[] = [];
   return {
     readToken: async () => storedToken,
     writeToken: async (newToken) => {
@@ -26,6 +27,10 @@ export function createTokenStorage(token: string | null = null): TokenStorage {
     },
     deleteToken: async () => {
       storedToken = null;
+    },
+    readRevocationQueue: async () => revocationQueue,
+    writeRevocationQueue: async (tokens) => {
+      revocationQueue = tokens;
     },
   };
 }

@@ -16,7 +16,6 @@ jest.mock('@/shared/storage', () => {
   const storage = jest.requireActual('@/shared/storage');
   return { ...storage, createPersistedStore: jest.fn(storage.createPersistedStore) };
 });
-jest.mock('expo-linking', () => ({ createURL: () => 'saltbush:///' }));
 
 const { calls, results } = createPersistedStore.mock;
 const storesByKey = Object.fromEntries(

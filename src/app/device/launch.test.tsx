@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { itineraryStore } from '@/entities/itinerary';
-import { completeOnboarding } from '@/entities/session';
+import { completeOnboarding, startSession } from '@/entities/session';
 import { parseAppConfig } from '@/shared/config';
+import { buildUser } from '@test/accounts';
 import { resetPersistedStores } from '@test/persisted-stores';
 import { buildItinerary, resetItineraries } from '@test/itineraries';
 
@@ -17,7 +19,6 @@ jest.mock('../../../modules/store-billing', () => ({
   getStoreBillingModule: () => ({ addListener: () => ({ remove: jest.fn() }) }),
 }));
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
-jest.mock('expo-linking', () => ({ createURL: () => 'saltbush:///' }));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
@@ -70,8 +71,14 @@ it('hides the splash screen', async () => {
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
-it('opens the editor from a deep link', async () => {
-  await launchApp(`saltbush://trips/${itinerary.id}`);
+it('opens the editor from a deep link that the system reports after 400 ms', async () => {
+  const url = `saltbush://trips/${itinerary.id}`;
+  Linking.getInitialURL.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 400, url)),
+  );
+
+  await launchApp();
+  await advanceTimers();
 
   expect(screen.getByLabelText('Days and stops')).toBeOnTheScreen();
 });
@@ -85,6 +92,27 @@ it('loads the itineraries on a retry after a storage failure', async () => {
   await advanceTimers();
 
   expect(screen.getByText(itinerary.title)).toBeOnTheScreen();
+});
+
+it('stays signed in when the session row is unreadable until a retry', async () => {
+  await startSession(createDevice(config).tokenStorage, { token: 'token', user: buildUser() });
+  const readRow = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockRejectedValue(new Error('database is locked'));
+  await launchApp('saltbush://settings');
+  AsyncStorage.getItem.mockImplementation(readRow);
+
+  fireEvent.press(screen.getByText('Try again'));
+  await advanceTimers();
+
+  expect(screen.getByText(buildUser().email)).toBeOnTheScreen();
+});
+
+it('shows the system’s Sign in with Apple button on iOS only', async () => {
+  await launchApp();
+
+  const buttons = screen.UNSAFE_queryAllByType(AppleAuthenticationButton);
+
+  expect(buttons).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
 
 describe('an open sheet', () => {

@@ -13,10 +13,12 @@ import { ErrorBoundary } from '../failure/ErrorBoundary';
 import { Navigation } from '../navigation/Navigation';
 import { AccountProvider } from '../providers/AccountProvider';
 import { ItineraryProvider } from '../providers/ItineraryProvider';
+import { StorageProvider } from '../providers/StorageProvider';
 import { SyncProvider } from '../providers/SyncProvider';
 import { UiProvider } from '../providers/UiProvider';
+import { useLoadStatus } from '../providers/use-load-status';
+import { loadFonts } from '../styles/load-fonts';
 import { useDeviceStateListeners } from './use-device-state-listeners';
-import { useIsAppLoaded } from './use-is-app-loaded';
 
 type AppProps = PropsWithChildren<{ config: AppConfig; device: Device }>;
 
@@ -25,28 +27,31 @@ export function App({ config, device, children = <Navigation /> }: AppProps): Re
   const [queryClient] = useState(createQueryClient);
   useLayoutEffect(() => setApiUrl(config.apiUrl), [config.apiUrl]);
   useDeviceStateListeners();
-  const isLoaded = useIsAppLoaded();
+  const fonts = useLoadStatus(loadFonts);
 
-  if (!isLoaded) return null;
+  // A font that fails to load must not block access to the stored itineraries.
+  if (fonts.status === 'loading') return null;
   return (
     <AppConfigContext value={config}>
       <DeviceContext value={device}>
         <QueryClientProvider client={queryClient}>
           <UiProvider>
-            <AccountProvider>
-              <ItineraryProvider>
-                <SyncProvider>
-                  <DetailedArchiveProvider>
-                    {/* Sheets render in a portal, outside the error boundary of their screen. */}
-                    <ErrorBoundary>
-                      <OverlayHost>
-                        <ModalBackground>{children}</ModalBackground>
-                      </OverlayHost>
-                    </ErrorBoundary>
-                  </DetailedArchiveProvider>
-                </SyncProvider>
-              </ItineraryProvider>
-            </AccountProvider>
+            <StorageProvider>
+              <AccountProvider>
+                <ItineraryProvider>
+                  <SyncProvider>
+                    <DetailedArchiveProvider>
+                      {/* Sheets render in a portal, outside the error boundary of their screen. */}
+                      <ErrorBoundary>
+                        <OverlayHost>
+                          <ModalBackground>{children}</ModalBackground>
+                        </OverlayHost>
+                      </ErrorBoundary>
+                    </DetailedArchiveProvider>
+                  </SyncProvider>
+                </ItineraryProvider>
+              </AccountProvider>
+            </StorageProvider>
           </UiProvider>
         </QueryClientProvider>
       </DeviceContext>

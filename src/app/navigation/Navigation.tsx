@@ -1,5 +1,5 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { getInitialURL } from 'expo-linking';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
@@ -15,7 +15,9 @@ const StaticNavigation = createStaticNavigation(RootStack);
 // initialRouteName puts the tabs under a deep-linked screen, so that Back has a destination.
 const linking = {
   enabled: true,
-  prefixes: [createURL('/', { scheme: 'saltbush' }), 'saltbush://'],
+  prefixes: ['saltbush://'],
+  // The default has a timeout of 150 ms, after which a slow cold start ignores its link.
+  getInitialURL,
   config: { initialRouteName: 'Tabs' },
 };
 

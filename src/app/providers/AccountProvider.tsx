@@ -2,7 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { startEntitlementChecks, useTier } from '@/entities/entitlement';
-import { getSession, restoreSession, updateSessionUser, useSession } from '@/entities/session';
+import {
+  getSession,
+  restoreSession,
+  startTokenRevocation,
+  updateSessionUser,
+  useSession,
+} from '@/entities/session';
 import { subscribeToApiErrors, useGetAccount } from '@/shared/api';
 import { useDevice } from '@/shared/device';
 import { navigationRef } from '@/shared/navigation';
@@ -50,6 +56,7 @@ function RestoredSession({ children }: PropsWithChildren): ReactNode {
     [device],
   );
   useEffect(() => startEntitlementChecks(device), [device]);
+  useEffect(() => startTokenRevocation(device.tokenStorage), [device]);
   useEffect(() => runWhenNavigationReady(openOnboardingOnFirstLaunch), []);
   useAccountRefresh();
   useViewerQueryReset();

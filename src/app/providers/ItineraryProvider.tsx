@@ -1,7 +1,7 @@
 import {
+  useCallback,
   useEffect,
   useLayoutEffect,
-  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -19,6 +19,7 @@ import { useDevice } from '@/shared/device';
 import { showToast } from '@/shared/ui';
 
 import { FailureScreen } from '../failure/FailureScreen';
+import { useLoadStatus } from './use-load-status';
 
 const WRITE_RETRY_INTERVAL_MS = 10_000;
 
@@ -37,22 +38,15 @@ export function ItineraryProvider({ children }: PropsWithChildren): ReactNode {
   const { legFiles } = useDevice();
   const { ownerId } = useSession();
   const canSave = useHasCapability('saveItineraries');
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const { status, retryLoad } = useLoadStatus(
+    useCallback(() => loadItineraries(legFiles), [legFiles]),
+  );
 
-  useEffect(() => {
-    if (status !== 'loading') return;
-    loadItineraries(legFiles).then(
-      () => setStatus('loaded'),
-      () => setStatus('failed'),
-    );
-  }, [legFiles, status]);
   useLayoutEffect(() => itineraryStore.setAccount(ownerId, canSave), [ownerId, canSave, status]);
   useEffect(() => (status === 'loaded' ? startRouting() : undefined), [status]);
   useEffect(() => subscribeToAccountDeletion(clearAccountItineraries), []);
   useFailedWriteRecovery();
 
-  if (status === 'failed') {
-    return <FailureScreen cause="storage" onRetry={() => setStatus('loading')} />;
-  }
+  if (status === 'failed') return <FailureScreen cause="storage" onRetry={retryLoad} />;
   return status === 'loaded' && children;
 }

@@ -7,5 +7,6 @@ export {
   startSession,
   updateSessionUser,
 } from './model/session-lifecycle';
-export { getSession, useSession } from './model/session-store';
+export { getSession, subscribeToSession, useSession } from './model/session-store';
 export { actionAfterSignIn, resumeAfterSignIn, useSignInGuard } from './model/sign-in-guard';
+export { startTokenRevocation } from './model/token-revocation';

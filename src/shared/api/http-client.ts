@@ -36,9 +36,11 @@ export function subscribeToApiErrors(listener: ApiErrorListener): () => void {
   return () => errorListeners.delete(listener);
 }
 
-export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+async function sendRequestWithToken<Body>(
+  config: AxiosRequestConfig,
+  requestToken: string | null,
+): Promise<Body> {
   if (!onlineManager.isOnline()) throw createOfflineError();
-  const requestToken = sessionToken;
   const headers = {
     ...config.headers,
     ...(requestToken && { Authorization: `Bearer ${requestToken}` }),
@@ -55,6 +57,15 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
     }
     throw apiError;
   }
+}
+
+export function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  return sendRequestWithToken(config, sessionToken);
+}
+
+/** Like the generated `deleteSession`, for a token other than the current one. */
+export function deleteSessionOfToken(token: string): Promise<void> {
+  return sendRequestWithToken({ method: 'DELETE', url: '/me/session' }, token);
 }
 
 /** Read by orval as the error type of every generated hook. */

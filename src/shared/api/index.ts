@@ -3,6 +3,7 @@ export * from './generated/client';
 export * as apiSchemas from './generated/validators';
 export {
   buildApiUrl,
+  deleteSessionOfToken,
   getSessionToken,
   setApiUrl,
   setSessionToken,

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { AppleSignIn, Entitlement, GoogleSignIn, Tier } from '../api';
 
 export type PaidTier = Exclude<Tier, 'free'>;
@@ -27,10 +29,15 @@ export type TokenStorage = {
   readToken: () => Promise<string | null>;
   writeToken: (token: string) => Promise<void>;
   deleteToken: () => Promise<void>;
+  /** The tokens of ended sessions that the server has yet to revoke. */
+  readRevocationQueue: () => Promise<string[]>;
+  writeRevocationQueue: (tokens: string[]) => Promise<void>;
 };
 
-/** Each function resolves to null when the user cancels. */
+/** Each request resolves to null when the user cancels. */
 export type IdentityProviders = {
+  /** Apple's guidelines allow only its own titles and logo artwork. */
+  AppleSignInButton: ComponentType<{ onPress: () => void }>;
   /** Null on Android, which has no Sign in with Apple. */
   requestAppleIdentity: ((nonce: string) => Promise<AppleSignIn | null>) | null;
   requestGoogleIdentity: (nonce: string) => Promise<GoogleSignIn | null>;

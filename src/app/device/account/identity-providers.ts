@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import type { AppleSignIn, GoogleSignIn } from '@/shared/api';
 import type { IdentityProviders } from '@/shared/device';
 
+import { AppleSignInButton } from './AppleSignInButton';
+
 const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
@@ -56,6 +58,7 @@ async function requestGoogleIdentity(
 
 export function createIdentityProviders(googleClientId: string): IdentityProviders {
   return {
+    AppleSignInButton,
     requestAppleIdentity: Platform.OS === 'ios' ? requestAppleIdentity : null,
     requestGoogleIdentity: (nonce) => requestGoogleIdentity(googleClientId, nonce),
   };

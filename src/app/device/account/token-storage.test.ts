@@ -2,20 +2,24 @@ import * as SecureStore from 'expo-secure-store';
 
 import { tokenStorage } from './token-storage';
 
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
-    deleteItemAsync: async (key) => void items.delete(key),
-  };
-});
-
 beforeEach(() => tokenStorage.writeToken('token'));
 
 it('reads the written token', async () => {
   expect(await tokenStorage.readToken()).toBe('token');
+});
+
+it('reads the token under the key of release 1.0.0', async () => {
+  await SecureStore.setItemAsync('session-token', 'released-token');
+
+  expect(await tokenStorage.readToken()).toBe('released-token');
+});
+
+it('keeps the revocation queue after the token is deleted', async () => {
+  await tokenStorage.writeRevocationQueue(['token']);
+
+  await tokenStorage.deleteToken();
+
+  expect(await tokenStorage.readRevocationQueue()).toEqual(['token']);
 });
 
 it('reads null after the token is deleted', async () => {

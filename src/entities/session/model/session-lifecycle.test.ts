@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { buildUser, createTokenStorage } from '@test/accounts';
 import { API_URL, setUpApiServer } from '@test/api-server';
 import { waitFor } from '@testing-library/react-native';
@@ -8,13 +9,15 @@ import { resetPersistedStores } from '@test/persisted-stores';
 
 import { restoreSession, signOut, startSession, updateSessionUser } from './session-lifecycle';
 import { getSession } from './session-store';
+import { startTokenRevocation } from './token-revocation';
 
 const server = setUpApiServer();
 const user = buildUser();
-const tokenStorage = createTokenStorage();
+let tokenStorage;
 
 beforeEach(async () => {
-  server.use(http.delete(`${API_URL}/me/session`, () => HttpResponse.error()));
+  onlineManager.setOnline(false);
+  tokenStorage = createTokenStorage();
   await startSession(tokenStorage, { token: 'stored-token', user });
 });
 
@@ -48,18 +51,52 @@ it('deletes a token that outlived an uninstall', async () => {
   expect(await tokenStorage.readToken()).toBeNull();
 });
 
-it('revokes the token on sign-out', async () => {
-  const headers = [];
-  server.use(
-    http.delete(`${API_URL}/me/session`, ({ request }) => {
-      headers.push(request.headers.get('Authorization'));
-      return new HttpResponse(null, { status: 204 });
-    }),
-  );
+describe('revocation', () => {
+  const waitForEmptyQueue = () =>
+    waitFor(async () => expect(await tokenStorage.readRevocationQueue()).toEqual([]), {
+      timeout: 10_000,
+    });
 
-  await signOut(tokenStorage);
+  function recordRevocations(status = 204) {
+    const headers = [];
+    server.use(
+      http.delete(`${API_URL}/me/session`, ({ request }) => {
+        headers.push(request.headers.get('Authorization'));
+        return new HttpResponse(null, { status });
+      }),
+    );
+    return headers;
+  }
 
-  await waitFor(() => expect(headers).toEqual(['Bearer stored-token']), { timeout: 10_000 });
+  it('revokes the token on sign-out', async () => {
+    const headers = recordRevocations();
+    onlineManager.setOnline(true);
+
+    await signOut(tokenStorage);
+    await waitForEmptyQueue();
+
+    expect(headers).toEqual(['Bearer stored-token']);
+  });
+
+  it.each([204, 401])('dequeues an offline sign-out after a %d on reconnection', async (status) => {
+    const headers = recordRevocations(status);
+    const stopRevocation = startTokenRevocation(tokenStorage);
+    await signOut(tokenStorage);
+    await startSession(tokenStorage, { token: 'next-token', user });
+
+    onlineManager.setOnline(true);
+    await waitForEmptyQueue().finally(stopRevocation);
+
+    expect(headers).toEqual(['Bearer stored-token']);
+  });
+
+  it('queues a token that outlived an uninstall', async () => {
+    await resetPersistedStores();
+
+    await restoreSession(tokenStorage);
+
+    expect(await tokenStorage.readRevocationQueue()).toEqual(['stored-token']);
+  });
 });
 
 it('signs out while the server is unreachable', async () => {

@@ -1,7 +1,8 @@
-import { deleteSession, setSessionToken, type SessionRead, type UserRead } from '@/shared/api';
+import { getSessionToken, setSessionToken, type SessionRead, type UserRead } from '@/shared/api';
 import type { TokenStorage } from '@/shared/device';
 
 import { getSession, useSessionStore } from './session-store';
+import { queueRevocation } from './token-revocation';
 
 /** Loads the stored token. It needs no network, so a relaunch while offline stays signed in. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
@@ -9,8 +10,9 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
   // A keystore error may be transient, and an offline user could not sign in again.
   if (token === undefined) return;
   // A token outlives an uninstall on iOS, and is missing from a restored backup on Android.
-  if (token && getSession().user) setSessionToken(token);
-  else await expireSession(tokenStorage);
+  if (token && getSession().user) return setSessionToken(token);
+  if (token) await queueRevocation(tokenStorage, token);
+  await expireSession(tokenStorage);
 }
 
 export async function startSession(
@@ -30,11 +32,12 @@ export async function expireSession(tokenStorage: TokenStorage): Promise<void> {
   await tokenStorage.deleteToken().catch(() => undefined);
 }
 
-/** Signs out on this device at once, and revokes the token if the server is reachable. */
+/** Signs out on this device at once, and revokes the token when the server is reachable. */
 export async function signOut(tokenStorage: TokenStorage): Promise<void> {
-  if (getSession().user) deleteSession().catch(() => undefined);
+  const token = getSessionToken();
   setSessionToken(null);
   useSessionStore.setState({ user: null, ownerId: null });
+  if (token) await queueRevocation(tokenStorage, token);
   await expireSession(tokenStorage);
 }
 

@@ -24,6 +24,8 @@ export const useSessionStore = createPersistedStore<Session>({
   version: 1,
   schema: sessionSchema,
   initialState: { user: null, ownerId: null, hasSeenOnboarding: false },
+  // With the initial state, the app would hide the account's itineraries and revoke its token.
+  isRequired: true,
 });
 
 export function useSession(): Session {

@@ -11,8 +11,9 @@ import {
   useBottomInset,
 } from '@/shared/ui';
 
-import { PROVIDER_LABELS, type SignInOptions } from '../model/sign-in-options';
+import type { SignInOptions } from '../model/sign-in-options';
 import { BrandHero } from './BrandHero';
+import { ProviderButton } from './ProviderButton';
 
 const TEXTS = {
   onboarding: {
@@ -54,7 +55,7 @@ export function SignInScreen({
   onDocumentPress,
   onDismiss,
 }: SignInScreenProps): ReactNode {
-  const paddingBottom = useBottomInset(16);
+  const paddingBottom = useBottomInset();
   const { title, message, dismissLabel } = TEXTS[reason];
 
   return (
@@ -63,13 +64,13 @@ export function SignInScreen({
       <ScrollView bounces={false} contentContainerClassName="grow">
         <BrandHero />
         <View
-          className="-mt-6 gap-2.5 rounded-t-sheet bg-background px-6 pt-6"
+          className="-mt-11 gap-2.5 rounded-t-sheet bg-background px-6 pt-5"
           style={{
             paddingBottom,
             pointerEvents: pendingProvider ? 'none' : 'auto',
           }}
         >
-          <View className="gap-1.5 pb-2.5">
+          <View className="gap-1 pb-1">
             <Text role="heading" variant="display" className="text-center">
               {title}
             </Text>
@@ -77,26 +78,18 @@ export function SignInScreen({
               {message}
             </Text>
           </View>
-          {errorMessage !== null && (
-            <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />
-          )}
+          {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
           <Button label="Email me a sign-in link" icon="email-outline" onPress={onEmailPress} />
-          <View className="flex-row gap-2.5">
-            {providers.map((provider) => (
-              <Button
-                key={provider}
-                label={`${providers.length === 1 ? 'Continue with ' : ''}${PROVIDER_LABELS[provider]}`}
-                aria-label={`Continue with ${PROVIDER_LABELS[provider]}`}
-                icon={provider}
-                variant="outline"
-                className="flex-1"
-                isLoading={provider === pendingProvider}
-                onPress={() => onProviderPress(provider)}
-              />
-            ))}
-          </View>
+          {providers.map((provider) => (
+            <ProviderButton
+              key={provider}
+              provider={provider}
+              isLoading={provider === pendingProvider}
+              onPress={() => onProviderPress(provider)}
+            />
+          ))}
           <Touchable
-            className="min-h-11 justify-center self-center px-4"
+            className="-mb-1.5 -mt-2 min-h-11 justify-center self-center px-4"
             onPress={() => onDismiss()}
           >
             <Text variant="card" className="underline">

@@ -1,6 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 
+import { expireSession, getSession, signOut } from '@/entities/session';
 import { erasePersistedUserData } from '@/shared/storage';
+import { createTokenStorage, signInAs } from '@test/accounts';
 import { resetPersistedStores } from '@test/persisted-stores';
 
 import { savePlaceNote, usePlaceNote } from './place-notes';
@@ -26,6 +29,42 @@ it('keeps a note written while signed out after signing in', () => {
   savePlaceNote({ placeId, ownerId: null }, 'Bring wood');
 
   expect(readNote('user')).toBe('Site 4\n\nBring wood');
+});
+
+describe('a note written before signing in', () => {
+  const readVisibleNote = () => readNote(getSession().ownerId);
+
+  beforeEach(async () => {
+    onlineManager.setOnline(false);
+    savePlaceNote({ placeId, ownerId: null }, 'Gate code 1234');
+    await signInAs('free');
+  });
+
+  it('stays visible after a 401', async () => {
+    await expireSession(createTokenStorage());
+
+    expect(readVisibleNote()).toBe('Gate code 1234');
+  });
+
+  it('is hidden after a sign-out', async () => {
+    await signOut(createTokenStorage());
+
+    expect(readVisibleNote()).toBe('');
+  });
+
+  it('is hidden from the next account', async () => {
+    await signInAs('free', { id: 'other-user' });
+
+    expect(readVisibleNote()).toBe('');
+  });
+
+  it('is visible when the account signs in again', async () => {
+    await signOut(createTokenStorage());
+
+    await signInAs('free');
+
+    expect(readVisibleNote()).toBe('Gate code 1234');
+  });
 });
 
 it('erases only the notes of a deleted account', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { subscribeToSession } from '@/entities/session';
 import { createPersistedStore } from '@/shared/storage';
 
 // The notes share one AsyncStorage row, which Android fails to read above 2 MB.
@@ -7,7 +8,7 @@ const MAX_SERIALISED_LENGTH = 600_000;
 
 const placeNoteSchema = z.object({
   placeId: z.string(),
-  /** Null for a note written while signed out. The account that next edits it takes it over. */
+  /** Null for a note written while signed out. It goes to the next account to sign in. */
   ownerId: z.string().nullable(),
   text: z.string(),
 });
@@ -23,6 +24,14 @@ const useNoteStore = createPersistedStore<{ notes: PlaceNote[] }>({
   omitUserData: ({ notes }, userId) => ({
     notes: notes.filter(({ ownerId }) => ownerId !== null && ownerId !== userId),
   }),
+});
+
+// An account sees the ownerless notes as its own, so they must not stay visible when it leaves.
+subscribeToSession((session, { ownerId }) => {
+  if (ownerId === null || ownerId === session.ownerId) return;
+  useNoteStore.setState(({ notes }) => ({
+    notes: notes.map((note) => ({ ...note, ownerId: note.ownerId ?? ownerId })),
+  }));
 });
 
 function matchesKey(note: PlaceNote, { placeId, ownerId }: NoteKey): boolean {

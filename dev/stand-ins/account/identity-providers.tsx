@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { IdentityProviders } from '@/shared/device';
 import { createPersistedStore } from '@/shared/storage';
+import { Button } from '@/shared/ui';
 
 import { postDevRequest } from './dev-api';
 
@@ -24,6 +25,9 @@ function requestIdentityToken(
 }
 
 export const fakeIdentityProviders: IdentityProviders = {
+  AppleSignInButton: ({ onPress }) => (
+    <Button label="Continue with Apple" icon="apple" variant="inverse" onPress={onPress} />
+  ),
   requestAppleIdentity: async (nonce) => ({
     ...(await requestIdentityToken('apple', nonce)),
     authorizationCode: randomUUID(),
