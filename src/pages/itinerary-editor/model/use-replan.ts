@@ -21,6 +21,18 @@ export type ReplanState = {
 const SEED_MODULUS = 2 ** 31;
 const PLANNED_FIELDS = ['days', 'title', 'notes'] as const;
 
+function hasSamePlannedFields(itinerary: Itinerary, other: Itinerary | null): boolean {
+  return PLANNED_FIELDS.every((field) => itinerary[field] === other?.[field]);
+}
+
+function confirmReplacement(): Promise<boolean> {
+  return confirmAction({
+    title: 'Try another route?',
+    message: 'It replaces this trip’s name, days and stops, with any notes on them.',
+    confirmLabel: 'Replace the route',
+  });
+}
+
 /** Repeats an itinerary's plan request with the next seed. `isNew` says that it has had no edits. */
 export function useReplan(
   itinerary: Itinerary,
@@ -28,12 +40,16 @@ export function useReplan(
 ): { replanState: ReplanState; replanItinerary: () => Promise<void> } {
   const [plannedVersion, setPlannedVersion] = useState(isNew ? itinerary : null);
   const isUnedited =
-    itinerary.planRequest !== null &&
-    PLANNED_FIELDS.every((field) => itinerary[field] === plannedVersion?.[field]);
+    itinerary.planRequest !== null && hasSamePlannedFields(itinerary, plannedVersion);
+  const { mutate: requestPlan, isPending } = useCreatePlan();
 
-  function applyPlan(plan: Plan, request: PlanRequest): void {
+  async function applyPlan(plan: Plan, request: PlanRequest): Promise<void> {
+    const latest = getItinerary(itinerary.id);
+    if (!latest) return;
+    const isEditedSinceRequest = !hasSamePlannedFields(itinerary, latest);
+    if (isEditedSinceRequest && !(await confirmReplacement())) return;
     // The previous plan's notes go with it. Notes that the user may have written stay.
-    const keptNotes = itinerary.notes === plannedVersion?.notes ? '' : itinerary.notes;
+    const keptNotes = latest.notes === plannedVersion?.notes ? '' : latest.notes;
     const newNotes = plan.notes.filter((note) => !keptNotes.includes(note));
     const notes = [keptNotes, ...newNotes].join('\n').trim().slice(0, MAX_NOTE_LENGTH);
     const isApplied = createEditActions(itinerary.id).applyEdit(
@@ -43,27 +59,19 @@ export function useReplan(
     if (isApplied && keptNotes === '') setPlannedVersion(getItinerary(itinerary.id));
   }
 
-  const { mutate: requestPlan, isPending } = useCreatePlan({
-    mutation: {
-      onSuccess: (plan, { data: request }) => applyPlan(plan, request),
-      onError: (error) => showToast({ message: toApiError(error).message, isError: true }),
-    },
-  });
-
   async function replanItinerary(): Promise<void> {
     const { planRequest, roadPreference } = itinerary;
     if (!planRequest || isPending) return;
-    const isConfirmed =
-      isUnedited ||
-      (await confirmAction({
-        title: 'Try another route?',
-        message: 'It replaces this trip’s name, days and stops, with any notes on them.',
-        confirmLabel: 'Replace the route',
-      }));
-    if (!isConfirmed) return;
+    if (!isUnedited && !(await confirmReplacement())) return;
     const seed = ((planRequest.seed ?? 0) + 1) % SEED_MODULUS;
     const startDate = itinerary.startDate ?? planRequest.startDate;
-    requestPlan({ data: { ...planRequest, roadPreference, startDate, seed } });
+    requestPlan(
+      { data: { ...planRequest, roadPreference, startDate, seed } },
+      {
+        onSuccess: (plan, { data: request }) => void applyPlan(plan, request),
+        onError: (error) => showToast({ message: toApiError(error).message, isError: true }),
+      },
+    );
   }
 
   return { replanState: { isUnedited, isPending }, replanItinerary };
