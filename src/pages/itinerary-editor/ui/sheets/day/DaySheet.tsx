@@ -24,17 +24,21 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
   const units = useUnits();
   const { day, date, totals, sunset, origin } = timelineDay;
   const dayId = day.id;
-  const title = `Day ${day.index + 1}`;
+  const dayName = `Day ${day.index + 1}`;
   const stopCount = day.stops.length;
   const hasOtherDays = timeline.days.length > 1;
   const subtitle = joinDetails(
-    date && formatDayDate(date),
     stopCount > 0 && formatTotals(totals, units),
     sunset && `Sunset ${formatClockTime(sunset)}`,
   );
 
   return (
-    <Sheet isOpen={isOpen} title={title} subtitle={subtitle} onClose={actions.closeSheet}>
+    <Sheet
+      isOpen={isOpen}
+      title={joinDetails(dayName, date && formatDayDate(date))}
+      subtitle={subtitle}
+      onClose={actions.closeSheet}
+    >
       <ListGroup>
         {!date && (
           <ListRow
@@ -96,7 +100,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
           trailing={null}
           onPress={() =>
             actions.closeAndEdit((itinerary) => addDay(itinerary, day.index), {
-              message: `New ${title} added`,
+              message: `New ${dayName} added`,
             })
           }
         />
@@ -119,7 +123,7 @@ export function DaySheet({ isOpen, timeline, timelineDay, actions }: DaySheetPro
             }
             onPress={() =>
               actions.closeAndEdit((itinerary) => removeDay(itinerary, dayId), {
-                message: `${title} removed`,
+                message: `${dayName} removed`,
                 icon: 'trash-can-outline',
               })
             }

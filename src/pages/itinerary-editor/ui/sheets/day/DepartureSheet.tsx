@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatMinuteOfDay, setDepartureMinute } from '@/entities/itinerary';
-import { Button, Chip, SegmentedControl, Sheet } from '@/shared/ui';
+import { Button, Chip, FontScaleLimit, SegmentedControl, Sheet } from '@/shared/ui';
 
 import type { DaySheetProps } from '../sheet-props';
 
@@ -33,34 +33,37 @@ export function DepartureSheet({ isOpen, timelineDay, actions }: DaySheetProps):
       subtitle={startStop && `Local time at ${startStop.name}`}
       onClose={actions.closeSheet}
     >
-      <SegmentedControl
-        label="Part of the day"
-        options={HALF_DAY_OPTIONS}
-        value={halfDayStart}
-        onChange={(start) => setSelectedMinute(start + minuteOfHalfDay)}
-      />
-      <View role="radiogroup" aria-label="Hour" className="flex-row flex-wrap gap-2">
-        {HOURS.map((hour) => halfDayStart + hour * 60).map((start) => (
-          <Chip
-            key={start}
-            role="radio"
-            label={formatMinuteOfDay(start).replace(':00', '')}
-            isSelected={start === hourStart}
-            isCompact
-            className="grow basis-[22%]"
-            onPress={() => setSelectedMinute(start + minuteOfHour)}
-          />
-        ))}
-      </View>
-      <SegmentedControl
-        label="Minutes"
-        options={[0, 15, 30, 45].map((minute) => ({
-          value: hourStart + minute,
-          label: formatMinuteOfDay(hourStart + minute).replace(/ [ap]m/, ''),
-        }))}
-        value={departureMinute}
-        onChange={setSelectedMinute}
-      />
+      <FontScaleLimit>
+        {' '}
+        <SegmentedControl
+          label="Part of the day"
+          options={HALF_DAY_OPTIONS}
+          value={halfDayStart}
+          onChange={(start) => setSelectedMinute(start + minuteOfHalfDay)}
+        />
+        <View role="radiogroup" aria-label="Hour" className="flex-row flex-wrap gap-2">
+          {HOURS.map((hour) => halfDayStart + hour * 60).map((start) => (
+            <Chip
+              key={start}
+              role="radio"
+              label={formatMinuteOfDay(start).replace(':00', '')}
+              isSelected={start === hourStart}
+              isCompact
+              className="grow basis-[22%]"
+              onPress={() => setSelectedMinute(start + minuteOfHour)}
+            />
+          ))}
+        </View>
+        <SegmentedControl
+          label="Minutes"
+          options={[0, 15, 30, 45].map((minute) => ({
+            value: hourStart + minute,
+            label: formatMinuteOfDay(hourStart + minute).replace(/\s[ap]m/, ''),
+          }))}
+          value={departureMinute}
+          onChange={setSelectedMinute}
+        />
+      </FontScaleLimit>
       <Button label={`Leave at ${formatMinuteOfDay(departureMinute)}`} onPress={saveDeparture} />
     </Sheet>
   );

@@ -132,14 +132,13 @@ export function StopSheet(props: StopSheetProps): ReactNode {
           title="Replace with a place nearby"
           onPress={() => actions.openSheet({ kind: 'replaceStop', stopId })}
         />
-        {placeId === null ? (
-          <ListRow
-            icon="open-in-new"
-            title="Open in Maps"
-            subtitle={formatCoordinates(stop)}
-            onPress={() => void openLink(buildMapUrl(stop))}
-          />
-        ) : (
+        <ListRow
+          icon="open-in-new"
+          title="Open in Maps"
+          subtitle={formatCoordinates(stop)}
+          onPress={() => void openLink(buildMapUrl(stop))}
+        />
+        {placeId !== null && (
           <ListRow
             icon="information-outline"
             title="About this place"
