@@ -50,6 +50,17 @@ test('a tap on the map adds a custom location', async ({ page }) => {
   await expectOutline(page, ['Day 1', 'Gloucester', 'Moonan Flat', 'Dropped pin']);
 });
 
+test('a custom location is added to the day chosen in its sheet', async ({ page }) => {
+  await getButton(page, 'Add day').tap();
+  await getButton(page, 'Add stop').tap();
+  await tapSheetButton(page, 'Coordinates');
+  await page.getByLabel('Latitude and longitude').fill('-31.95, 151.42');
+  await page.getByRole('radio', { name: 'Day 1' }).tap();
+  await tapSheetButton(page, 'Add to Day 1');
+
+  await expectOutline(page, ['Day 1', 'Gloucester', 'Moonan Flat', 'Dropped pin', 'Day 2']);
+});
+
 test('an added track is driven from end to end', async ({ page }) => {
   await getButton(page, 'Add stop').tap();
   await pickPlace(page, 'Barrington Trail');

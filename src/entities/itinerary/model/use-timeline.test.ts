@@ -6,6 +6,7 @@ import { setUpApiServer } from '@test/api-server';
 import {
   ACCOUNT_ID,
   buildItinerary,
+  buildLongItinerary,
   createMemoryFileStore,
   createRouteHandler,
   resetItineraries,
@@ -16,6 +17,7 @@ import { setRoadPreference } from './edits/itinerary-edits';
 import { moveStop, removeStop } from './edits/stop-edits';
 import { itineraryStore, legCache } from './instances';
 import { clearAccountItineraries, loadItineraries, startRouting } from './lifecycle';
+import type { Timeline } from './timeline/timeline';
 import { useItinerary } from './use-itineraries';
 import { useTimeline } from './use-timeline';
 
@@ -110,6 +112,17 @@ it('routes an itinerary that is not stored, and writes no file for it', async ()
 
   await waitUntil(() => expect(result.current.unroutedLegCount).toBe(0));
   expect(fileStore.files.size).toBe(4);
+});
+
+it('builds one new timeline for legs that take several requests', async () => {
+  const itinerary = buildLongItinerary(20, 5);
+  const timelines = new Set<Timeline>();
+
+  renderHook(() => timelines.add(useTimeline(itinerary)));
+
+  await waitUntil(() =>
+    expect([...timelines].map(({ unroutedLegCount }) => unroutedLegCount)).toEqual([99, 0]),
+  );
 });
 
 it('deletes the leg files of a deleted account', async () => {
