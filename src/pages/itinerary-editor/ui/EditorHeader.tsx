@@ -9,7 +9,7 @@ import {
 } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Icon, IconButton, Text, Touchable } from '@/shared/ui';
+import { Icon, IconButton, Text, Touchable, useHasLargeText } from '@/shared/ui';
 import { RouteSummaryBar, summariseSurface } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../model/editor-actions';
@@ -26,10 +26,10 @@ type EditorHeaderProps = {
 
 function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => void }): ReactNode {
   const units = useUnits();
-  const hasSurface = !totals.isApproximate && totals.distanceKm > 0;
+  const showsSurface = !useHasLargeText() && !totals.isApproximate && totals.distanceKm > 0;
   const summary = joinDetails(
     formatTotals(totals, units),
-    hasSurface && summariseSurface(totals, units),
+    showsSurface && summariseSurface(totals, units),
   );
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { buildMapOverlay, type Timeline } from '@/entities/itinerary';
 import { formatCount } from '@/shared/lib';
-import { ActionBar, Badge, Button, IconButton, Notice, Text } from '@/shared/ui';
+import { ActionBar, Badge, Button, FontScaleLimit, IconButton, Notice, Text } from '@/shared/ui';
 import { MapSheet } from '@/widgets/map-sheet';
 import { ItineraryOutline, RouteSummaryBar } from '@/widgets/route-overview';
 
@@ -40,16 +40,12 @@ export function ItineraryTemplateScreen({
       sheetHeader={
         <View className="gap-2.5 px-4 pb-1.5">
           <View className="flex-row items-center gap-3">
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              className="flex-1"
-            >
-              {timeline.itinerary.title}
-            </Text>
-            <Badge label={formatCount(timeline.days.length, 'day')} tone="accent" />
+            <FontScaleLimit>
+              <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+                {timeline.itinerary.title}
+              </Text>
+              <Badge label={formatCount(timeline.days.length, 'day')} tone="accent" />
+            </FontScaleLimit>
           </View>
           <RouteSummaryBar totals={timeline.totals} isRouting={timeline.isRouting} />
         </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/shared/theme';
-import { Icon, Text, type IconName } from '@/shared/ui';
+import { Icon, Text, useHasLargeText, type IconName } from '@/shared/ui';
 
 type DetailLineProps = {
   icon: IconName;
@@ -20,10 +20,11 @@ export function DetailLine({
   numberOfLines,
   className = '',
 }: DetailLineProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className={`flex-row gap-1 ${className}`}>
-      <View className="pt-px">
-        <Icon name={icon} size={14} color={color} />
+      <View className={hasLargeText ? 'pt-1' : 'pt-px'}>
+        <Icon name={icon} size={hasLargeText ? 19 : 14} color={color} />
       </View>
       <Text
         variant="caption"
