@@ -35,8 +35,8 @@ function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => 
     <Touchable
       aria-label={`Route summary: ${summary}`}
       accessibilityHint="Opens the route map"
-      hitSlop={{ top: 8, bottom: 18 }}
-      className="flex-row items-center"
+      hitSlop={{ top: 2, bottom: 14 }}
+      className="-mt-1 flex-row items-center border-b border-border pb-2.5"
       onPress={() => onPress()}
     >
       <Text variant="label" color="textSecondary" numberOfLines={2} className="shrink">
@@ -57,21 +57,16 @@ export function EditorHeader({
   const { itinerary, totals, isRouting } = timeline;
   return (
     <View className={`px-4 ${isCompact ? '' : 'pb-1.5'}`}>
-      <View
-        className={`flex-row items-center gap-1 ${isCompact ? 'border-b border-border pb-3' : 'pb-0.5'}`}
-      >
-        <View className="flex-1 gap-0.5">
-          <Touchable
-            accessibilityHint="Renames the trip"
-            hitSlop={{ top: 12, bottom: 8 }}
-            onPress={() => actions.openSheet({ kind: 'title' })}
-          >
-            <Text role="heading" variant="title" numberOfLines={1}>
-              {itinerary.title}
-            </Text>
-          </Touchable>
-          {isCompact && <SummaryLine totals={totals} onPress={onOpenRouteMap} />}
-        </View>
+      <View className="flex-row items-center gap-1">
+        <Touchable
+          accessibilityHint="Renames the trip"
+          className="min-h-11 flex-1 justify-center"
+          onPress={() => actions.openSheet({ kind: 'title' })}
+        >
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {itinerary.title}
+          </Text>
+        </Touchable>
         {/* Redo appears on the left, so that Undo stays under the finger for repeated taps. */}
         {undoState.canRedo && (
           <IconButton
@@ -100,7 +95,9 @@ export function EditorHeader({
           onPress={() => actions.openSheet({ kind: 'options' })}
         />
       </View>
-      {!isCompact && (
+      {isCompact ? (
+        <SummaryLine totals={totals} onPress={onOpenRouteMap} />
+      ) : (
         <RouteSummaryBar totals={totals} isRouting={isRouting} onPress={onOpenRouteMap} />
       )}
       <RemoveTarget />
