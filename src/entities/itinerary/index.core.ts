@@ -41,4 +41,8 @@ export type * from './model/timeline/timeline';
 export { buildWaypoints, measureStraightKm } from './model/waypoints';
 export { itinerarySchema } from './model/itinerary';
 export { RECORD_KEY_PREFIX, serialiseRecord, type ItineraryRecord } from './model/store/record';
-export { DEFAULT_DEPARTURE_MINUTE, DEFAULT_STAY_DURATION_MIN } from './config/defaults';
+export {
+  CUSTOM_LOCATION_LABEL,
+  DEFAULT_DEPARTURE_MINUTE,
+  DEFAULT_STAY_DURATION_MIN,
+} from './config/defaults';

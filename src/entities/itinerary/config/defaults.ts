@@ -1,5 +1,8 @@
 import type { Category } from '@/shared/api';
 
+/** Also the name of a custom location that the user has not named. */
+export const CUSTOM_LOCATION_LABEL = 'Dropped pin';
+
 export const DEFAULT_DEPARTURE_MINUTE = 8 * 60;
 
 export const DEFAULT_STAY_DURATION_MIN: Record<Category, number> = {

@@ -2,6 +2,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import type { Landscape, LegFuelStop, PlaceRead } from '@/shared/api';
 
+import { CUSTOM_LOCATION_LABEL } from '../config/defaults';
 import type { PlaceSnapshot, Position } from './itinerary';
 import { ItineraryLimitError, MAX_STOP_NAME_LENGTH, removeLoneSurrogates } from './limits';
 
@@ -46,7 +47,7 @@ export function normaliseCustomLocationName(name = ''): string {
   if (trimmedName.length > MAX_STOP_NAME_LENGTH) {
     throw new ItineraryLimitError('A pin’s name can have up to 80 characters.');
   }
-  return trimmedName || 'Dropped pin';
+  return trimmedName || CUSTOM_LOCATION_LABEL;
 }
 
 /** The time zone is looked up on the device, so this works offline. */

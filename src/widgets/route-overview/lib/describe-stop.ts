@@ -1,6 +1,17 @@
-import { formatClockTime, formatTimeZone, type PlaceSnapshot } from '@/entities/itinerary';
+import {
+  CUSTOM_LOCATION_LABEL,
+  formatClockTime,
+  formatTimeZone,
+  type PlaceSnapshot,
+} from '@/entities/itinerary';
 import { CATEGORY_LABELS } from '@/entities/place';
-import { formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
+import {
+  formatCoordinates,
+  formatDistance,
+  formatDuration,
+  joinDetails,
+  type Units,
+} from '@/shared/lib';
 
 import type { StopDetails } from '../model/stop-details';
 
@@ -14,10 +25,13 @@ export function shortenStopName(name: string): string {
   return name.replace(/(?<!^The) (camp ?(ground|site)|camping (area|ground))$/i, '');
 }
 
-/** Returns "Lookout", "Town · Fuel", "4WD track · 12 km" or "Dropped pin". */
+/** Returns "Lookout", "Town · Fuel", "4WD track · 12 km", "Dropped pin" or an unnamed pin's position. */
 export function describeCategory(place: PlaceSnapshot, units: Units): string {
+  if (place.placeId === null) {
+    return place.name === CUSTOM_LOCATION_LABEL ? formatCoordinates(place) : CUSTOM_LOCATION_LABEL;
+  }
   return joinDetails(
-    place.placeId === null ? 'Dropped pin' : CATEGORY_LABELS[place.category],
+    CATEGORY_LABELS[place.category],
     place.track && formatDistance(place.track.lengthKm, units),
     place.hasFuel && place.category !== 'fuel' && 'Fuel',
   );
