@@ -75,12 +75,13 @@ class SampleWriter:
 
     async def add_submission(self, sample: JsonObject, age_days: int) -> None:
         body = PlaceSubmissionCreate.model_validate(sample)
+        attributes = await build_attributes(self.session, self.context.settings, body)
         place = Place(
             source=PlaceSource.SUBMISSION,
             status=PlaceStatus.PENDING if sample.get("is_pending") else PlaceStatus.APPROVED,
             created_by=self.users[sample["author"]].id,
             created_at=subtract_days(age_days),
-            **build_place_columns(await build_attributes(self.session, body)),
+            **build_place_columns(attributes),
         )
         self.session.add(place)
         await self.session.flush()

@@ -7,8 +7,10 @@ import psycopg
 import pytest
 from typer.testing import CliRunner
 
+from saltbush.geo import Coordinates
 from saltbush.geodata.commands import commands
 from saltbush.geodata.source import compute_data_version
+from saltbush.places.localities import find_locality
 from saltbush.routing.graphs import GraphBuildError
 
 
@@ -67,8 +69,20 @@ def test_a_build_replaces_every_previous_output(build_geodata, source, geodata_d
     result = build_geodata(source)
 
     assert result.exit_code == 0, result.output
-    assert sorted(path.name for path in geodata_directory.iterdir()) == ["map", "routing"]
+    assert sorted(path.name for path in geodata_directory.iterdir()) == ["map", "places", "routing"]
     assert list_previous_stages(geodata_directory) == []
+
+
+def test_the_act_border_of_a_build_gives_the_state_of_a_position(
+    build_geodata, extract_builder, geodata_directory
+):
+    extract_builder.add_town("Oaks Estate", -35.339, 149.229)
+    extract_builder.add_area({"ISO3166-2": "AU-ACT"}, -35.339, 149.229)
+    extract_builder.add_way({"highway": "primary"}, [(-35.339, 149.2), (-35.339, 149.3)])
+
+    build_geodata(extract_builder.write_file(), "--only", "places")
+
+    assert find_locality(Coordinates(lat=-35.339, lng=149.229), geodata_directory).state == "ACT"
 
 
 def test_only_keeps_the_other_outputs(build_geodata, source, geodata_directory, list_place_names):

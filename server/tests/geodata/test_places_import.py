@@ -1,6 +1,6 @@
 import pytest
 
-from saltbush.geodata.places import extract_places
+from saltbush.geodata.places import extract_places, read_extract
 from saltbush.places.schemas import Facilities
 
 CAMP = {"tourism": "camp_site", "name": "Polblue"}
@@ -10,7 +10,10 @@ STATION = {"amenity": "fuel", "name": "Moonan Store"}
 @pytest.fixture
 def import_places(extract_builder):
     def get_places_by_name():
-        return {place.name: place for place in extract_places(extract_builder.write_file())}
+        return {
+            place.name: place
+            for place in extract_places(read_extract(extract_builder.write_file()))
+        }
 
     return get_places_by_name
 
@@ -95,7 +98,7 @@ def test_a_node_and_its_outline_are_one_place_with_both_sets_of_tags(extract_bui
     extract_builder.add_node(CAMP | {"toilets": "yes"})
     extract_builder.add_area(CAMP | {"name": "Polblue Campground", "dog": "no"})
 
-    [place] = extract_places(extract_builder.write_file())
+    [place] = extract_places(read_extract(extract_builder.write_file()))
 
     assert place.facilities == Facilities(has_toilets=True, allows_dogs=False)
 
@@ -119,7 +122,7 @@ def test_namesake_stations_a_kilometre_apart_are_both_kept(extract_builder):
     extract_builder.add_node(STATION)
     extract_builder.add_node(STATION, lng=151.25)
 
-    assert len(extract_places(extract_builder.write_file())) == 2
+    assert len(extract_places(read_extract(extract_builder.write_file()))) == 2
 
 
 def test_a_state_boundary_overrides_the_time_zone(extract_builder, import_places):

@@ -1,6 +1,6 @@
 import pytest
 
-from saltbush.geodata.places import extract_places
+from saltbush.geodata.places import extract_places, read_extract
 
 TRACK = {"highway": "track", "name": "Stringybark Track"}
 
@@ -13,7 +13,11 @@ def list_points(start_lng, end_lng, lat=-29.0):
 @pytest.fixture
 def import_tracks(extract_builder):
     def list_tracks():
-        return [place for place in extract_places(extract_builder.write_file()) if place.track]
+        return [
+            place
+            for place in extract_places(read_extract(extract_builder.write_file()))
+            if place.track
+        ]
 
     return list_tracks
 

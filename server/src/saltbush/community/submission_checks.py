@@ -8,6 +8,7 @@ from saltbush.places.duplicates import MATCH_RADIUS_KM, get_match_key
 from saltbush.places.localities import find_locality
 from saltbush.places.nearby import find_nearby_places
 from saltbush.places.schemas import NearbyPlace
+from saltbush.settings import GeodataSettings
 
 SAME_SITE_RADIUS_KM = 0.25
 MIN_NAME_SIMILARITY = 85
@@ -34,8 +35,10 @@ async def find_likely_duplicates(
     return duplicates[:MAX_DUPLICATE_COUNT]
 
 
-async def check_draft(session: AsyncSession, draft: PlaceSubmissionDraft) -> PlaceSubmissionCheck:
+async def check_draft(
+    session: AsyncSession, settings: GeodataSettings, draft: PlaceSubmissionDraft
+) -> PlaceSubmissionCheck:
     return PlaceSubmissionCheck(
-        is_on_land=find_locality(draft) is not None,
+        is_on_land=find_locality(draft, settings.geodata_directory) is not None,
         likely_duplicates=await find_likely_duplicates(session, draft),
     )

@@ -36,14 +36,17 @@ from saltbush.places.nearby import find_nearby_places
 from saltbush.places.schemas import Category, PlaceAttributes, PlaceRead, PlaceSource, PlaceStatus
 from saltbush.places.visibility import select_visible_places
 from saltbush.schemas import Page
+from saltbush.settings import GeodataSettings
 
 NEAREST_TOWN_RADIUS_KM = 80
 
 
-async def build_attributes(session: AsyncSession, body: PlaceSubmissionCreate) -> PlaceAttributes:
+async def build_attributes(
+    session: AsyncSession, settings: GeodataSettings, body: PlaceSubmissionCreate
+) -> PlaceAttributes:
     if not normalise_name(body.name):
         raise ApiError(422, "name_required", "Give the spot a name that others can search for.")
-    locality = find_locality(body)
+    locality = find_locality(body, settings.geodata_directory)
     if locality is None:
         raise ApiError(422, "not_on_land", "Move the pin onto Australian land.")
     towns = await find_nearby_places(
@@ -57,7 +60,9 @@ async def build_attributes(session: AsyncSession, body: PlaceSubmissionCreate) -
     )
 
 
-async def add_submission(session: AsyncSession, user: User, body: PlaceSubmissionCreate) -> Place:
+async def add_submission(
+    session: AsyncSession, settings: GeodataSettings, user: User, body: PlaceSubmissionCreate
+) -> Place:
     await require_posting_rights(session, user)
     reject_email_addresses(body.name, body.description)
     # The lock makes a retry wait for the request that it repeats.
@@ -66,7 +71,7 @@ async def add_submission(session: AsyncSession, user: User, body: PlaceSubmissio
     if existing_place := await session.get(Place, place_id):
         return existing_place
 
-    attributes = await build_attributes(session, body)
+    attributes = await build_attributes(session, settings, body)
     duplicates = await find_likely_duplicates(session, body)
     if duplicates and not body.allows_duplicate:
         message = f"{duplicates[0].place.name} is already listed close to your pin."

@@ -38,16 +38,19 @@ async def list_place_submissions(
 
 @router.get("/place-submissions/check")
 async def check_place_submission(
-    draft: Annotated[PlaceSubmissionDraft, Query()], _: PremiumUser, session: DatabaseSession
+    draft: Annotated[PlaceSubmissionDraft, Query()],
+    _: PremiumUser,
+    session: DatabaseSession,
+    context: Context,
 ) -> PlaceSubmissionCheck:
-    return await check_draft(session, draft)
+    return await check_draft(session, context.settings, draft)
 
 
 @router.post("/place-submissions", status_code=201, dependencies=[Depends(SUBMISSION_LIMIT)])
 async def submit_place(
-    body: PlaceSubmissionCreate, user: PremiumUser, session: DatabaseSession
+    body: PlaceSubmissionCreate, user: PremiumUser, session: DatabaseSession, context: Context
 ) -> PlaceSubmission:
-    place = await submissions.add_submission(session, user, body)
+    place = await submissions.add_submission(session, context.settings, user, body)
     return (await submissions.read_submissions(session, [place]))[0]
 
 

@@ -10,6 +10,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from time import monotonic
 
+import shapely
 import typer
 from rich.progress import Progress, SpinnerColumn, TimeElapsedColumn
 from sqlalchemy import NullPool, create_engine, select
@@ -17,10 +18,12 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
 from saltbush.database import parse_database_url
+from saltbush.geo import State
 from saltbush.geodata.errors import GeodataError
-from saltbush.geodata.places import extract_places
+from saltbush.geodata.places import Extract, extract_places, read_extract
 from saltbush.geodata.source import compute_data_version, fetch_extract
 from saltbush.maps.archive import build_map_archive
+from saltbush.places.localities import ACT_BORDER_PATH
 from saltbush.places.merge import upsert_imported_places
 from saltbush.places.models import Place
 from saltbush.places.schemas import Category, PlaceAttributes
@@ -78,6 +81,14 @@ def create_stage_directory(staging_directory: Path, stage: Stage) -> Path:
     return stage_directory
 
 
+def run_places_stage(extract: Extract, staging_directory: Path) -> list[PlaceAttributes]:
+    """Returns the places of `extract`, and writes the ACT's border for submitted places."""
+    create_stage_directory(staging_directory, Stage.PLACES)
+    if polygons := [polygon for state, polygon in extract.states if state is State.ACT]:
+        (staging_directory / ACT_BORDER_PATH).write_bytes(shapely.union_all(polygons).wkb)
+    return extract_places(extract)
+
+
 def replace_directory(new_directory: Path, target_directory: Path) -> None:
     """Moves `new_directory` to `target_directory`, and the previous one beside its origin."""
     if target_directory.exists():
@@ -97,7 +108,7 @@ def run_pipeline(source: str, stages: Collection[Stage], settings: GeodataSettin
         places: list[PlaceAttributes] = []
         if Stage.PLACES in stages:
             with report_step("Extracting places"):
-                places = extract_places(extract_path)
+                places = run_places_stage(read_extract(extract_path), staging_directory)
             if not places:
                 raise GeodataError(f"source={source!r} has no places in Australia.")
         if Stage.ROUTING in stages:
@@ -115,6 +126,5 @@ def run_pipeline(source: str, stages: Collection[Stage], settings: GeodataSettin
         if places:
             with report_step(f"Storing {summarise_places(places)}"):
                 asyncio.run(store_places(settings.database_url, places))
-        for stage in (Stage.ROUTING, Stage.MAP):
-            if stage in stages:
-                replace_directory(staging_directory / stage, settings.geodata_directory / stage)
+        for stage in set(stages):
+            replace_directory(staging_directory / stage, settings.geodata_directory / stage)

@@ -1,11 +1,10 @@
 """The steps of the places import, from an extract to a list of places."""
 
 from collections.abc import Sequence
-from pathlib import Path
 
 from saltbush.geodata.places.attributes import build_attributes, find_chain_names
 from saltbush.geodata.places.deduplication import merge_duplicates
-from saltbush.geodata.places.reader import Amenity, read_extract
+from saltbush.geodata.places.reader import Amenity, Extract
 from saltbush.geodata.places.surroundings import IN_TOWN_RADIUS_KM, Surroundings
 from saltbush.geodata.places.tracks import extract_track_features
 from saltbush.places.indexes import PointIndex
@@ -33,8 +32,7 @@ def add_town_fuel(places: Sequence[PlaceAttributes]) -> None:
                 town.facilities.has_diesel = True
 
 
-def extract_places(source: Path) -> list[PlaceAttributes]:
-    extract = read_extract(source)
+def extract_places(extract: Extract) -> list[PlaceAttributes]:
     extract.features = merge_duplicates(extract.features)
     surroundings = Surroundings(extract)
     features = [*extract.features, *extract_track_features(extract.roads, surroundings)]
