@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from hashlib import sha256
 from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 
 from fastapi import Request
-from sqlalchemy import case, func
+from sqlalchemy import Insert, case, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -42,6 +43,26 @@ def build_address_key(host: str) -> str:
     return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
+@cache
+def build_increment(window: timedelta) -> Insert:
+    """Returns a statement that increments the counter `key_hash`, or restarts an expired one."""
+    counter = RateLimitCounter
+    window_end = func.now() + window
+    is_expired = counter.expires_at <= func.now()
+    return (
+        insert(counter)
+        .values(request_count=1, expires_at=window_end)
+        .on_conflict_do_update(
+            index_elements=[counter.key_hash],
+            set_={
+                "request_count": case((is_expired, 1), else_=counter.request_count + 1),
+                "expires_at": case((is_expired, window_end), else_=counter.expires_at),
+            },
+        )
+        .returning(counter.request_count, counter.expires_at, func.now())
+    )
+
+
 @dataclass(frozen=True)
 class RateLimit:
     """Use as `dependencies=[Depends(limit)]` to count per user, or per IP address if anonymous."""
@@ -60,23 +81,9 @@ class RateLimit:
         Commits on a connection of its own, so that refused requests count too. Call it before the
         request's first query: requests that each hold two connections can exhaust the pool.
         """
-        counter = RateLimitCounter
         key_hash = sha256(f"{self.name}:{key}".encode()).hexdigest()
-        window_end = func.now() + self.window
-        is_expired = counter.expires_at <= func.now()
-        statement = (
-            insert(counter)
-            .values(key_hash=key_hash, request_count=1, expires_at=window_end)
-            .on_conflict_do_update(
-                index_elements=[counter.key_hash],
-                set_={
-                    "request_count": case((is_expired, 1), else_=counter.request_count + 1),
-                    "expires_at": case((is_expired, window_end), else_=counter.expires_at),
-                },
-            )
-            .returning(counter.request_count, counter.expires_at, func.now())
-        )
         async with context.engine.begin() as connection:
-            request_count, expires_at, now = (await connection.execute(statement)).one()
+            rows = await connection.execute(build_increment(self.window), {"key_hash": key_hash})
+        request_count, expires_at, now = rows.one()
         if request_count > self.max_requests:
             raise RateLimitError(expires_at - now)
