@@ -78,3 +78,21 @@ test('the search is kept through a loss of signal', async ({ page, context }) =>
 
   await expect(getResult(page, 'Cobark Lookout')).toBeVisible();
 });
+
+test('pasted coordinates list the places around them', async ({ page }) => {
+  await searchPlaces(page, '31°57\'25"S 151°25\'36"E');
+
+  await expect(page.getByRole('heading', { name: 'Near that position' })).toBeVisible();
+  await expect(getResult(page, 'Polblue Campground')).toBeVisible();
+});
+
+test('a viewed place is listed while offline', async ({ page, context }) => {
+  await searchPlaces(page, 'cobark');
+  await getResult(page, 'Cobark Lookout').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await context.setOffline(true);
+
+  await expect(page.getByRole('heading', { name: 'Places you’ve opened' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Cobark Lookout/ })).toBeVisible();
+});

@@ -70,6 +70,17 @@ test('a pin at sea cannot be used', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Use this pin' })).toBeDisabled();
 });
 
+test('a long map link puts the pin at its marked place', async ({ page }) => {
+  const link = `https://www.google.com/maps/place/Camp/@-31.9,151.4,12z/data=${'!4m6'.repeat(50)}!3d-31.95694!4d151.42666`;
+  await openApp(page, { account: 'premium', path: '/community/submit' });
+  await tapButton(page, 'Jump to');
+
+  await page.getByRole('searchbox').fill(link);
+  await page.getByRole('button', { name: 'Put the pin at' }).tap();
+
+  await expect(page.getByText('-31.95694, 151.42666', { exact: true })).toBeVisible();
+});
+
 test('a likely duplicate is pointed out', async ({ page }) => {
   await pinCurrentLocation(page, -31.95, 151.43);
 

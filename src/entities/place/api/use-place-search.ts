@@ -10,6 +10,8 @@ import {
 } from '@/shared/api';
 import { useDebouncedValue } from '@/shared/lib';
 
+import { toSearchQuery } from '../lib/to-search-query';
+
 const SEARCH_DEBOUNCE_MS = 200;
 
 export type PlaceSearch = {
@@ -23,7 +25,7 @@ export type PlaceSearch = {
 
 /** Searches as `params.q` is typed. Each query has its own cache key, so a late reply replaces nothing. */
 export function usePlaceSearch(params: ListPlacesParams): PlaceSearch {
-  const q = useDebouncedValue(params.q?.trim() ?? '', SEARCH_DEBOUNCE_MS);
+  const q = useDebouncedValue(toSearchQuery(params.q), SEARCH_DEBOUNCE_MS);
   const query = useInfiniteQuery({
     queryKey: [...getListPlacesQueryKey({ ...params, q }), 'pages'],
     queryFn: ({ pageParam, signal }) => listPlaces({ ...params, q, cursor: pageParam }, signal),

@@ -73,7 +73,6 @@ export function PlaceSearchList({
         <SearchField
           label="Search places"
           placeholder="Camps, tracks, towns"
-          maxLength={200}
           value={text}
           onChangeText={setText}
         />

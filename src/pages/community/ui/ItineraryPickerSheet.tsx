@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { listStops, useItineraries } from '@/entities/itinerary';
-import { formatCount, joinDetails } from '@/shared/lib';
+import { formatItinerarySize, useItineraries } from '@/entities/itinerary';
 import { EmptyState, ListGroup, ListRow, Sheet } from '@/shared/ui';
 
 type ItineraryPickerSheetProps = {
@@ -36,10 +35,7 @@ function ItineraryOptions({ onSelect, onPlan, onClose }: ItineraryPickerSheetPro
           key={itinerary.id}
           icon="map-outline"
           title={itinerary.title}
-          subtitle={joinDetails(
-            formatCount(itinerary.days.length, 'day'),
-            formatCount(listStops(itinerary).length, 'stop'),
-          )}
+          subtitle={formatItinerarySize(itinerary)}
           onPress={() => closeAndRun(() => onSelect(itinerary.id))}
         />
       ))}

@@ -18,3 +18,7 @@ it('names only the filters that hide a match', () => {
 it('offers to clear the text when no filter is responsible', () => {
   expect(describeNoMatch(FILTERS, []).clearedNames).toEqual(['q']);
 });
+
+it('offers to clear coordinates that have no place nearby', () => {
+  expect(describeNoMatch({ ...FILTERS, q: '-27.5, 126.5' }, ['bbox']).clearedNames).toEqual(['q']);
+});

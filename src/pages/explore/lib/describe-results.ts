@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS, STATE_NAMES, type PlaceSearch } from '@/entities/place';
+import { CATEGORY_LABELS, findCoordinates, STATE_NAMES, type PlaceSearch } from '@/entities/place';
 import type { PlacePins } from '@/shared/api';
 import { formatCount } from '@/shared/lib';
 
@@ -17,6 +17,7 @@ const CLEAR_LABELS: Record<BlockingFilter, string> = {
 export function buildResultsTitle({ bbox, state, q }: Filters): string {
   const [firstState] = state;
   if (bbox) return 'Places in this area';
+  if (findCoordinates(q)) return 'Near that position';
   if (state.length > 1) return `Places in ${state.join(', ')}`;
   if (firstState) return STATE_NAMES[firstState];
   return q.trim() ? 'Search results' : 'Around Australia';
@@ -42,9 +43,13 @@ type NoMatch = { message: string; clearLabel: string; clearedNames: (keyof Filte
 /** Names what is responsible for an empty result, and the change that would give one. */
 export function describeNoMatch(filters: Filters, blockingFilters: BlockingFilter[]): NoMatch {
   const [firstName, ...otherNames] = blockingFilters;
-  if (!firstName) {
+  // Without a chosen area, `bbox` comes from coordinates in the text.
+  const isBlockedByCoordinates = blockingFilters.includes('bbox') && !filters.bbox;
+  if (!firstName || isBlockedByCoordinates) {
     return {
-      message: `Nothing matches “${filters.q.trim()}”. Try a nearby town or park.`,
+      message: isBlockedByCoordinates
+        ? 'We list nothing close to that position.'
+        : `Nothing matches “${filters.q.trim()}”. Try a nearby town or park.`,
       clearLabel: 'Start a new search',
       clearedNames: ['q'],
     };

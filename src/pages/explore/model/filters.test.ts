@@ -22,3 +22,10 @@ it.each<Partial<Filters>>([{ q: '' }, { category: ['fuel'] }])(
 it('writes bbox as west, south, east, north', () => {
   expect(buildSearchParams(AREA_FILTERS).bbox).toBe('151.0000,-32.5000,152.0000,-31.5000');
 });
+
+it('searches the area around coordinates instead of their text', () => {
+  expect(buildSearchParams({ ...EMPTY_FILTERS, q: '-31.957, 151.426' })).toMatchObject({
+    q: '',
+    bbox: '151.3260,-32.0570,151.5260,-31.8570',
+  });
+});

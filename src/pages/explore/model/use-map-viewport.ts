@@ -4,7 +4,7 @@ import type { PlacePins } from '@/shared/api';
 import { getStateBounds, type MapBounds, type MapViewProps } from '@/shared/map';
 
 import { getMainBounds } from '../lib/get-main-bounds';
-import type { Filters } from './filters';
+import { getSearchedBounds, type Filters } from './filters';
 
 type MapViewport = {
   mapProps: Pick<MapViewProps, 'focus' | 'focusKey' | 'locationButton' | 'onViewportChange'>;
@@ -23,7 +23,7 @@ export function useMapViewport(filters: Filters, pins: PlacePins | undefined): M
   const text = filters.q.trim();
   return {
     mapProps: {
-      focus: filters.bbox ?? ((text && pinBounds) || getStateBounds(filters.state)),
+      focus: getSearchedBounds(filters) ?? ((text && pinBounds) || getStateBounds(filters.state)),
       focusKey: JSON.stringify([text, filters.state, area.clearCount]),
       locationButton: { fallbackStates: filters.state },
       onViewportChange: ({ bounds, isUserInitiated }) =>

@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
+import { toSearchQuery } from '@/entities/place';
 import { useListPlacePins, type ListPlacePinsParams, type PlacePins } from '@/shared/api';
 import { useDebouncedValue } from '@/shared/lib';
 
@@ -10,7 +11,7 @@ export function usePlacePins(params: ListPlacePinsParams): {
   pins: PlacePins | undefined;
   refetchPins: () => void;
 } {
-  const q = useDebouncedValue(params.q?.trim() ?? '', PINS_DEBOUNCE_MS);
+  const q = useDebouncedValue(toSearchQuery(params.q), PINS_DEBOUNCE_MS);
   const query = useListPlacePins(
     { ...params, q },
     { query: { placeholderData: keepPreviousData } },

@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
+import { findCoordinates } from '@/entities/place';
 import { VoiceSearchButton } from '@/features/voice-input';
 import type { ListPlacesSort, PlacePins } from '@/shared/api';
 import { Chip, FontScaleLimit, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
@@ -36,6 +37,7 @@ export function ExploreScreen({
   const tabBarInset = useTabBarInset();
   const sheetRef = useRef<MapSheetHandle>(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const droppedPin = useMemo(() => findCoordinates(filters.q), [filters.q]);
   const viewport = useMapViewport(filters, pins);
 
   function openFilterSheet(): void {
@@ -57,7 +59,7 @@ export function ExploreScreen({
         bottomInset={tabBarInset}
         map={{
           ...viewport.mapProps,
-          overlay: { placePins: pins?.items, selectedPinId },
+          overlay: { placePins: pins?.items, selectedPinId, droppedPin },
           accessibilityLabel: 'Map of the places found',
           onPinPress: selectPin,
           onPress: () => selectPin(null),
@@ -70,7 +72,6 @@ export function ExploreScreen({
                 ref={searchFieldRef}
                 label="Search places"
                 placeholder="Camps, tracks, towns"
-                maxLength={200}
                 value={filters.q}
                 onChangeText={(q) => onFiltersChange({ q })}
                 // The keyboard would cover the results at half height.

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { openPaywall, useHasCapability } from '@/entities/entitlement';
-import { createItineraryFromPlan } from '@/entities/itinerary';
 import { useSession } from '@/entities/session';
 import { AddToItinerarySheet, usePlaceDayLabels } from '@/features/add-to-itinerary';
 import { ReportSheet } from '@/features/report-content';
 import { useStartItinerary } from '@/features/start-itinerary';
 import { useVoiceInput } from '@/features/voice-input';
-import { useIsOffline, type PlaceRead, type Proposal } from '@/shared/api';
+import { useIsOffline, type PlaceRead } from '@/shared/api';
 import { usePreferences } from '@/shared/preferences';
 import { confirmAction } from '@/shared/ui';
 
 import { formatReportText } from '../lib/format-report-text';
 import { MAX_MESSAGE_LENGTH } from '../model/guide-request';
+import { createProposalItinerary } from '../model/proposal-itinerary';
 import { useConversation } from '../model/use-conversation';
 import { useSpokenReplies } from '../model/use-spoken-replies';
 import { GuideScreen } from './GuideScreen';
@@ -34,13 +34,6 @@ function UnlockedGuide({ userId, onBack }: { userId: string; onBack: () => void 
     setDraft((current) => `${current.trim()} ${text}`.trim().slice(0, MAX_MESSAGE_LENGTH));
   }
   const voice = useVoiceInput(appendToDraft);
-
-  function acceptProposal(proposal: Proposal): void {
-    const { request, isStartDateExact } = proposal.settings;
-    const startDate = isStartDateExact ? (request.startDate ?? null) : null;
-    const fields = { planRequest: request, startDate, notes: proposal.notes.join('\n') };
-    void startItinerary(createItineraryFromPlan(proposal, fields));
-  }
 
   async function confirmNewChat(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -64,7 +57,7 @@ function UnlockedGuide({ userId, onBack }: { userId: string; onBack: () => void 
         onDraftChange={setDraft}
         onCancel={() => appendToDraft(conversation.cancelMessage())}
         onVoiceReplyChange={(isOn) => usePreferences.setState({ isVoiceReplyEnabled: isOn })}
-        onAccept={acceptProposal}
+        onAccept={(proposal) => startItinerary(createProposalItinerary(proposal))}
         onOpenPlace={(place) => navigation.navigate('PlaceDetail', { placeId: place.id })}
         onAddPlace={setPlaceToAdd}
         onReport={(message) => setReportText(formatReportText(message))}

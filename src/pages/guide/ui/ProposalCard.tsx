@@ -1,12 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { chooseCoverArt, createItineraryFromPlan } from '@/entities/itinerary';
+import { chooseCoverArt, formatDateRange } from '@/entities/itinerary';
 import type { PlanDay, Proposal } from '@/shared/api';
 import { formatCount, formatDistance, formatDuration, joinDetails, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Badge, Button, Card, CoverArt, FontScaleLimit, Notice, Text } from '@/shared/ui';
 import { formatUnsealedRange } from '@/widgets/route-overview';
+
+import { createProposalItinerary } from '../model/proposal-itinerary';
 
 const COLLAPSED_DAY_COUNT = 3;
 
@@ -50,7 +52,8 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
   const units = useUnits();
   // Hiding a single day would save no space.
   const [isExpanded, setIsExpanded] = useState(days.length <= COLLAPSED_DAY_COUNT + 1);
-  const cover = useMemo(() => chooseCoverArt(createItineraryFromPlan(proposal)), [proposal]);
+  const itinerary = useMemo(() => createProposalItinerary(proposal), [proposal]);
+  const cover = chooseCoverArt(itinerary);
   const placeCount = new Set(days.flatMap(({ stops }) => stops.map(({ place }) => place.id))).size;
   return (
     <Card role="group" aria-label={`Proposed trip: ${title}`} className="overflow-hidden">
@@ -75,7 +78,7 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
             {title}
           </Text>
           <Text variant="label" color="textSecondary">
-            {formatProposalTotals(proposal, units)}
+            {joinDetails(formatDateRange(itinerary), formatProposalTotals(proposal, units))}
           </Text>
         </View>
         <View role="list" className="-mb-1">

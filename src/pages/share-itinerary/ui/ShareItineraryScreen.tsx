@@ -5,6 +5,7 @@ import { AuthorLine } from '@/entities/community';
 import {
   buildMapOverlay,
   formatDateRange,
+  formatItinerarySize,
   type Itinerary,
   type Timeline,
 } from '@/entities/itinerary';
@@ -55,7 +56,7 @@ type ShareItineraryScreenProps = {
 
 function PreviewCard({ preview, author, summary }: ShareItineraryScreenProps): ReactNode {
   const overlay = useMemo(() => buildMapOverlay(preview), [preview]);
-  const { itinerary, days, stops } = preview;
+  const { itinerary } = preview;
   return (
     <Card>
       <MapView
@@ -68,11 +69,7 @@ function PreviewCard({ preview, author, summary }: ShareItineraryScreenProps): R
         <View>
           <Text variant="title">{itinerary.title}</Text>
           <Text variant="label" color="textSecondary">
-            {joinDetails(
-              formatCount(days.length, 'day'),
-              formatCount(stops.length, 'stop'),
-              formatDateRange(itinerary),
-            )}
+            {joinDetails(formatItinerarySize(itinerary), formatDateRange(itinerary))}
           </Text>
         </View>
         <AuthorLine author={author} />

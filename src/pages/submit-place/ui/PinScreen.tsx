@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { PlacePickerSheet } from '@/entities/place';
+import { findCoordinates, PlacePickerSheet } from '@/entities/place';
 import type { Coordinates } from '@/shared/api';
 import { formatCoordinates } from '@/shared/lib';
 import { getBounds, MapView } from '@/shared/map';
@@ -41,6 +41,29 @@ export function PinScreen(props: PinScreenProps): ReactNode {
   const { position, onPositionChange } = props;
   const [centre, setCentre] = useState(position);
   const [isSearching, setIsSearching] = useState(false);
+
+  function centreMap(newCentre: Coordinates): void {
+    setCentre(newCentre);
+    setIsSearching(false);
+  }
+
+  function renderCoordinatesButton(text: string): ReactNode {
+    const coordinates = findCoordinates(text);
+    if (!coordinates) return null;
+    return (
+      <Button
+        label={`Put the pin at ${formatCoordinates(coordinates)}`}
+        variant="tonal"
+        size="medium"
+        className="mx-4"
+        onPress={() => {
+          onPositionChange(coordinates);
+          centreMap(coordinates);
+        }}
+      />
+    );
+  }
+
   return (
     <Screen>
       <Header title="Where’s the spot?" onBack={props.onBack} />
@@ -64,11 +87,10 @@ export function PinScreen(props: PinScreenProps): ReactNode {
       </ActionBar>
       <PlacePickerSheet
         isOpen={isSearching}
-        title="Jump to a nearby place"
-        onSelect={(place) => {
-          setCentre(place);
-          setIsSearching(false);
-        }}
+        title="Jump to"
+        subtitle="A nearby place, coordinates or a map link"
+        renderTextContent={renderCoordinatesButton}
+        onSelect={centreMap}
         onClose={() => setIsSearching(false)}
       />
     </Screen>
