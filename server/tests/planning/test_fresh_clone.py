@@ -104,6 +104,14 @@ async def test_fortnight_in_the_kimberley_stays_out_of_the_top_end(context, seed
     assert max(stop.place.lng for stop in list_stops(plan)) < 131
 
 
+async def test_trip_to_a_region_does_not_continue_beyond_it(plan_valid_trip, session):
+    [start_id] = await find_ids(session, "Adelaide")
+
+    names = await plan_valid_trip(day_count=7, region_id="flinders-ranges", start_place_id=start_id)
+
+    assert "William Creek" not in names
+
+
 async def test_fortnight_in_the_kimberley_drives_the_gibb_river_road(plan_valid_trip):
     names = await plan_valid_trip(day_count=14, region_id="kimberley")
 

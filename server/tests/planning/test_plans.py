@@ -150,6 +150,19 @@ async def test_sealed_preference_leaves_out_even_a_famous_track(post_plan, world
     assert ["Ridge Track" in list_values(plan) for plan in plans] == [True, False]
 
 
+async def test_sealed_preference_omits_a_sight_far_along_an_unrecorded_surface(
+    post_plan, create_place
+):
+    await create_place("Gorge", category="other", importance=100, **get_point(100, -40))
+
+    plans = [
+        await post_plan(2, "Westville", "Midville", roadPreference=road_preference)
+        for road_preference in ("any", "preferSealed")
+    ]
+
+    assert ["Gorge" in list_values(plan) for plan in plans] == [True, False]
+
+
 async def test_fuel_stops_are_added_where_the_range_needs_them(post_plan):
     names = list_values(await post_plan(3, "Westville", "Camp 800", fuelRangeKm=400))
 

@@ -36,3 +36,9 @@ def test_bush_camp_beats_a_town_which_beats_a_rest_area():
     )
 
     assert camp > town > rest_area
+
+
+def test_imported_sight_in_a_capital_city_has_no_score():
+    water_park = build_candidate("swimming", is_curated=False, lat=-32.0, lng=115.9)
+
+    assert score_sight(water_park, REQUEST) == 0

@@ -94,7 +94,7 @@ async def find_region_choice(
     """Margaret River is a region to tour, but a town to start, end or sleep in."""
     if location.role in (LocationRole.START, LocationRole.END, LocationRole.OVERNIGHT):
         for place in await gazetteer.find_exact_places(phrase):
-            if is_prominent(place) and measure_distance_km(place, region) <= region.radius_km:
+            if is_prominent(place) and place.is_in_region(region):
                 return Destination(location, place.name, [place])
     return Destination(location, region.name, region=region)
 

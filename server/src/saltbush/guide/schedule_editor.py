@@ -1,12 +1,19 @@
 """Adds, removes and replaces single stops, leaving every other stop where it is."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field, replace
+from dataclasses import dataclass, field
 
 from saltbush.context import AppContext
 from saltbush.geo import measure_distance_km
 from saltbush.guide import schedules
-from saltbush.guide.edit_choice import Edit, choose_edit, find_quickest_edit, require_edit
+from saltbush.guide.edits import (
+    Edit,
+    choose_edit,
+    find_quickest_edit,
+    list_insertions,
+    list_replacements,
+    require_edit,
+)
 from saltbush.guide.search_areas import fetch_path_matches
 from saltbush.guide.wording import CATEGORY_NOUNS
 from saltbush.places.filters import Filter, build_query_filters
@@ -15,11 +22,10 @@ from saltbush.places.schemas import Category, Facility, PlaceQuery
 from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.detours import IMPORTANCE_PER_OFFSET_KM
+from saltbush.planning.detours import rank_by_offset
 from saltbush.planning.draft import build_draft, build_plan
 from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
 from saltbush.planning.formats import format_hours, join_words
-from saltbush.planning.matrix import DriveMatrix, fetch_drive_matrix
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import Plan
 
@@ -44,52 +50,6 @@ class ScheduleEditor:
     def unused_filter(self) -> Filter:
         return self.constraints.place_filter & Place.id.not_in([each.id for each in self.places])
 
-    async def fetch_matrix(self, path: Sequence[Visit], places: Sequence[Candidate]) -> DriveMatrix:
-        stops = [visit.place for visit in path]
-        constraints = replace(self.constraints, vias=[*self.constraints.vias, *stops])
-        matrix = await fetch_drive_matrix(self.context, constraints, [*stops, *places])
-        for visit in path:
-            if visit not in matrix.indexes:
-                raise UnreachablePlaceError(visit.place.name)
-        return matrix
-
-    async def list_insertions(
-        self, places: Sequence[Candidate], day_number: int | None
-    ) -> list[Edit]:
-        """Returns the quickest insertion of each place into each day, before its overnight stop."""
-        matrix = await self.fetch_matrix(schedules.list_path(self.schedule, day_number), places)
-        limit_min = self.constraints.request.max_daily_drive_min
-        edits, edits_within_limit = [], []
-        for day_index in schedules.list_day_indexes(self.schedule, day_number):
-            path = self.schedule.day_paths[day_index]
-            # A rest day becomes an outing that returns to the same camp.
-            path = path if len(path) > 1 else path * 2
-            for visit in matrix.list_reachable_visits(places):
-                detours_min = matrix.measure_detours_min(path, visit)
-                index = int(detours_min.argmin()) + 1
-                day = [*path[1:index], visit, *path[index:]]
-                schedule = schedules.replace_day(self.schedule, day_index, day)
-                edits.append(Edit(schedule, visit.place, float(detours_min.min())))
-                if matrix.sum_drive_min(path[0], *day) <= limit_min:
-                    edits_within_limit.append(edits[-1])
-        return edits_within_limit if choose_edit(edits_within_limit) else edits
-
-    async def list_replacements(self, old: Candidate, places: Sequence[Candidate]) -> list[Edit]:
-        """`added_min` is the largest increase in one day, since a new camp shifts two days."""
-        paths = [path for path in self.schedule.day_paths if any(x.place == old for x in path)]
-        matrix = await self.fetch_matrix([visit for path in paths for visit in path], places)
-        edits = []
-        for new in matrix.list_reachable_visits(places):
-            added_min = max(
-                matrix.sum_drive_min(*(new if visit.place == old else visit for visit in path))
-                - matrix.sum_drive_min(*path)
-                for path in paths
-            )
-            edits.append(
-                Edit(schedules.replace_place(self.schedule, old, new), new.place, added_min)
-            )
-        return edits
-
     def apply_insertion(self, edit: Edit, verb: str = "Added") -> None:
         self.schedule = edit.schedule
         day_number = schedules.find_day_index(edit.schedule, edit.place) + 1
@@ -112,8 +72,10 @@ class ScheduleEditor:
                 self.sentences.append(f"{place.name} starts or ends a day, so I can't move it.")
                 return
             self.schedule = remainder
-        edit = require_edit(await self.list_insertions([place], day_number), place)
-        self.apply_insertion(edit, "Moved" if is_move else "Added")
+        edits = await list_insertions(
+            self.context, self.constraints, self.schedule, [place], day_number
+        )
+        self.apply_insertion(require_edit(edits, place), "Moved" if is_move else "Added")
 
     async def add_category(
         self, category: Category, day_number: int | None, *filters: Filter
@@ -121,11 +83,11 @@ class ScheduleEditor:
         path = schedules.list_path(self.schedule, day_number)
         filters = (self.unused_filter, Place.category == category, *filters)
         matches = await fetch_path_matches(self.context, path, SEARCH_RADIUS_KM, *filters)
-        matches.sort(
-            key=lambda each: IMPORTANCE_PER_OFFSET_KM * each.offset_km - each.item.importance
-        )
+        matches.sort(key=lambda match: rank_by_offset(match.item, match.offset_km))
         places = [match.item for match in matches[:MEASURED_PLACE_COUNT]]
-        edits = await self.list_insertions(places, day_number) if places else []
+        edits = await list_insertions(
+            self.context, self.constraints, self.schedule, places, day_number
+        )
         noun = CATEGORY_NOUNS[category]
         if edit := choose_edit(edits):
             self.apply_insertion(edit)
@@ -141,23 +103,17 @@ class ScheduleEditor:
 
     async def swap_place(self, old: Candidate, new: Candidate) -> None:
         self.schedule = schedules.remove_daytime_visits(self.schedule, new)
-        self.apply_replacement(old, require_edit(await self.list_replacements(old, [new]), new))
+        edits = await list_replacements(self.context, self.constraints, self.schedule, old, [new])
+        self.apply_replacement(old, require_edit(edits, new))
 
     async def swap_for_nearby(self, old: Candidate, *filters: Filter) -> bool:
         """Replaces `old` with the best nearby match of `filters`. Returns whether there is one."""
         is_nearby = build_radius_filter(old, SEARCH_RADIUS_KM)
         places = await fetch_candidates(self.context, self.unused_filter, is_nearby, *filters)
-        places.sort(
-            key=lambda each: (
-                IMPORTANCE_PER_OFFSET_KM * measure_distance_km(old, each) - each.importance
-            )
-        )
-        edit = (
-            choose_edit(await self.list_replacements(old, places[:MEASURED_PLACE_COUNT]))
-            if places
-            else None
-        )
-        if edit:
+        places.sort(key=lambda place: rank_by_offset(place, measure_distance_km(old, place)))
+        places = places[:MEASURED_PLACE_COUNT]
+        edits = await list_replacements(self.context, self.constraints, self.schedule, old, places)
+        if edit := choose_edit(edits):
             self.apply_replacement(old, edit)
         return edit is not None
 

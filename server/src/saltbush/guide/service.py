@@ -10,7 +10,8 @@ from saltbush.guide.interpreter.parser import interpret_message
 from saltbush.guide.language_model import interpret_with_model
 from saltbush.guide.new_trips import answer_new_trip
 from saltbush.guide.place_answers import answer_description, answer_search
-from saltbush.guide.proposals import convert_plan_error, list_quick_replies
+from saltbush.guide.proposals import list_quick_replies
+from saltbush.guide.refusals import convert_plan_error
 from saltbush.guide.revisions import answer_revision
 from saltbush.guide.schedules import list_places, load_schedule
 from saltbush.guide.schemas import GuideReply, GuideRequest, OpenQuestion

@@ -33,8 +33,7 @@ def list_stops_in(destination: Destination, schedule: Schedule) -> list[Candidat
     return [
         place
         for place in schedules.list_places(schedule)
-        if place in destination.places
-        or (region and measure_distance_km(region, place) <= region.radius_km)
+        if place in destination.places or (region and place.is_in_region(region))
     ]
 
 

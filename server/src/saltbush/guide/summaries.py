@@ -1,24 +1,19 @@
 """Says what the guide understood of a trip, in the traveller's words."""
 
-from collections.abc import Iterator, Sequence
-from itertools import pairwise
+from collections.abc import Iterator
 
 from saltbush.geo import State
 from saltbush.guide.destinations import Destination
 from saltbush.guide.intent import LocationRole
 from saltbush.guide.plan_settings import find_base_town
-from saltbush.guide.schemas import Units
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import format_distance, format_region, join_categories
 from saltbush.places.columns import STATE_NAMES
 from saltbush.places.regions import find_region
 from saltbush.planning.formats import format_hours, join_words
-from saltbush.planning.fuel import SAME_FILL_KM, list_fuel_points
-from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import PlanRequest
-from saltbush.routing.schemas import Leg, RoadPreference
+from saltbush.routing.schemas import RoadPreference
 
-MIN_NOTED_FUEL_GAP_KM = 120
 DAY_COUNTS_WITH_VOWEL_SOUND = (8, 11, 18)
 
 
@@ -85,22 +80,3 @@ def list_preference_phrases(turn: Turn, request: PlanRequest) -> Iterator[str]:
 def describe_preferences(turn: Turn, request: PlanRequest) -> str | None:
     phrases = list(list_preference_phrases(turn, request))
     return f"It {join_words(phrases)}." if phrases else None
-
-
-def describe_longest_fuel_gap(schedule: Schedule, legs: Sequence[Leg], units: Units) -> str | None:
-    points = list_fuel_points(schedule.visits, legs)
-    start, end = max(pairwise(points), key=lambda gap: gap[1].distance_km - gap[0].distance_km)
-    gap_km = end.distance_km - start.distance_km
-    if gap_km < MIN_NOTED_FUEL_GAP_KM:
-        return None
-    can_fill = start is not points[0] or schedule.start.place.sells_fuel
-    advice = f"Fill up at {start.name}" if can_fill else "Start with a full tank"
-    distance = format_distance(gap_km, units)
-    if end is points[-1] and not schedule.visits[-1].place.sells_fuel:
-        return f"{advice}: I know of no fuel in the last {distance}."
-    is_loop = schedule.start == schedule.visits[-1]
-    if is_loop and points[-1].distance_km - gap_km < 2 * SAME_FILL_KM:
-        return f"{advice}: I know of no other fuel on this loop."
-    if start.name == end.name:
-        return f"{advice}: I know of no fuel until you're back there, {distance} on."
-    return f"{advice}: the next fuel is {end.name}, {distance} on."

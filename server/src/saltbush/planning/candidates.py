@@ -9,10 +9,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from saltbush.context import AppContext
-from saltbush.geo import Coordinates, State
+from saltbush.geo import Coordinates, State, measure_distance_km
 from saltbush.places.filters import SELLS_FUEL, Filter
 from saltbush.places.models import Place
-from saltbush.places.schemas import Category, PlaceRead, PlaceSource, TrackSection
+from saltbush.places.schemas import Category, PlaceRead, PlaceSource, Region, TrackSection
 from saltbush.planning.schemas import PlanStop
 from saltbush.planning.waypoints import build_waypoint_through
 
@@ -43,6 +43,9 @@ class Candidate:
     def base_name(self) -> str:
         """The name without a track's section, as in "Gibb River Road: Derby to Windjana"."""
         return self.name.partition(":")[0] if self.track else self.name
+
+    def is_in_region(self, region: Region) -> bool:
+        return self.state in region.states and measure_distance_km(region, self) <= region.radius_km
 
 
 @dataclass(frozen=True)

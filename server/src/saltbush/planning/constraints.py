@@ -113,8 +113,7 @@ class PlanConstraints:
     def is_in_area(self, place: Candidate) -> bool:
         """The area is the region if there is one, else the states, else the whole country."""
         if self.region:
-            is_in_radius = measure_distance_km(self.region, place) <= self.region.radius_km
-            return is_in_radius and place.state in self.region.states
+            return place.is_in_region(self.region)
         return not self.request.states or place.state in self.request.states
 
 

@@ -2,6 +2,7 @@
 
 import asyncio
 import math
+from typing import NamedTuple
 
 from saltbush.context import AppContext
 from saltbush.places.models import Place
@@ -23,6 +24,22 @@ IMPORTANCE_PER_DETOUR_MIN = 0.5
 MEASURED_PLACES_PER_RESULT = 2
 
 
+class MeasuredDetour(NamedTuple):
+    visit: Visit
+    added_min: float
+    added_km: float
+
+
+def rank_by_offset(place: Candidate, offset_km: float) -> float:
+    """Sorts first an important place that is near in a straight line."""
+    return IMPORTANCE_PER_OFFSET_KM * offset_km - place.importance
+
+
+def rank_by_detour(place: Candidate, added_min: float) -> float:
+    """Sorts first an important place that adds little driving."""
+    return IMPORTANCE_PER_DETOUR_MIN * added_min - place.importance
+
+
 async def fetch_nearby_matches(
     context: AppContext, request: DetourRequest, leg: Leg, *, is_premium: bool
 ) -> list[Match]:
@@ -36,13 +53,13 @@ async def fetch_nearby_matches(
         Place.id.not_in(request.excluded_place_ids),
         *([Place.category.in_(request.categories)] if request.categories else []),
     )
-    matches.sort(key=lambda x: IMPORTANCE_PER_OFFSET_KM * x.offset_km - x.item.importance)
+    matches.sort(key=lambda x: rank_by_offset(x.item, x.offset_km))
     return matches[: MEASURED_PLACES_PER_RESULT * request.limit]
 
 
 async def measure_detours(
     context: AppContext, request: DetourRequest, places: list[Candidate]
-) -> dict[Candidate, tuple[float, float, Visit]]:
+) -> dict[Candidate, MeasuredDetour]:
     """Returns the added minutes and km of each drivable place, in its quicker direction."""
     visits = [visit for place in places for visit in list_visits(place)]
     osrm = context.clients.routing.osrm[request.road_preference]
@@ -54,16 +71,16 @@ async def measure_detours(
     )
     *inbound_min, direct_min = inbound.durations_min[0]
     *inbound_km, direct_km = inbound.distances_km[0]
-    detours: dict[Candidate, tuple[float, float, Visit]] = {}
+    detours: dict[Candidate, MeasuredDetour] = {}
     for index, visit in enumerate(visits):
         added_min = inbound_min[index] + outbound.durations_min[index, 0] - direct_min
         added_km = inbound_km[index] + outbound.distances_km[index, 0] - direct_km
         if track_leg := track_legs.get(visit.place):
             added_min += track_leg.duration_min or 0
             added_km += track_leg.distance_km
-        best_min = detours[visit.place][0] if visit.place in detours else math.inf
+        best_min = detours[visit.place].added_min if visit.place in detours else math.inf
         if added_min < best_min and is_drivable(visit, outbound.snapped_sources[index], track_leg):
-            detours[visit.place] = (added_min, added_km, visit)
+            detours[visit.place] = MeasuredDetour(visit, added_min, added_km)
     return detours
 
 
@@ -80,7 +97,7 @@ async def find_detours(
         return []
     km_from_start = {match.item: match.measure for match in matches}
     measurements = (await measure_detours(context, request, list(km_from_start))).values()
-    stops = await fetch_plan_stops(context, [visit for _, _, visit in measurements])
+    stops = await fetch_plan_stops(context, [measurement.visit for measurement in measurements])
     detours = [
         Detour(
             place=stops[visit].place,
@@ -89,8 +106,8 @@ async def find_detours(
             detour_min=max(round(added_min), 0),
             distance_from_start_km=round(km_from_start[visit.place], 1),
         )
-        for added_min, added_km, visit in sorted(
-            measurements, key=lambda x: IMPORTANCE_PER_DETOUR_MIN * x[0] - x[2].place.importance
+        for visit, added_min, added_km in sorted(
+            measurements, key=lambda x: rank_by_detour(x.visit.place, x.added_min)
         )
     ]
     return sorted(detours[: request.limit], key=lambda detour: detour.distance_from_start_km)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 from uuid import UUID
 
-from saltbush.geo import measure_distance_km
+from saltbush.geo import Position, measure_distance_km
 from saltbush.planning.candidates import Visit
 from saltbush.routing.fuel_stops import MAX_OFFSET_KM
 from saltbush.routing.schemas import Leg, LegFuelStop, RoadDistances
@@ -20,9 +20,10 @@ OFFSET_COST_KM = 60
 
 @dataclass(frozen=True)
 class FuelPoint:
-    """A chance to refuel, or the trip's end. `fuel_stop` is None for a stop of the trip."""
+    """A place that sells fuel, or the trip's end. `fuel_stop` is None for a stop of the trip."""
 
     name: str
+    position: Position
     distance_km: float
     equivalent_km: float
     leg_index: int = 0
@@ -63,12 +64,13 @@ def is_at_track_exit(fuel_stop: LegFuelStop, visit: Visit) -> bool:
 
 
 def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelPoint]:
-    points = [FuelPoint(visits[0].place.name, 0, 0)]
+    points = [FuelPoint(visits[0].place.name, visits[0].place, 0, 0)]
     distance_km = equivalent_km = 0.0
     for index, ((origin, visit), leg) in enumerate(zip(pairwise(visits), legs, strict=True)):
         points += [
             FuelPoint(
                 stop.name,
+                stop,
                 distance_km + compute_driven_km(stop.from_start),
                 equivalent_km + compute_equivalent_km(stop.from_start),
                 index,
@@ -82,7 +84,7 @@ def list_fuel_points(visits: Sequence[Visit], legs: Sequence[Leg]) -> list[FuelP
         distance_km += compute_driven_km(leg)
         equivalent_km += compute_equivalent_km(leg)
         if visit.place.sells_fuel or index == len(legs) - 1:
-            points.append(FuelPoint(visit.place.name, distance_km, equivalent_km))
+            points.append(FuelPoint(visit.place.name, visit.place, distance_km, equivalent_km))
     return points
 
 

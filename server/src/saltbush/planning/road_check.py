@@ -15,14 +15,15 @@ from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.matrix import fetch_legs, fetch_legs_between
 from saltbush.routing.legs import decode_points
 from saltbush.routing.osrm import FloatArray
-from saltbush.routing.schemas import Leg, LegRoad, RoadPreference, Surface
+from saltbush.routing.schemas import Leg, LegRoad, LegSegment, RoadPreference, Surface
 from saltbush.routing.sections import measure_cumulative_km
 
 # Each allowance covers the way in and the way out. Many camp driveways are mapped as tracks.
 TRACK_ALLOWANCE_KM = 3
 UNSEALED_ALLOWANCE_KM = 16
-# A road with no recorded surface is often unsealed.
-AVOIDED_SURFACES = {Surface.UNSEALED, Surface.UNRECORDED}
+# A road with no recorded surface may be unsealed, though many are sealed main roads.
+UNRECORDED_ALLOWANCE_KM = 60
+MAX_UNRECORDED_ACCESS_SHARE = 0.4
 # About 200 m.
 SAME_ROAD_TOLERANCE_DEGREES = 0.002
 
@@ -49,6 +50,7 @@ async def has_suitable_access(
     exceeds_allowance = constraints.avoids_unsealed and (
         2 * (leg.unsealed_km + leg.unrecorded_km) > UNSEALED_ALLOWANCE_KM
         or 2 * leg.track_km > TRACK_ALLOWANCE_KM
+        or leg.unrecorded_km > MAX_UNRECORDED_ACCESS_SHARE * leg.distance_km
     )
     return not exceeds_allowance and not any(map(constraints.is_closed_road, leg.roads))
 
@@ -60,16 +62,23 @@ class RoadCheck:
     constraints: PlanConstraints
     required_roads: shapely.MultiLineString
 
+    def get_allowance_km(self, segment: LegSegment) -> float:
+        if segment.is_track:
+            return TRACK_ALLOWANCE_KM
+        if self.constraints.avoids_unsealed and segment.surface is Surface.UNSEALED:
+            return UNSEALED_ALLOWANCE_KM
+        if self.constraints.avoids_unsealed and segment.surface is Surface.UNRECORDED:
+            return UNRECORDED_ALLOWANCE_KM
+        return np.inf
+
     def measure_allowance_shares(self, leg: Leg) -> FloatArray:
         """Returns the share of one place's allowance that each half of `leg` uses."""
         points = decode_points(leg)
         cumulative_km = measure_cumulative_km(points)
         shares_per_km = np.zeros(len(points) - 1)
         for segment in leg.segments:
-            if segment.is_track:
-                shares_per_km[segment.start_index : segment.end_index] = 1 / TRACK_ALLOWANCE_KM
-            elif segment.surface in AVOIDED_SURFACES and self.constraints.avoids_unsealed:
-                shares_per_km[segment.start_index : segment.end_index] = 1 / UNSEALED_ALLOWANCE_KM
+            share_per_km = 1 / self.get_allowance_km(segment)
+            shares_per_km[segment.start_index : segment.end_index] = share_per_km
         indexes = np.flatnonzero(shares_per_km)
         midpoints = shapely.points((points[indexes] + points[indexes + 1]) / 2)
         is_required = shapely.dwithin(self.required_roads, midpoints, SAME_ROAD_TOLERANCE_DEGREES)

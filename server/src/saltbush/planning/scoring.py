@@ -54,7 +54,7 @@ def compute_random_factor(place: Candidate, seed: int) -> float:
 
 
 def score_sight(place: Candidate, request: PlanRequest) -> float:
-    if place.category in OVERNIGHT_CATEGORIES and is_metropolitan(place):
+    if is_metropolitan(place) and (place.category in OVERNIGHT_CATEGORIES or not place.is_curated):
         return 0
     doubling_count = (place.importance - REFERENCE_IMPORTANCE) / IMPORTANCE_PER_DOUBLING
     score: float = REFERENCE_SCORE_MIN * 2**doubling_count * SIGHT_FACTORS.get(place.category, 1)

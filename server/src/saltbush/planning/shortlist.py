@@ -4,14 +4,14 @@ import asyncio
 from collections import Counter
 from collections.abc import Container, Sequence
 from dataclasses import dataclass
+from itertools import compress
 
 import numpy as np
 import shapely
 
 from saltbush.context import AppContext
-from saltbush.geo import measure_distance_km
 from saltbush.places.models import Place
-from saltbush.places.schemas import Category
+from saltbush.places.schemas import Category, Region
 from saltbush.places.spatial import build_corridor_filter
 from saltbush.planning.candidates import Candidate, fetch_candidates
 from saltbush.planning.constraints import PlanConstraints
@@ -86,17 +86,26 @@ def score_sights(outline: Outline, sights: Sequence[Candidate]) -> dict[Candidat
     return scores
 
 
+def select_near_region(
+    constraints: PlanConstraints, region: Region, sights: Sequence[Candidate]
+) -> list[Candidate]:
+    """Returns the `sights` that are near `region`, or between it and the required places."""
+    centre = shapely.Point(project_positions([region])[0])
+    required_points = shapely.MultiPoint(project_positions(constraints.required_places))
+    area = centre.buffer(region.radius_km).union(required_points).convex_hull
+    margin_km = REGION_MARGIN_KM_PER_DAY * constraints.request.day_count
+    is_near = shapely.dwithin(area, shapely.points(project_positions(sights)), margin_km)
+    return list(compress(sights, np.asarray(is_near)))
+
+
 def select_sights(
     outline: Outline, pool: Sequence[Candidate], spread_km: float
 ) -> dict[Candidate, float]:
     """Returns the scores of the best sights, discounting those far from the outline."""
     required_places = set(outline.constraints.required_places)
     sights = [x for x in dict.fromkeys([*outline.places, *pool]) if x not in required_places]
-    region = outline.constraints.region
-    if region and all(map(outline.constraints.is_in_area, required_places)):
-        margin_km = REGION_MARGIN_KM_PER_DAY * outline.constraints.request.day_count
-        max_distance_km = region.radius_km + margin_km
-        sights = [x for x in sights if measure_distance_km(region, x) <= max_distance_km]
+    if region := outline.constraints.region:
+        sights = select_near_region(outline.constraints, region, sights)
     scores = score_sights(outline, sights)
     line = shapely.LineString(project_positions([outline.places[0], *outline.places]))
     offsets_km = shapely.distance(line, shapely.points(project_positions(sights)))

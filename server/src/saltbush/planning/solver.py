@@ -71,6 +71,8 @@ def solve_path(problem: PathProblem, required_nodes: Sequence[int] = ()) -> list
     insertion by prize, which reaches distant famous places. It has no time limit, which would make
     the result depend on load.
     """
+    if not problem.groups:
+        return []
     node_count = len(problem.cost_min)
     manager = pywrapcp.RoutingIndexManager(node_count, 1, [START_NODE], [END_NODE])
     model = pywrapcp.RoutingModel(manager)
@@ -93,6 +95,10 @@ def solve_path(problem: PathProblem, required_nodes: Sequence[int] = ()) -> list
         operators = parameters.local_search_operators
         operators.use_extended_swap_active = optional_boolean_pb2.BOOL_TRUE
         operators.use_relocate_and_make_active = optional_boolean_pb2.BOOL_TRUE
+    # OR-Tools holds the GIL throughout a search. It polls this Python callback, which sets no limit
+    # but lets the interpreter switch to the event loop's thread.
+    gil_monitor = model.solver().CustomLimit(lambda: False)
+    model.AddSearchMonitor(gil_monitor)
     model.CloseModelWithParameters(parameters)
 
     results: list[tuple[int, list[int]]] = []
