@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import dayjs from 'dayjs';
 
 import { openApp } from './support/accounts';
 
@@ -42,4 +43,19 @@ test('an infeasible request reports the required day count', async ({ page }) =>
   await page.getByRole('button', { name: 'Lay out my trip' }).click();
 
   await expect(page.getByRole('alert')).toContainText(/\d\d\sdays/);
+});
+
+test('a start date is sent to the planner and dates the itinerary', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Plan a trip' }).click();
+  await page.getByRole('button', { name: /^Leaving/ }).click();
+  const date = dayjs().date(15);
+  await page.getByTestId(`react-native-paper-dates-day-${date.year()}-${date.month()}-15`).click();
+  const planRequest = page.waitForRequest((request) => request.url().endsWith('/plans'));
+
+  await page.getByRole('button', { name: 'Lay out my trip' }).click();
+
+  expect((await planRequest).postDataJSON().startDate).toBe(date.format('YYYY-MM-DD'));
+  await expect(page.getByRole('heading', { name: 'Plan a trip' })).toBeHidden();
+  await expect(page.getByText(date.format('ddd D MMM')).first()).toBeVisible();
 });

@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from saltbush.geo import Position, measure_distance_km
-from saltbush.guide.aliases import NICKNAMES, correct_area_name
 from saltbush.guide.errors import ClarificationError
 from saltbush.guide.gazetteer import Gazetteer, build_name_key, is_prominent
 from saltbush.guide.intent import Intent, IntentKind, LocationRole, NamedLocation
+from saltbush.guide.spelling import correct_area_name
+from saltbush.places.aliases import NICKNAMES
 from saltbush.places.regions import find_region
 from saltbush.places.schemas import Category, Region
 from saltbush.planning.candidates import Candidate

@@ -9,7 +9,7 @@ from sqlalchemy import cast, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from saltbush.context import AppContext
-from saltbush.guide.aliases import get_max_edit_count
+from saltbush.guide.spelling import get_max_edit_count
 from saltbush.places.filters import Filter
 from saltbush.places.models import Place
 from saltbush.places.names import normalise_name

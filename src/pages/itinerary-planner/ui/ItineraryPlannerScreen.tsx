@@ -23,6 +23,7 @@ import {
 } from '@/shared/ui';
 
 import type { PlanForm } from '../model/plan-form';
+import { EndpointRow } from './EndpointRow';
 
 const INTERESTS: Category[] = ['track', 'lookout', 'swimming', 'campsite', 'town'];
 
@@ -31,12 +32,7 @@ const ROAD_OPTIONS = [
   { value: 'preferSealed', label: 'Prefer bitumen' },
 ] as const;
 
-const ENDPOINTS = {
-  start: { title: 'Start', icon: 'map-marker-outline', pickerTitle: 'Where do you start?' },
-  finish: { title: 'Finish', icon: 'flag-checkered', pickerTitle: 'Where do you finish?' },
-} as const;
-
-type Endpoint = keyof typeof ENDPOINTS;
+const PICKER_TITLES = { start: 'Where do you start?', finish: 'Where do you finish?' };
 
 export type ItineraryPlannerScreenProps = {
   form: PlanForm;
@@ -49,6 +45,22 @@ export type ItineraryPlannerScreenProps = {
   onBack: () => void;
 };
 
+function PlanningStatus({
+  isPlanning,
+  errorMessage,
+}: Pick<ItineraryPlannerScreenProps, 'isPlanning' | 'errorMessage'>): ReactNode {
+  if (errorMessage !== undefined) {
+    return <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />;
+  }
+  return (
+    isPlanning && (
+      <Text variant="label" color="textSecondary" className="text-center">
+        Choosing stops, camps and fuel…
+      </Text>
+    )
+  );
+}
+
 export function ItineraryPlannerScreen({
   form,
   viaPlace,
@@ -58,38 +70,9 @@ export function ItineraryPlannerScreen({
   onSubmit,
   onBack,
 }: ItineraryPlannerScreenProps): ReactNode {
-  const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
+  const [openEndpoint, setOpenEndpoint] = useState<'start' | 'finish' | null>(null);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { landscape, category } = viaPlace ?? chooseStateCover(form.states);
-
-  function renderEndpointRow(endpoint: Endpoint): ReactNode {
-    const place = form[endpoint];
-    const { title, icon } = ENDPOINTS[endpoint];
-    return (
-      <View className="flex-row items-center">
-        <View className="flex-1">
-          <ListRow
-            icon={icon}
-            title={title}
-            subtitle={place?.name}
-            value={place ? undefined : 'Anywhere'}
-            trailing={place ? null : undefined}
-            onPress={() => setOpenEndpoint(endpoint)}
-          />
-        </View>
-        {place && (
-          <IconButton
-            icon="close-circle"
-            label={`Clear ${endpoint}`}
-            size={36}
-            color="textSecondary"
-            className="-ml-3 mr-2"
-            onPress={() => onChange({ [endpoint]: null })}
-          />
-        )}
-      </View>
-    );
-  }
 
   return (
     <Screen>
@@ -145,11 +128,28 @@ export function ItineraryPlannerScreen({
           <ListRow
             icon="calendar-arrow-right"
             title="Leaving"
+            subtitle="To avoid closures"
             value={form.startDate ? formatDayDate(form.startDate) : 'Any time'}
             onPress={() => setIsDatePickerOpen(true)}
           />
-          {renderEndpointRow('start')}
-          {!form.isLoop && renderEndpointRow('finish')}
+        </ListGroup>
+        <ListGroup>
+          <EndpointRow
+            title="Start"
+            icon="map-marker-outline"
+            place={form.start}
+            onPress={() => setOpenEndpoint('start')}
+            onClear={() => onChange({ start: null })}
+          />
+          {!form.isLoop && (
+            <EndpointRow
+              title="Finish"
+              icon="flag-checkered"
+              place={form.finish}
+              onPress={() => setOpenEndpoint('finish')}
+              onClear={() => onChange({ finish: null })}
+            />
+          )}
           <SwitchRow
             icon="sync"
             title="Loop back to the start"
@@ -184,13 +184,7 @@ export function ItineraryPlannerScreen({
           />
         </View>
       </FormScrollView>
-      <ActionBar
-        caption={
-          errorMessage !== undefined && (
-            <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />
-          )
-        }
-      >
+      <ActionBar caption={<PlanningStatus isPlanning={isPlanning} errorMessage={errorMessage} />}>
         <Button
           label="Lay out my trip"
           icon="map-marker-path"
@@ -207,7 +201,7 @@ export function ItineraryPlannerScreen({
       />
       <PlacePickerSheet
         isOpen={openEndpoint !== null}
-        title={ENDPOINTS[openEndpoint ?? 'start'].pickerTitle}
+        title={PICKER_TITLES[openEndpoint ?? 'start']}
         suggestionParams={{ category: ['town'], state: viaPlace ? [viaPlace.state] : form.states }}
         onSelect={(place) => {
           if (openEndpoint) onChange({ [openEndpoint]: place });

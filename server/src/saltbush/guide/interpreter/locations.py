@@ -5,12 +5,12 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 
 from saltbush.geo import State
-from saltbush.guide.aliases import STATES_BY_NAME
 from saltbush.guide.intent import LocationRole, NamedLocation
 from saltbush.guide.interpreter.names import MaskedMessage
 from saltbush.guide.interpreter.preferences import NAME, is_affirmed, is_denied, is_negated
 from saltbush.guide.interpreter.quantities import find_day_number_near
 from saltbush.guide.interpreter.vocabulary import ends_with_phrase, find_phrases, has_phrase
+from saltbush.places.aliases import STATES_BY_NAME
 
 LOOP = (
     "loop|looping|circuit|circular|round trip|lap|return|returning|(and|then) (back|home)"

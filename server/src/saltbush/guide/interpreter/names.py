@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from saltbush.guide.aliases import AREA_NAMES, NICKNAMES, STATES_BY_NAME, correct_area_name
 from saltbush.guide.gazetteer import Gazetteer, build_name_key, is_prominent
 from saltbush.guide.intent import MAX_NAME_LENGTH
 from saltbush.guide.interpreter.vocabulary import (
@@ -16,6 +15,8 @@ from saltbush.guide.interpreter.vocabulary import (
     split_message,
     split_word_set,
 )
+from saltbush.guide.spelling import AREA_NAMES, correct_area_name
+from saltbush.places.aliases import NICKNAMES, STATES_BY_NAME
 from saltbush.places.regions import REGIONS_BY_NAME
 from saltbush.places.schemas import Category
 
