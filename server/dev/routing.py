@@ -84,6 +84,8 @@ def run_osrm_server(graph_path: Path, port: int) -> Iterator[str]:
         "--algorithm=MLD",
         "--mmap",
         f"--max-table-size={MAX_TABLE_SIZE}",
+        # A query occupies a thread, so with one per core a route waits for others' tables.
+        "--threads=32",
         # Longer than the 5 s for which httpx keeps an idle connection.
         "--keepalive-timeout=30",
         "--verbosity=ERROR",

@@ -1,10 +1,11 @@
 """POST /route, on real OSRM."""
 
 import httpx
-import polyline
 import pytest
+from pypolyline.cutil import decode_polyline
 
 from saltbush.clients import create_clients
+from saltbush.places.schemas import Facilities
 from saltbush.routing.schemas import MAX_ROUTE_WAYPOINT_COUNT
 from tests.fixtures.roads import RoadNetwork, offset_point
 
@@ -75,8 +76,8 @@ async def test_surface_changes_within_one_road_are_measured(fetch_legs):
 async def test_segments_locate_each_surface_on_the_polyline(fetch_legs):
     [leg] = await fetch_legs(FREMANTLE, get_point(100))
 
-    points = polyline.decode(leg["polyline"])
-    segments = [(x["surface"], x["isTrack"], points[x["endIndex"]][1]) for x in leg["segments"]]
+    points = decode_polyline(leg["polyline"], 5)
+    segments = [(x["surface"], x["isTrack"], points[x["endIndex"]][0]) for x in leg["segments"]]
     assert segments == [
         ("sealed", False, pytest.approx(get_point(10)["lng"])),
         ("unsealed", False, pytest.approx(get_point(30)["lng"])),
@@ -247,6 +248,38 @@ async def test_retired_station_is_removed_from_a_cached_leg(fetch_legs, create_p
     [leg] = await fetch_legs(FREMANTLE, get_point(100))
 
     assert leg["fuelStops"] == []
+
+
+async def test_new_station_is_added_to_a_cached_leg(fetch_legs, create_place):
+    await fetch_legs(FREMANTLE, get_point(100))
+    await create_place("Roadhouse", category="fuel", **get_point(40))
+
+    [leg] = await fetch_legs(FREMANTLE, get_point(100))
+
+    assert [stop["name"] for stop in leg["fuelStops"]] == ["Roadhouse"]
+
+
+async def test_cached_leg_shows_that_a_station_stopped_selling_diesel(
+    fetch_legs, create_place, session
+):
+    station = await create_place(category="fuel", facilities={"has_diesel": True}, **get_point(40))
+    await fetch_legs(FREMANTLE, get_point(100))
+    station.facilities = Facilities(has_diesel=False)
+    await session.commit()
+
+    [leg] = await fetch_legs(FREMANTLE, get_point(100))
+
+    assert leg["fuelStops"][0]["hasDiesel"] is False
+
+
+async def test_review_of_a_station_keeps_a_leg_cached(fetch_legs, create_place, author, osrm_spy):
+    station = await create_place(category="fuel", **get_point(40))
+    await fetch_legs(FREMANTLE, get_point(100))
+    (await author.post_review(station.id)).raise_for_status()
+
+    await fetch_legs(FREMANTLE, get_point(100))
+
+    assert osrm_spy.route_query_count == 1
 
 
 async def test_too_many_waypoints_are_refused(client):

@@ -2,14 +2,14 @@
 
 import hashlib
 from collections.abc import Collection, Mapping, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.geo import Position
-from saltbush.routing.models import CachedLeg
+from saltbush.routing.models import CachedLeg, FuelVersion
 from saltbush.routing.schemas import Leg
 
 # Increment when the fields of `Leg`, or their calculation, change.
@@ -21,6 +21,11 @@ MAX_ENTRY_COUNT = 200_000
 def build_cache_key(namespace: str, points: Sequence[Position]) -> str:
     coordinates = ";".join(f"{point.lat:.6f},{point.lng:.6f}" for point in points)
     return hashlib.sha256(f"{LEG_FORMAT_VERSION}/{namespace}/{coordinates}".encode()).hexdigest()
+
+
+async def fetch_fuel_version(session: AsyncSession) -> datetime | None:
+    """Returns when a place that sells fuel last changed."""
+    return await session.scalar(select(FuelVersion.changed_at))
 
 
 async def read_legs(session: AsyncSession, keys: Collection[str]) -> dict[str, Leg]:

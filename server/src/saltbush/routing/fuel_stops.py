@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import false, func, or_, select
+from sqlalchemy import false, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from saltbush.geo import State
@@ -52,14 +52,6 @@ SELECT_FUEL_PLACES = select(
     Place.landscape,
     Place.facilities["has_diesel"].as_boolean(),
 ).where(IS_PUBLIC_FUEL)
-SELECT_FUEL_CHECKSUM = select(
-    func.bit_xor(func.uuid_hash_extended(Place.id, func.hashfloat8(Place.lat + Place.lng)))
-).where(IS_PUBLIC_FUEL)
-
-
-async def fetch_fuel_checksum(session: AsyncSession) -> int:
-    """Returns a number that changes when a place that sells fuel is added, moved or removed."""
-    return int(await session.scalar(SELECT_FUEL_CHECKSUM) or 0)
 
 
 async def fetch_fuel_places(session: AsyncSession, paths: Sequence[RoadPath]) -> list[FuelPlace]:

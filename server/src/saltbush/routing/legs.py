@@ -7,11 +7,11 @@ from dataclasses import dataclass
 from itertools import groupby, pairwise
 
 import numpy as np
-import polyline
-import shapely
+from pypolyline.cutil import decode_polyline, encode_coordinates
 
 from saltbush.geo import Position, measure_distance_km
 from saltbush.routing.osrm import FloatArray, OsrmRoute
+from saltbush.routing.projection import simplify_points
 from saltbush.routing.schemas import ApproximateReason, Leg, LegFuelStop, LegRoad, LegSegment
 from saltbush.routing.sections import (
     RoadSection,
@@ -21,8 +21,7 @@ from saltbush.routing.sections import (
     sum_distances,
 )
 
-# About 20 m.
-SIMPLIFY_TOLERANCE_DEGREES = 0.0002
+POLYLINE_PRECISION = 5
 MAIN_ROAD_COUNT = 3
 MIN_MAIN_ROAD_SHARE = 0.08
 MAX_ROAD_STRETCH_KM = 25
@@ -48,28 +47,29 @@ def build_road_path(route: OsrmRoute, end: Position) -> RoadPath:
     )
 
 
+def encode_points(lng_lat_points: list[list[float]]) -> str:
+    return encode_coordinates(lng_lat_points, POLYLINE_PRECISION).decode()
+
+
 def build_geometry(sections: Sequence[RoadSection]) -> tuple[str, list[LegSegment]]:
     """Returns the encoded polyline and its segments. Simplification keeps the segments' ends."""
-    points: list[tuple[float, float]] = []
+    points: list[list[float]] = []
     segments: list[LegSegment] = []
     for (surface, is_track), group in groupby(sections, lambda x: (x.surface, x.is_track)):
-        line = shapely.LineString(join_points(list(group)))
-        simplified_line = line.simplify(SIMPLIFY_TOLERANCE_DEGREES, preserve_topology=False)
-        coordinates = shapely.get_coordinates(simplified_line).tolist()
         start_index = max(len(points) - 1, 0)
-        points[start_index:] = [(lat, lng) for lng, lat in coordinates]
+        points[start_index:] = simplify_points(join_points(list(group))).tolist()
         end_index = len(points) - 1
         segments.append(
             LegSegment(
                 start_index=start_index, end_index=end_index, surface=surface, is_track=is_track
             )
         )
-    return polyline.encode(points), segments
+    return encode_points(points), segments
 
 
 def decode_points(leg: Leg) -> FloatArray:
     """Returns the polyline of `leg` as rows of longitude and latitude."""
-    return np.array(polyline.decode(leg.polyline, geojson=True), dtype=float)
+    return np.array(decode_polyline(leg.polyline, POLYLINE_PRECISION), dtype=float)
 
 
 def list_main_road_names(sections: Sequence[RoadSection]) -> list[str]:
@@ -90,9 +90,10 @@ def split_road(sections: Sequence[RoadSection]) -> Iterator[LegRoad]:
     points = join_points(sections)
     cumulative_km = join_cumulative_km(sections)
     stretch_count = math.ceil(length_km / MAX_ROAD_STRETCH_KM)
-    for start_km, end_km in pairwise(np.linspace(0, length_km, stretch_count + 1).tolist()):
-        before, after = sum_distances(sections, start_km), sum_distances(sections, end_km)
-        lng, lat = (np.interp((start_km + end_km) / 2, cumulative_km, axis) for axis in points.T)
+    stretch_km = length_km / stretch_count
+    distances = [sum_distances(sections, index * stretch_km) for index in range(stretch_count + 1)]
+    for index, (before, after) in enumerate(pairwise(distances)):
+        lng, lat = (np.interp((index + 0.5) * stretch_km, cumulative_km, axis) for axis in points.T)
         yield LegRoad(
             name=sections[0].name,
             lat=round(float(lat), 4),
@@ -104,7 +105,7 @@ def split_road(sections: Sequence[RoadSection]) -> Iterator[LegRoad]:
 
 
 def encode_straight_line(points: Sequence[Position]) -> str:
-    return polyline.encode([(point.lat, point.lng) for point in points])
+    return encode_points([[point.lng, point.lat] for point in points])
 
 
 def build_routed_leg(

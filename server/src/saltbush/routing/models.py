@@ -2,19 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import Index, func, text
+from sqlalchemy import func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saltbush.database import Base
-from saltbush.places.models import Place
-
-# Lets the fuel checksum of every route request be an index-only scan.
-Index(
-    "ix_places_fuel",
-    Place.id,
-    postgresql_include=["lat", "lng", "status", "source", "is_retired"],
-    postgresql_where=text("""category = 'fuel' OR facilities @> '{"has_fuel": true}'"""),
-)
 
 
 class CachedLeg(Base):
@@ -23,3 +14,12 @@ class CachedLeg(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     leg_json: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+
+
+class FuelVersion(Base):
+    """One row, which triggers update when a listed place that sells fuel is added or changed."""
+
+    __tablename__ = "fuel_version"
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    changed_at: Mapped[datetime]

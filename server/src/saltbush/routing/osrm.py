@@ -9,6 +9,7 @@ from typing import Any
 import httpx
 import numpy as np
 from numpy.typing import NDArray
+from pydantic_core import from_json
 
 from saltbush.errors import ApiError
 from saltbush.geo import Coordinates, Position
@@ -22,7 +23,8 @@ type OsrmStep = dict[str, Any]
 MAX_TABLE_SIZE = 400
 # The default of --max-viaroute-size.
 MAX_ROUTE_POINT_COUNT = 500
-VERSION_TIMEOUT_S = 3
+# Below the app's request timeout of 10 s, so that an unresponsive OSRM gives approximate legs.
+VERSION_TIMEOUT_S = 6
 QUERY_TIMEOUT_S = 20
 DISCONNECT_RETRY_COUNT = 2
 NO_ROUTE_CODES = {"NoRoute", "NoSegment"}
@@ -135,11 +137,13 @@ class OsrmClient:
             "GET",
             f"{self.base_url.rstrip('/')}/{service}/v1/driving/{coordinates}",
             params=options | {"generate_hints": "false"},
+            # OSRM is on the local network, where compression costs more time than it saves.
+            headers={"Accept-Encoding": "identity"},
             timeout=timeout_s,
         )
         try:
             response = await self._send_request(request)
-            reply: dict[str, Any] = response.json()
+            reply: dict[str, Any] = from_json(response.content)
             if reply.get("code") not in {"Ok", *NO_ROUTE_CODES}:
                 raise ValueError(f"status_code={response.status_code}, body={response.text[:200]}")
         except (httpx.HTTPError, ValueError) as error:

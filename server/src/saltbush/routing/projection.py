@@ -12,6 +12,8 @@ from saltbush.routing.osrm import FloatArray
 
 # Australian Albers, whose scale is within about 3% of true across the country.
 ALBERS = Proj(proj="aea", lat_1=-18, lat_2=-36, lon_0=132, ellps="GRS80", units="km")
+# About 20 m.
+SIMPLIFY_TOLERANCE_DEGREES = 0.0002
 
 
 @dataclass(frozen=True)
@@ -19,6 +21,12 @@ class LineMatch[Item]:
     item: Item
     offset_km: float
     measure: float
+
+
+def simplify_points(points: FloatArray) -> FloatArray:
+    """Simplifies a line of longitudes and latitudes. Any third column of `points` is kept."""
+    line = shapely.LineString(points).simplify(SIMPLIFY_TOLERANCE_DEGREES, preserve_topology=False)
+    return shapely.get_coordinates(line, include_z=line.has_z)
 
 
 def project_points(lng_lat_points: FloatArray) -> FloatArray:
@@ -37,19 +45,22 @@ def match_to_line[Item: Position](
     `measures` holds a value for each point of the line, such as the distance from its start. A
     match carries that value, interpolated at the item's nearest position on the line.
     """
-    vertices = project_points(lng_lat_points)
+    # Locating an item reads every vertex, so the line is simplified, with the measures as its z.
+    coordinates = simplify_points(np.column_stack([lng_lat_points, measures]))
+    vertices, measures = project_points(coordinates[:, :2]), coordinates[:, 2]
     line = shapely.LineString(vertices)
     shapely.prepare(line)
-    points = np.asarray(shapely.points(project_positions(items)))
+    positions = project_positions(items)
+    points = np.asarray(shapely.points(positions))
     indexes = np.flatnonzero(shapely.dwithin(line, points, max_offset_km))
     edge_lengths = np.linalg.norm(np.diff(vertices, axis=0), axis=1)
-    matched_measures = np.interp(
-        shapely.line_locate_point(line, points[indexes]),
-        np.cumulative_sum(edge_lengths, include_initial=True),
-        measures,
+    vertex_distances_km = np.cumulative_sum(edge_lengths, include_initial=True)
+    item_distances_km = shapely.line_locate_point(line, points[indexes])
+    nearest_x, nearest_y, matched_measures = (
+        np.interp(item_distances_km, vertex_distances_km, values)
+        for values in (*vertices.T, measures)
     )
-    # Unlike `distance`, `shortest_line` uses the index of a prepared line.
-    offsets_km = shapely.length(shapely.shortest_line(line, points[indexes]))
+    offsets_km = np.hypot(positions[indexes, 0] - nearest_x, positions[indexes, 1] - nearest_y)
     return [
         LineMatch(items[int(index)], float(offset_km), float(measure))
         for index, offset_km, measure in zip(indexes, offsets_km, matched_measures, strict=True)

@@ -74,6 +74,8 @@ def sum_distances(sections: Sequence[RoadSection], limit_km: float = np.inf) -> 
     track_km = 0.0
     remaining_km = limit_km
     for section in sections:
+        if not remaining_km:
+            break
         distance_km = min(section.distance_km, remaining_km)
         remaining_km -= distance_km
         surface_km[section.surface] += distance_km

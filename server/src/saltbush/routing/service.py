@@ -7,12 +7,7 @@ from itertools import pairwise
 from saltbush.context import AppContext
 from saltbush.geo import Coordinates
 from saltbush.routing import cache
-from saltbush.routing.fuel_stops import (
-    FuelPlace,
-    fetch_fuel_checksum,
-    fetch_fuel_places,
-    find_fuel_stops,
-)
+from saltbush.routing.fuel_stops import FuelPlace, fetch_fuel_places, find_fuel_stops
 from saltbush.routing.legs import RoadPath, build_approximate_leg, build_road_path, build_routed_leg
 from saltbush.routing.osrm import OsrmClient, OsrmRoute, RoutingUnavailableError
 from saltbush.routing.schemas import ApproximateReason, Leg, RoadPreference, Route, Waypoint
@@ -43,7 +38,7 @@ async def fetch_path(osrm: OsrmClient, points: LegPoints, limit: asyncio.Semapho
         return ApproximateReason.ROUTING_UNAVAILABLE
     if route is None:
         return ApproximateReason.NOT_CONNECTED
-    return await asyncio.to_thread(interpret_route, points, route)
+    return interpret_route(points, route)
 
 
 def build_leg(points: LegPoints, result: PathResult, fuel_places: Sequence[FuelPlace]) -> Leg:
@@ -53,6 +48,11 @@ def build_leg(points: LegPoints, result: PathResult, fuel_places: Sequence[FuelP
     if len({(point.lat, point.lng) for point in points}) == 1:
         return build_routed_leg(points, RoadPath(sections=[]), [])
     return build_approximate_leg(points, result)
+
+
+def build_unavailable_route(leg_points: Sequence[LegPoints]) -> Route:
+    reason = ApproximateReason.ROUTING_UNAVAILABLE
+    return Route(data_version=None, legs=[build_leg(points, reason, []) for points in leg_points])
 
 
 async def route_and_cache_legs(
@@ -65,10 +65,11 @@ async def route_and_cache_legs(
     async with context.session_factory() as session:
         paths = [result for result in results if isinstance(result, RoadPath)]
         fuel_places = await fetch_fuel_places(session, paths)
-    legs = {
-        key: await asyncio.to_thread(build_leg, points, result, fuel_places)
-        for (key, points), result in zip(points_by_key.items(), results, strict=True)
-    }
+    legs = {}
+    for (key, points), result in zip(points_by_key.items(), results, strict=True):
+        # A leg takes milliseconds. In a thread, each of its NumPy calls would wait for the GIL.
+        legs[key] = build_leg(points, result, fuel_places)
+        await asyncio.sleep(0)
     permanent_legs = {
         key: leg
         for key, leg in legs.items()
@@ -87,11 +88,10 @@ async def route_legs(
     try:
         data_version = await osrm.fetch_data_version()
     except RoutingUnavailableError:
-        reason = ApproximateReason.ROUTING_UNAVAILABLE
-        return Route(data_version=None, legs=[build_leg(each, reason, []) for each in leg_points])
+        return build_unavailable_route(leg_points)
 
     async with context.session_factory() as session:
-        namespace = f"{road_preference}/{data_version}/{await fetch_fuel_checksum(session)}"
+        namespace = f"{road_preference}/{data_version}/{await cache.fetch_fuel_version(session)}"
         keys = [cache.build_cache_key(namespace, points) for points in leg_points]
         legs = await cache.read_legs(session, keys)
     missing = {key: points for key, points in zip(keys, leg_points, strict=True) if key not in legs}
