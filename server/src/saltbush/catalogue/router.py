@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from saltbush.catalogue.schemas import ItineraryTemplate, ItineraryTemplateSummary
-from saltbush.catalogue.service import build_all_templates, build_templates
+from saltbush.catalogue.service import build_templates
 from saltbush.catalogue.templates import load_template_definitions
 from saltbush.context import Context
 from saltbush.errors import ApiError
@@ -12,7 +12,7 @@ router = APIRouter(tags=["catalogue"])
 
 @router.get("/itinerary-templates")
 async def list_itinerary_templates(context: Context) -> Page[ItineraryTemplateSummary]:
-    templates = await build_all_templates(context)
+    templates = await build_templates(context, load_template_definitions())
     return Page[ItineraryTemplateSummary](items=list(templates), next_cursor=None)
 
 

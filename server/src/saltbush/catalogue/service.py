@@ -5,23 +5,20 @@ from collections.abc import Collection, Iterable, Mapping, Sequence
 from itertools import islice
 
 from saltbush.catalogue.schemas import ItineraryTemplate
-from saltbush.catalogue.templates import (
-    DayDefinition,
-    TemplateDefinition,
-    load_template_definitions,
-)
+from saltbush.catalogue.templates import DayDefinition, TemplateDefinition
 from saltbush.context import AppContext
 from saltbush.places.models import Place
 from saltbush.places.schemas import PlaceRead
 from saltbush.places.visibility import select_visible_places
 from saltbush.planning.schemas import PlanDay, PlanStop
 from saltbush.planning.waypoints import build_waypoint
-from saltbush.routing.schemas import Leg, RoadPreference
-from saltbush.routing.service import list_leg_points, route_legs
+from saltbush.routing.schemas import Leg, RoadPreference, Route
+from saltbush.routing.service import build_unavailable_route, list_leg_points, route_legs
 
 ROAD_PREFERENCE = RoadPreference.ANY
+ROUTING_TIMEOUT_S = 3
 
-_running_builds: set[asyncio.Task[list[ItineraryTemplate]]] = set()
+_routing_tasks: dict[tuple[str, ...], asyncio.Task[Route]] = {}
 
 
 async def fetch_places_by_slug(context: AppContext, slugs: Collection[str]) -> dict[str, PlaceRead]:
@@ -70,6 +67,25 @@ def build_template(
     )
 
 
+async def fetch_legs(context: AppContext, stops_by_id: Mapping[str, list[PlanStop]]) -> list[Leg]:
+    """Returns the legs of all templates in order, or approximate ones after `ROUTING_TIMEOUT_S`.
+
+    Concurrent calls share one task, which continues after a timeout and fills the leg cache.
+    """
+    leg_points = [
+        points
+        for stops in stops_by_id.values()
+        for points in list_leg_points([stop.waypoint for stop in stops])
+    ]
+    template_ids = tuple(stops_by_id)
+    if (task := _routing_tasks.get(template_ids)) is None:
+        task = asyncio.create_task(route_legs(context, leg_points, ROAD_PREFERENCE))
+        task.add_done_callback(lambda _: _routing_tasks.pop(template_ids))
+        _routing_tasks[template_ids] = task
+    await asyncio.wait([task], timeout=ROUTING_TIMEOUT_S)
+    return (task.result() if task.done() else build_unavailable_route(leg_points)).legs
+
+
 async def build_templates(
     context: AppContext, definitions: Mapping[str, TemplateDefinition]
 ) -> list[ItineraryTemplate]:
@@ -81,24 +97,8 @@ async def build_templates(
         for template_id, definition in definitions.items()
         if all(slug in places for slug in definition.slugs)
     }
-    # One call routes every template, because each call checks the data versions.
-    leg_points = [
-        points
-        for stops in stops_by_id.values()
-        for points in list_leg_points([stop.waypoint for stop in stops])
-    ]
-    legs = iter((await route_legs(context, leg_points, ROAD_PREFERENCE)).legs)
+    legs = iter(await fetch_legs(context, stops_by_id))
     return [
         build_template(template_id, definitions[template_id], stops, islice(legs, len(stops) - 1))
         for template_id, stops in stops_by_id.items()
     ]
-
-
-async def build_all_templates(context: AppContext) -> list[ItineraryTemplate]:
-    """Concurrent calls share one build, because on a cold leg cache each would route every leg."""
-    if not _running_builds:
-        build = asyncio.create_task(build_templates(context, load_template_definitions()))
-        build.add_done_callback(_running_builds.discard)
-        _running_builds.add(build)
-    [build] = _running_builds
-    return await asyncio.shield(build)
