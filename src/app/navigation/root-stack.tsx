@@ -1,13 +1,12 @@
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PlaceDetailPage } from '@/pages/place-detail';
+
 import { ErrorBoundary } from '../failure/ErrorBoundary';
 import { accountScreens } from './account-screens';
 import { communityScreens } from './community-screens';
-import { editorScreens } from './editor-screens';
-import { exportScreens } from './export-screens';
-import { placeScreens } from './place-screens';
-import { planningScreens } from './planning-screens';
+import { itineraryScreens } from './itinerary-screens';
 import { Tabs } from './tabs';
 
 export const RootStack = createNativeStackNavigator({
@@ -19,12 +18,10 @@ export const RootStack = createNativeStackNavigator({
   ),
   screens: {
     Tabs,
+    PlaceDetail: { screen: PlaceDetailPage, linking: 'places/:placeId' },
     ...accountScreens,
     ...communityScreens,
-    ...editorScreens,
-    ...exportScreens,
-    ...placeScreens,
-    ...planningScreens,
+    ...itineraryScreens,
   },
 });
 

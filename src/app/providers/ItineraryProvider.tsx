@@ -8,13 +8,12 @@ import {
 
 import { useHasCapability } from '@/entities/entitlement';
 import {
-  clearAccountItineraries,
   itineraryStore,
   loadItineraries,
   startRouting,
   useRecordState,
 } from '@/entities/itinerary';
-import { subscribeToAccountDeletion, useSession } from '@/entities/session';
+import { useSession } from '@/entities/session';
 import { useDevice } from '@/shared/device';
 import { showToast } from '@/shared/ui';
 
@@ -44,7 +43,6 @@ export function ItineraryProvider({ children }: PropsWithChildren): ReactNode {
 
   useLayoutEffect(() => itineraryStore.setAccount(ownerId, canSave), [ownerId, canSave, status]);
   useEffect(() => (status === 'loaded' ? startRouting() : undefined), [status]);
-  useEffect(() => subscribeToAccountDeletion(clearAccountItineraries), []);
   useFailedWriteRecovery();
 
   if (status === 'failed') return <FailureScreen cause="storage" onRetry={retryLoad} />;

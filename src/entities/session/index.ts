@@ -1,4 +1,3 @@
-export { publishAccountDeletion, subscribeToAccountDeletion } from './model/account-deletion';
 export {
   completeOnboarding,
   expireSession,

@@ -57,5 +57,5 @@ class Mailer:
             raise UndeliverableEmailError from None
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.error("Sending through smtp_host=%s failed: %s", settings.smtp_host, error)
-            refusal = "We couldn't send the email just now. Try again in a moment."
-            raise ApiError(503, "mail_unavailable", refusal) from None
+            error_message = "We couldn't send the email just now. Try again in a moment."
+            raise ApiError(503, "mail_unavailable", error_message) from None

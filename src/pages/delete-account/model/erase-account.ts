@@ -1,4 +1,5 @@
-import { publishAccountDeletion, signOut } from '@/entities/session';
+import { clearAccountItineraries } from '@/entities/itinerary';
+import { signOut } from '@/entities/session';
 import { deleteAccount } from '@/shared/api';
 import type { TokenStorage } from '@/shared/device';
 import { erasePersistedUserData } from '@/shared/storage';
@@ -8,5 +9,5 @@ export async function eraseAccount(userId: string, tokenStorage: TokenStorage): 
   await deleteAccount();
   await signOut(tokenStorage);
   erasePersistedUserData(userId);
-  await publishAccountDeletion(userId);
+  await clearAccountItineraries(userId);
 }
