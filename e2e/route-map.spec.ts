@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, getMapPin, getRouteSummary, openEditor } from './support/editor';
+import { swipeVertically } from './support/gestures';
 
 test.beforeEach(async ({ page }) => {
   await openEditor(page, { days: [['Gloucester', 'Polblue Campground'], ['Lake Glenbawn']] });
@@ -20,6 +21,12 @@ test('a listed stop is selected on the map and opens its place', async ({ page }
   await getButton(page, /^Stop 2 · Day 1.*About this place/).tap();
 
   await expect(page).toHaveURL(/\/places\//);
+});
+
+test('a sheet that is dragged past its top counts as expanded', async ({ page }) => {
+  await swipeVertically(getButton(page, 'Show more of the list'), -720);
+
+  await expect(getButton(page, 'Show more map')).toBeVisible();
 });
 
 test('the map numbers the stops', async ({ page }) => {

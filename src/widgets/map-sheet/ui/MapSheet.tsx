@@ -1,7 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {
-  useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -22,7 +20,6 @@ import { SheetHandle, SheetHandleContext } from './SheetHandle';
 
 const SNAP_POINTS = ['collapsed', 'half', 'expanded'] as const;
 const HALF_HEIGHT_FRACTION = 0.52;
-const REALIGN_DELAY_MS = 100;
 const HEADER_GAP = 10;
 const SHEET_RADIUS = 24;
 
@@ -36,7 +33,7 @@ type MapSheetProps = PropsWithChildren<{
   header: ReactNode;
   /** Floats centred below `header`. A route is fitted beneath it. */
   mapAction?: ReactNode;
-  /** Shows the Fuel button. `map.overlay.fuelPins` are hidden while it is off. */
+  /** Shows the Fuel button beside a route. `map.overlay.fuelPins` are hidden while it is off. */
   fuelToggle?: { isOn: boolean; onToggle: () => void };
   /** The fixed top of the sheet. Only it and the handle drag the sheet. */
   sheetHeader: ReactNode;
@@ -96,29 +93,23 @@ export function MapSheet({
     height: Math.max(0, screenHeight - sheetTop.get() - handleHeight - footerHeight),
   }));
 
+  function handleIndexChange(index: number): void {
+    const target = SNAP_POINTS[index];
+    if (!target) return;
+    setSnapPoint(target);
+    onSnapPointChange?.(target);
+  }
+
   function snapTo(target: SheetSnapPoint): void {
     const index = SNAP_POINTS.indexOf(target);
+    // Before its first layout the sheet takes the index with no animation, so it reports none.
     handleIndexChange(index);
     sheetRef.current?.snapToIndex(index);
   }
   useImperativeHandle(ref, () => ({ snapTo }));
 
-  // BottomSheet can settle at a stale height when its snap points change during an animation.
-  const [settledIndex, setSettledIndex] = useState<number>();
-  const realignSheet = useEffectEvent(() => snapTo(snapPoint));
-  useEffect(() => {
-    const timer = setTimeout(() => realignSheet(), REALIGN_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [snapHeights, settledIndex]);
-
-  function handleIndexChange(index: number): void {
-    const target = SNAP_POINTS[index];
-    if (!target || target === snapPoint) return;
-    setSnapPoint(target);
-    onSnapPointChange?.(target);
-  }
-
   const isExpanded = snapPoint === 'expanded';
+  const hasRoute = Boolean(map.overlay?.routeLines?.length);
   // Only a route makes room. Elsewhere the action follows a pan, which a padding change would undo.
   const actionPadding = map.overlay?.stopPins?.length ? actionHeight : 0;
   return (
@@ -134,7 +125,7 @@ export function MapSheet({
         controls={
           <>
             {map.controls}
-            {fuelToggle && (
+            {fuelToggle && hasRoute && (
               <Chip
                 label="Fuel"
                 icon="gas-station-outline"
@@ -190,10 +181,6 @@ export function MapSheet({
             },
           ]}
           onAnimate={(_, index) => handleIndexChange(index)}
-          onChange={(index) => {
-            handleIndexChange(index);
-            setSettledIndex(index);
-          }}
         >
           <Animated.View style={contentStyle}>{children}</Animated.View>
         </BottomSheet>
