@@ -24,7 +24,6 @@ const ICON_PATHS = {
   check: mdi.mdiCheckCircleOutline,
   clock: mdi.mdiClockAlertOutline,
   closure: mdi.mdiBoomGateAlertOutline,
-  departure: mdi.mdiWeatherSunsetUp,
   ferry: mdi.mdiFerry,
   finish: mdi.mdiFlagCheckered,
   fuel: mdi.mdiGasStationOutline,

@@ -3,7 +3,7 @@ import { decode as decodePolyline } from '@mapbox/polyline';
 import { joinDetails } from '@/shared/lib';
 
 import type { ExportDay, ExportModel, ExportStop } from '../model/export-model';
-import { markup, type Markup } from './markup';
+import { markup, trustMarkup, type Markup } from './markup';
 
 // Garmin's symbol names, which most other navigators also recognise.
 const WAYPOINT_SYMBOLS: Record<ExportStop['category'], string> = {
@@ -45,8 +45,8 @@ function listSegmentPolylines({ stops }: ExportDay): string[][] {
 function renderSegment(polylines: string[]): Markup {
   const points = polylines
     .flatMap((polyline) => decodePolyline(polyline))
-    .map(([lat, lng]) => markup`<trkpt lat="${lat.toFixed(5)}" lon="${lng.toFixed(5)}"/>\n`);
-  return markup`<trkseg>\n${points}</trkseg>`;
+    .map(([lat, lng]) => `<trkpt lat="${lat.toFixed(5)}" lon="${lng.toFixed(5)}"/>\n`);
+  return trustMarkup(`<trkseg>\n${points.join('')}</trkseg>`);
 }
 
 function renderTrack(day: ExportDay): Markup | null {

@@ -14,6 +14,10 @@ describe('wrapText', () => {
     expect(wrapText('Air the tyres back up', STYLE, 65)).toEqual(['Air the tyres', 'back up']);
   });
 
+  it('keeps a number on the line of its unit', () => {
+    expect(wrapText('at least 105 km', STYLE, 60)).toEqual(['at least', '105 km']);
+  });
+
   it('keeps line breaks of every convention', () => {
     expect(wrapText('ice\r\nwood\rgas\nmilk', STYLE, 200)).toEqual(['ice', 'wood', 'gas', 'milk']);
   });

@@ -1,3 +1,4 @@
+import { insertNonBreakingSpaces } from '@/shared/lib';
 import fonts from '@assets/generated/print-fonts.json';
 
 export type TextStyle = {
@@ -44,12 +45,19 @@ function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME) ?? [];
 }
 
+/** Splits `text` where a line may break, which is never between a number and its unit. */
+export function splitWords(text: string): string[] {
+  return insertNonBreakingSpaces(text)
+    .split(/[ \n]/)
+    .map((word) => word.replaceAll('\u00A0', ' '));
+}
+
 function wrapParagraph(paragraph: string, style: TextStyle, maxWidthPt: number): string[] {
   const fitsLine = (text: string): boolean => measureTextWidthPt(text, style) <= maxWidthPt;
   if (fitsLine(paragraph)) return [paragraph];
   const lines: string[] = [];
   let line = '';
-  for (const word of paragraph.split(' ')) {
+  for (const word of splitWords(paragraph)) {
     const segments = fitsLine(word) ? [word] : splitGraphemes(word);
     segments.forEach((segment, index) => {
       const extendedLine = line && index === 0 ? `${line} ${segment}` : line + segment;

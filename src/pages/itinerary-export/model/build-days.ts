@@ -5,6 +5,9 @@ import {
   formatTimeZone,
   formatTotals,
   formatZoneShift,
+  type FuelGap,
+  type RouteWarning,
+  type Stop,
   type Timeline,
   type TimelineDay,
   type TimelineLeg,
@@ -15,15 +18,23 @@ import type { Cover } from '@/shared/artwork';
 import {
   buildMapUrl,
   formatCoordinates,
+  formatDistance,
   formatDuration,
   joinDetails,
   type Units,
 } from '@/shared/lib';
 
+import { describeFill } from './build-fuel-plan';
 import { buildDayOverlay } from './build-overlays';
 import { buildTotals } from './build-totals';
-import type { ExportDay, ExportLeg, ExportOptions, ExportStop } from './export-model';
-import { shortenPlaceName, summariseNames } from './place-names';
+import type {
+  ExportDay,
+  ExportDeparture,
+  ExportLeg,
+  ExportOptions,
+  ExportStop,
+} from './export-model';
+import { formatWaypointName, shortenPlaceName, summariseNames } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
 const CATEGORIES_BY_SCENERY: Cover['category'][] = [
@@ -36,17 +47,32 @@ const CATEGORIES_BY_SCENERY: Cover['category'][] = [
   'fuel',
 ];
 
-function buildLeg(leg: TimelineLeg, units: Units): ExportLeg {
+function listWarningTitles(warnings: RouteWarning[], target: RouteWarning['target']): string[] {
+  return warnings.filter((warning) => warning.target === target).map((warning) => warning.title);
+}
+
+function buildLeg(leg: TimelineLeg, warnings: RouteWarning[], units: Units): ExportLeg {
   return {
     summaryText: formatTotals(leg, units),
     surfaceText: leg.distanceKm > 0 ? formatSurface(leg, units) : 'No driving',
-    roadNames: leg.roadNames,
+    roadNames: leg.distanceKm > 0 ? leg.roadNames : [],
+    warningTitles: listWarningTitles(warnings, 'leg'),
     sections: listSurfaceSections(leg),
     polyline: leg.isApproximate ? null : leg.polyline,
   };
 }
 
-function buildStop(entry: TimelineStop, day: TimelineDay, options: ExportOptions): ExportStop {
+function describeCategory({ placeId, category }: Stop): string {
+  if (placeId === null) return 'Dropped pin';
+  return category === 'other' ? 'Point of interest' : CATEGORY_LABELS[category];
+}
+
+function buildStop(
+  entry: TimelineStop,
+  day: TimelineDay,
+  fuelGaps: FuelGap[],
+  options: ExportOptions,
+): ExportStop {
   const { stop, leg, zoneShiftMin } = entry;
   const time = entry.arrival ?? entry.departure;
   const hasStay = leg !== null && entry !== day.stops.at(-1) && stop.stayDurationMin > 0;
@@ -58,17 +84,21 @@ function buildStop(entry: TimelineStop, day: TimelineDay, options: ExportOptions
     coordinatesText: formatCoordinates(stop),
     mapUrl: buildMapUrl(stop),
     category: stop.category,
-    categoryText: stop.placeId === null ? 'Dropped pin' : CATEGORY_LABELS[stop.category],
+    categoryText: describeCategory(stop),
     timeText: time && formatClockTime(time, day.departure),
     zoneChangeText:
       zoneShiftMin === 0
         ? null
         : joinDetails(formatZoneShift(zoneShiftMin), time && formatTimeZone(time)),
     stayText: hasStay ? `Stay ${formatDuration(stop.stayDurationMin)}` : null,
+    trackText:
+      stop.track &&
+      `${formatDistance(stop.track.lengthKm, options.units)} long. The distance and time are to its far end.`,
+    fillText: describeFill(entry, fuelGaps, options.units),
     isOvernight: entry.isOvernight,
     note: options.includesNotes ? stop.note : '',
-    warningTitles: entry.warnings.map((warning) => warning.title),
-    leg: leg && buildLeg(leg, options.units),
+    warningTitles: listWarningTitles(entry.warnings, 'stop'),
+    leg: leg && buildLeg(leg, entry.warnings, options.units),
   };
 }
 
@@ -80,7 +110,7 @@ function describeDay({ day, origin }: TimelineDay): Pick<ExportDay, 'title' | 's
   if (day.stops.length === 0 || startName === undefined) {
     return {
       title: day.isRestDay ? 'Rest day' : 'No stops planned',
-      subtitle: origin && `Staying at ${origin.name}`,
+      subtitle: origin && `Staying at ${formatWaypointName(origin)}`,
     };
   }
   const endName = viaNames.pop();
@@ -89,6 +119,15 @@ function describeDay({ day, origin }: TimelineDay): Pick<ExportDay, 'title' | 's
   return {
     title: startName === endName ? `Loop from ${startName}` : `${startName} to ${endName}`,
     subtitle,
+  };
+}
+
+function describeDeparture({ origin, departure, stops }: TimelineDay): ExportDeparture | null {
+  if (!origin || !departure || !stops[0]) return null;
+  return {
+    originNumber: stops[0].number - 1,
+    originName: formatWaypointName(origin),
+    timeText: formatClockTime(departure),
   };
 }
 
@@ -113,7 +152,7 @@ export function buildDays(
   let cover = itineraryCover;
   return timeline.days.map((timelineDay) => {
     cover = chooseDayCover(timelineDay, cover);
-    const { day, date, origin, departure, sunset, stops } = timelineDay;
+    const { day, date, departure, sunset, stops } = timelineDay;
     const arrival = stops.at(-1)?.arrival ?? null;
     return {
       ...describeDay(timelineDay),
@@ -124,13 +163,12 @@ export function buildDays(
       totals: stops.some((entry) => entry.leg)
         ? buildTotals(timelineDay.totals, options.units)
         : null,
-      departure: origin &&
-        departure && { originName: origin.name, timeText: formatClockTime(departure) },
+      departure: describeDeparture(timelineDay),
       arrivalText: arrival && formatClockTime(arrival, departure),
       sunsetText: sunset && formatClockTime(sunset),
       note: options.includesNotes ? day.note : '',
-      warningTitles: timelineDay.warnings.map((warning) => warning.title),
-      stops: stops.map((entry) => buildStop(entry, timelineDay, options)),
+      warningTitles: listWarningTitles(timelineDay.warnings, 'day'),
+      stops: stops.map((entry) => buildStop(entry, timelineDay, timeline.fuelPlan.gaps, options)),
       mapOverlay: buildDayOverlay(timelineDay, timeline),
     };
   });

@@ -15,7 +15,50 @@ function buildModel(itinerary, legs = {}) {
   });
 }
 
+const TRACK = buildTestStop('Track', {
+  category: 'track',
+  lat: -33,
+  lng: 145,
+  trackDirection: 'forward',
+  track: {
+    lengthKm: 200,
+    points: [
+      { lat: -33, lng: 144 },
+      { lat: -33, lng: 146 },
+    ],
+  },
+});
+
+function listPinNumbers({ stopPins }) {
+  return stopPins.filter((pin) => !pin.isDimmed).map((pin) => Number(pin.label));
+}
+
+it.each([
+  ['2026-11-03-ab12cd34-d94a92c6', 'Road data: OpenStreetMap, 3 November 2026.'],
+  ['undated-ab12cd34-d94a92c6', 'Road data: OpenStreetMap.'],
+])('credits the road data of version %s', (dataVersion, expectedText) => {
+  const model = buildModel(buildItinerary([['A', 'B']]), { B: { dataVersion } });
+
+  expect(model.roadDataText).toBe(expectedText);
+});
+
+it('numbers the start and each day end on the cover map of a long itinerary', () => {
+  expect(listPinNumbers(buildModel(buildLongItinerary(3, 5)).mapOverlay)).toEqual([1, 5, 10, 15]);
+});
+
 describe('days', () => {
+  it('numbers the previous overnight stop on the map of a day', () => {
+    const model = buildModel(buildItinerary([['A', 'B'], ['C'], ['D']]));
+
+    expect(listPinNumbers(model.days[1].mapOverlay)).toEqual([2, 3]);
+  });
+
+  it('states that the leg of a track ends at its far end', () => {
+    expect(buildModel(buildItinerary([['A', TRACK]])).days[0].stops[1].trackText).toBe(
+      '200 km long. The distance and time are to its far end.',
+    );
+  });
+
   it('titles a day from the previous night to its last stop', () => {
     const model = buildModel(
       buildItinerary([
@@ -82,6 +125,27 @@ describe('fuel plan', () => {
     expect(labels).toEqual(['150 km between fills', '900 km to the finish']);
   });
 
+  it('gives each fill the distance that its tank must cover', () => {
+    const stops = buildModel(itinerary, legs).days.flatMap((day) => day.stops);
+
+    expect(stops.map((stop) => stop.fillText)).toEqual([
+      'Start full · next fill 150 km',
+      null,
+      'Fill up · 900 km to the finish',
+      null,
+    ]);
+  });
+
+  it('excludes a ferry from the distance of each marker', () => {
+    const ferryLegs = { ...legs, B: { distanceKm: 500, ferryKm: 400 } };
+
+    expect(buildModel(itinerary, ferryLegs).fuelPlan.gaps[0]).toMatchObject({
+      label: '150 km between fills',
+      overnightMarkers: [{ detailText: 'Night 1 · km 100' }],
+      end: { detailText: 'Fill up · km 150' },
+    });
+  });
+
   it('flags only the gap beyond the range', () => {
     expect(buildModel(itinerary, legs).fuelPlan.gaps.map((gap) => gap.exceedsRange)).toEqual([
       false,
@@ -140,6 +204,15 @@ describe('intentions', () => {
     const { intentions } = buildModel(buildItinerary([['A'], ['B']]), { B: { durationMin: 720 } });
 
     expect(intentions.overdue).toMatchObject({ dayText: 'Day 3', zoneText: 'Sydney time' });
+  });
+
+  it('gives the far end as the position of a day that ends with a track', () => {
+    const { intentions } = buildModel(buildItinerary([['A', TRACK]]));
+
+    expect(intentions.positions[0]).toMatchObject({
+      name: 'Track (far end)',
+      coordinatesText: '-33.00000, 146.00000',
+    });
   });
 
   it('lists the position of a night after a day with no stops', () => {

@@ -41,16 +41,16 @@ function describeScope({ itinerary, days, stops }: Timeline): string {
   );
 }
 
-/** The version of a graph built from an OpenStreetMap extract contains the extract's date. */
-function describeRoadData(dataVersion: string | null): string {
-  if (dataVersion === null) return '';
-  const extractDate = /\d{4}-\d{2}-\d{2}/.exec(dataVersion)?.[0];
-  return `Road data: ${extractDate ? `OpenStreetMap, ${dayjs(extractDate).format('D MMMM YYYY')}` : dataVersion}.`;
+/** An OpenStreetMap graph's version starts with its extract's date, or with "undated". */
+function describeRoadSource(dataVersion: string): string {
+  const extractDate = /^\d{4}-\d{2}-\d{2}/.exec(dataVersion)?.[0];
+  if (extractDate) return `OpenStreetMap, ${dayjs(extractDate).format('D MMMM YYYY')}`;
+  return dataVersion.startsWith('undated') ? 'OpenStreetMap' : dataVersion;
 }
 
 /** Formats the editor's `timeline` for export. It calculates no distance or drive time itself. */
 export function buildExportModel(timeline: Timeline, options: ExportOptions): ExportModel {
-  const { itinerary } = timeline;
+  const { itinerary, dataVersion } = timeline;
   const cover = chooseCoverArt(itinerary);
   const overnightStops = timeline.days.flatMap((day) => day.overnightStop ?? []);
   const overnightNames = new Set(overnightStops.map((stop) => shortenPlaceName(stop.name)));
@@ -71,6 +71,6 @@ export function buildExportModel(timeline: Timeline, options: ExportOptions): Ex
     fuelPlan: buildFuelPlan(timeline, options.units),
     warnings: buildWarnings(timeline, options.units),
     intentions: options.includesIntentions ? buildIntentions(timeline) : null,
-    roadDataText: describeRoadData(timeline.dataVersion),
+    roadDataText: dataVersion && `Road data: ${describeRoadSource(dataVersion)}.`,
   };
 }

@@ -2,7 +2,6 @@ import {
   describeFuelPlan,
   formatRouteDistance,
   type FuelGap,
-  type Stop,
   type Timeline,
   type TimelineStop,
 } from '@/entities/itinerary/index.core';
@@ -10,84 +9,104 @@ import { joinDetails, KM_PER_MILE, type Units } from '@/shared/lib';
 
 import type { ExportFuelGap, ExportFuelPlan, FuelMarker } from './export-model';
 import { shortenPlaceName } from './place-names';
-import { listSurfaceSections } from './surface-sections';
+import { listSurfaceSectionsBetween } from './surface-sections';
 
-// A town and its roadhouse are drawn as one fill.
-const MIN_DRAWN_GAP_KM = 1;
+// A town, its roadhouse and its campsite are drawn as one marker.
+const MIN_MARKER_SPACING_KM = 1;
 
-function formatRoutePosition(distanceKm: number, units: Units): string {
+/** Appends `drivenKm`, which excludes ferries as an odometer does, to a marker's `label`. */
+type DetailFormatter = (label: string, drivenKm: number) => string;
+
+function formatOdometerReading(drivenKm: number, units: Units): string {
   return units === 'metric'
-    ? `km ${Math.round(distanceKm)}`
-    : `mile ${Math.round(distanceKm / KM_PER_MILE)}`;
+    ? `km ${Math.round(drivenKm)}`
+    : `mile ${Math.round(drivenKm / KM_PER_MILE)}`;
 }
 
-type GapOptions = {
-  usableRangeKm: number;
-  units: Units;
-  /** A marker's distance from the start is printed only when every leg is routed. */
-  isApproximate: boolean;
-};
+function isDrawnGap({ startKm, endKm }: FuelGap): boolean {
+  return endKm - startKm >= MIN_MARKER_SPACING_KM;
+}
 
-/** `stops` are those reached during `gap`. */
-function buildGap(gap: FuelGap, stops: TimelineStop[], options: GapOptions): ExportFuelGap {
-  const { usableRangeKm, units, isApproximate } = options;
-  function buildMarker(
-    kind: FuelMarker['kind'],
-    label: string,
-    stop: Pick<Stop, 'name'>,
-    distanceFromStartKm: number,
-  ): FuelMarker {
-    const detailText = joinDetails(
-      label,
-      !isApproximate && formatRoutePosition(distanceFromStartKm, units),
-    );
-    return { kind, name: shortenPlaceName(stop.name), detailText, distanceFromStartKm };
-  }
-  const { endKm } = gap;
-  const overnightStops = stops.filter(
-    (entry) =>
-      entry.isOvernight &&
-      entry.distanceFromStartKm < endKm &&
-      entry.distanceFromStartKm > gap.startKm,
+function getStartLabel({ from }: FuelGap): string {
+  return from.hasFuel ? 'Fill up' : 'Start full';
+}
+
+function listOvernightMarkers(stops: TimelineStop[], formatDetail: DetailFormatter): FuelMarker[] {
+  let ferryKm = 0;
+  return stops.flatMap(({ stop, leg, dayIndex, distanceFromStartKm, isOvernight }) => {
+    ferryKm += leg?.ferryKm ?? 0;
+    if (!isOvernight) return [];
+    return {
+      kind: 'overnight',
+      name: shortenPlaceName(stop.name),
+      detailText: formatDetail(`Night ${dayIndex + 1}`, distanceFromStartKm - ferryKm),
+      distanceFromStartKm,
+    };
+  });
+}
+
+/** Returns "Fill up · next fill 482 km" for a stop at which a fuel gap starts, or else null. */
+export function describeFill(entry: TimelineStop, gaps: FuelGap[], units: Units): string | null {
+  const gap = gaps.find(
+    (candidate) =>
+      candidate.from.name === entry.stop.name &&
+      Math.abs(candidate.startKm - entry.distanceFromStartKm) < MIN_MARKER_SPACING_KM &&
+      isDrawnGap(candidate),
   );
-  return {
-    label: `${formatRouteDistance(gap, units)} ${gap.to.hasFuel ? 'between fills' : 'to the finish'}`,
-    exceedsRange: gap.equivalentKm > usableRangeKm,
-    start: buildMarker('fill', gap.from.hasFuel ? 'Fill up' : 'Start full', gap.from, gap.startKm),
-    end: gap.to.hasFuel
-      ? buildMarker('fill', 'Fill up', gap.to, endKm)
-      : buildMarker('finish', 'Finish', gap.to, endKm),
-    overnightMarkers: overnightStops.map((entry) =>
-      buildMarker(
-        'overnight',
-        `Night ${entry.dayIndex + 1}`,
-        entry.stop,
-        entry.distanceFromStartKm,
-      ),
-    ),
-    sections: stops.flatMap(({ leg }) => (leg ? listSurfaceSections(leg) : [])),
-  };
+  if (!gap) return null;
+  if (gap.status === 'fuelStopNeeded')
+    return joinDetails(getStartLabel(gap), 'fill again on the way');
+  const distanceText = formatRouteDistance(gap, units);
+  return joinDetails(
+    getStartLabel(gap),
+    gap.to.hasFuel ? `next fill ${distanceText}` : `${distanceText} to the finish`,
+  );
 }
 
 export function buildFuelPlan({ fuelPlan, stops }: Timeline, units: Units): ExportFuelPlan | null {
   if (!fuelPlan.longestGap) return null;
-  // Any approximate gap could be the longest once it is routed.
+  // Any approximate gap could be the longest once it is routed, and moves every later marker.
   const isApproximate = fuelPlan.gaps.some((gap) => gap.isApproximate);
-  const options = { usableRangeKm: fuelPlan.usableRangeKm, units, isApproximate };
-  const gaps = fuelPlan.gaps.map((gap) => {
-    const gapStops = stops.filter(
-      ({ leg, distanceFromStartKm }) =>
-        distanceFromStartKm > gap.startKm &&
-        distanceFromStartKm - (leg?.distanceKm ?? 0) < gap.endKm - MIN_DRAWN_GAP_KM,
-    );
-    return buildGap(gap, gapStops, options);
-  });
+  const formatDetail: DetailFormatter = (label, drivenKm) =>
+    joinDetails(label, !isApproximate && formatOdometerReading(drivenKm, units));
+  const overnightMarkers = listOvernightMarkers(stops, formatDetail);
+
+  function buildGap(gap: FuelGap, drivenStartKm: number): ExportFuelGap {
+    const { from, to, startKm, endKm } = gap;
+    return {
+      label: `${formatRouteDistance(gap, units)} ${to.hasFuel ? 'between fills' : 'to the finish'}`,
+      exceedsRange: gap.equivalentKm > fuelPlan.usableRangeKm,
+      start: {
+        kind: 'fill',
+        name: shortenPlaceName(from.name),
+        detailText: formatDetail(getStartLabel(gap), drivenStartKm),
+        distanceFromStartKm: startKm,
+      },
+      end: {
+        kind: to.hasFuel ? 'fill' : 'finish',
+        name: shortenPlaceName(to.name),
+        detailText: formatDetail(to.hasFuel ? 'Fill up' : 'Finish', drivenStartKm + gap.distanceKm),
+        distanceFromStartKm: endKm,
+      },
+      overnightMarkers: overnightMarkers.filter(
+        ({ distanceFromStartKm }) =>
+          distanceFromStartKm > startKm + MIN_MARKER_SPACING_KM &&
+          distanceFromStartKm < endKm - MIN_MARKER_SPACING_KM,
+      ),
+      sections: listSurfaceSectionsBetween(stops, startKm, endKm),
+    };
+  }
+
+  const gaps: ExportFuelGap[] = [];
+  let drivenKm = 0;
+  for (const gap of fuelPlan.gaps) {
+    if (isDrawnGap(gap)) gaps.push(buildGap(gap, drivenKm));
+    drivenKm += gap.distanceKm;
+  }
   return {
     ...describeFuelPlan(fuelPlan, units),
     isWithinRange: fuelPlan.status === 'withinRange',
     longestGapText: formatRouteDistance({ ...fuelPlan.longestGap, isApproximate }, units),
-    gaps: gaps.filter(
-      ({ start, end }) => end.distanceFromStartKm - start.distanceFromStartKm >= MIN_DRAWN_GAP_KM,
-    ),
+    gaps,
   };
 }

@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  buildWaypoints,
   countCalendarDaysBetween,
   formatClockTime,
   formatDayDate,
@@ -13,7 +14,7 @@ import {
 import { formatCoordinates } from '@/shared/lib';
 
 import type { DayEndPosition, ExportIntentions, ScheduledTime } from './export-model';
-import { shortenPlaceName } from './place-names';
+import { formatWaypointName, shortenPlaceName } from './place-names';
 
 const OVERDUE_DELAY_MIN = 5 * 60;
 
@@ -64,6 +65,7 @@ function describeFinish(
 
 function listDayEndPositions({ days, stops }: Timeline): DayEndPosition[] {
   const crossesZones = stops.some((entry) => entry.zoneShiftMin !== 0);
+  const waypointsByStopId = buildWaypoints(stops.map((entry) => entry.stop));
   return days.flatMap((day) => {
     const lastEntry = day.stops.at(-1);
     const stop = lastEntry?.stop ?? day.origin;
@@ -74,8 +76,8 @@ function listDayEndPositions({ days, stops }: Timeline): DayEndPosition[] {
     return [
       {
         dayText: formatDay(day),
-        name: stop.name,
-        coordinatesText: formatCoordinates(stop),
+        name: formatWaypointName(stop),
+        coordinatesText: formatCoordinates(waypointsByStopId.get(stop.id) ?? stop),
         dueText,
       },
     ];

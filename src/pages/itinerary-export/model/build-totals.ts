@@ -10,6 +10,10 @@ import type { ExportTotals } from './export-model';
 
 const MIN_REPORTED_KM = 0.1;
 
+function formatReportedDistance(distanceKm: number, units: Units): string | null {
+  return distanceKm >= MIN_REPORTED_KM ? formatDistance(distanceKm, units) : null;
+}
+
 /** Returns "None" only when every kilometre is known not to be unsealed. */
 function formatUnsealedDistance(totals: RouteTotals, units: Units): string {
   const distanceText = formatDistance(totals.unsealedKm, units);
@@ -24,8 +28,8 @@ export function buildTotals(totals: RouteTotals, units: Units): ExportTotals {
     distanceText: formatRouteDistance(totals, units),
     durationText: totals.durationMin === null ? null : formatDuration(totals.durationMin),
     unsealedText: formatUnsealedDistance(totals, units),
-    unrecordedText:
-      totals.unrecordedKm >= MIN_REPORTED_KM ? formatDistance(totals.unrecordedKm, units) : null,
+    unrecordedText: formatReportedDistance(totals.unrecordedKm, units),
+    ferryText: formatReportedDistance(totals.ferryKm, units),
     summaryText: formatTotals(totals, units),
     surfaceText: totals.distanceKm > 0 ? formatSurface(totals, units) : null,
     isApproximate: totals.isApproximate,

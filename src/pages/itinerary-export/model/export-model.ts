@@ -5,6 +5,11 @@ import type { MapOverlay, MapRouteLine } from '@/shared/map';
 
 export type ContentOptions = { includesNotes: boolean; includesIntentions: boolean };
 
+export const DEFAULT_CONTENT_OPTIONS: ContentOptions = {
+  includesNotes: true,
+  includesIntentions: true,
+};
+
 export type ExportOptions = ContentOptions & { units: Units };
 
 export type SurfaceSection = { kind: MapRouteLine['kind']; distanceKm: number };
@@ -18,6 +23,8 @@ export type ExportTotals = {
   unsealedText: string;
   /** Null when the surface of the whole distance is recorded. */
   unrecordedText: string | null;
+  /** Null when there is no ferry. */
+  ferryText: string | null;
   /** "308 km · 5 h 36 min". */
   summaryText: string;
   surfaceText: string | null;
@@ -28,6 +35,7 @@ export type ExportLeg = {
   summaryText: string;
   surfaceText: string;
   roadNames: string[];
+  warningTitles: string[];
   sections: SurfaceSection[];
   /** An encoded polyline. Null for an approximate leg, whose straight line is not a road. */
   polyline: string | null;
@@ -47,12 +55,18 @@ export type ExportStop = {
   /** Set where the time zone differs from that of the previous stop. */
   zoneChangeText: string | null;
   stayText: string | null;
+  /** Set for a track, whose coordinates are part-way along it. */
+  trackText: string | null;
+  /** Set where the fuel plan relies on a full tank. */
+  fillText: string | null;
   isOvernight: boolean;
   note: string;
   warningTitles: string[];
   /** The leg that ends here. */
   leg: ExportLeg | null;
 };
+
+export type ExportDeparture = { originNumber: number; originName: string; timeText: string };
 
 export type ExportDay = {
   /** "Day 2". */
@@ -65,13 +79,13 @@ export type ExportDay = {
   /** Null when the day has no leg. */
   totals: ExportTotals | null;
   /** Null on the first day and on a day with no stops. */
-  departure: { timeText: string; originName: string } | null;
+  departure: ExportDeparture | null;
   arrivalText: string | null;
   sunsetText: string | null;
   note: string;
   warningTitles: string[];
   stops: ExportStop[];
-  /** Null when the day has no position. */
+  /** Null when the day has no stops. */
   mapOverlay: MapOverlay | null;
 };
 
@@ -149,5 +163,6 @@ export type ExportModel = {
   warnings: ExportWarning[];
   /** Null when left out. */
   intentions: ExportIntentions | null;
-  roadDataText: string;
+  /** Null when no leg is routed. */
+  roadDataText: string | null;
 };

@@ -1,4 +1,4 @@
-import type { TimelineLeg } from '@/entities/itinerary/index.core';
+import type { TimelineLeg, TimelineStop } from '@/entities/itinerary/index.core';
 
 import type { SurfaceSection } from './export-model';
 
@@ -16,4 +16,25 @@ export function listSurfaceSections(leg: TimelineLeg): SurfaceSection[] {
     kind: surface,
     distanceKm: (leg[`${surface}Km`] * (endIndex - startIndex + 1)) / pointCounts[surface],
   }));
+}
+
+/** Returns the surfaces of the route from `startKm` to `endKm`, either of which may be inside a leg. */
+export function listSurfaceSectionsBetween(
+  stops: TimelineStop[],
+  startKm: number,
+  endKm: number,
+): SurfaceSection[] {
+  const sections: SurfaceSection[] = [];
+  for (const { leg, distanceFromStartKm } of stops) {
+    if (!leg || distanceFromStartKm <= startKm) continue;
+    let sectionStartKm = distanceFromStartKm - leg.distanceKm;
+    if (sectionStartKm >= endKm) break;
+    for (const { kind, distanceKm } of listSurfaceSections(leg)) {
+      const sectionEndKm = sectionStartKm + distanceKm;
+      const overlapKm = Math.min(sectionEndKm, endKm) - Math.max(sectionStartKm, startKm);
+      if (overlapKm > 0) sections.push({ kind, distanceKm: overlapKm });
+      sectionStartKm = sectionEndKm;
+    }
+  }
+  return sections;
 }

@@ -108,7 +108,10 @@ describe('an itinerary of five stops with every note filled', () => {
   });
 
   it('has every name and note in editor order', () => {
-    const listStopTexts = (name) => [`${name} (Overnight )?-33.00000`, `Note on ${name}`];
+    const listStopTexts = (name) => [
+      `${name} (Overnight |Start full .* finish )?-33.00000`,
+      `Note on ${name}`,
+    ];
     const expectedTexts = [
       'Note on the trip',
       'Note on day 1',
@@ -224,6 +227,30 @@ describe('one day with 30 stops', () => {
   it('keeps within the margins', async () => {
     expect(await findMisplacedLines(timeline)).toEqual([]);
   });
+});
+
+it('prints the warning of a leg before the stop that ends it', async () => {
+  const legs = { Bravo: { distanceKm: 900 } };
+
+  const { pages } = await printTimeline(
+    buildTestTimeline(buildItinerary([['Alpha', 'Bravo']]), legs),
+  );
+
+  expect(pages[2].text).toMatch(/Alpha .*-33.*No fuel for 900 km.*Bravo -33/);
+});
+
+it('prints a rest day on the page of the day before it', async () => {
+  const itinerary = buildItinerary([['A', 'B'], [], ['C']]);
+
+  const { pages } = await printTimeline(buildTestTimeline(itinerary));
+
+  expect(pages[2].text).toMatch(/DAY 1.*DAY 2.*Staying at B/);
+});
+
+it('prints the day table of 14 days on one page', async () => {
+  await browserPage.setContent(await buildHtml(buildTestTimeline(buildLongItinerary(14, 1))));
+
+  expect(await browserPage.locator('.page').nth(1).innerText()).toContain('Whole trip');
 });
 
 describe('user text', () => {

@@ -3,7 +3,7 @@ import { markup, trustMarkup } from '../markup';
 import { BASE_CSS } from './base-css';
 import { renderPages, type PrintMapSource } from './page';
 import { buildCoverPage, COVER_CSS } from './sections/cover';
-import { buildDayPages, DAYS_CSS } from './sections/days';
+import { buildDayPages, DAYS_CSS, groupDays } from './sections/days';
 import { buildIntentionsPages, INTENTIONS_CSS } from './sections/intentions';
 import { buildOverviewPages, OVERVIEW_CSS } from './sections/overview';
 
@@ -13,17 +13,19 @@ const CSS = [BASE_CSS, COVER_CSS, OVERVIEW_CSS, DAYS_CSS, INTENTIONS_CSS].join('
 
 /**
  * Builds a self-contained HTML document of fixed A4 pages.
- * `onDayBuilt` is awaited after each day, and cancels the build by rejecting.
+ * `onProgress` is awaited after each day's map, and cancels the build by rejecting.
  */
 export async function buildPdfHtml(
   model: ExportModel,
   mapSource: PrintMapSource,
-  onDayBuilt?: (builtDayCount: number) => Promise<void>,
+  onProgress?: (builtDayCount: number) => Promise<void>,
 ): Promise<PdfHtml> {
   const pages = [await buildCoverPage(model, mapSource), ...buildOverviewPages(model)];
-  for (const [dayIndex, day] of model.days.entries()) {
-    pages.push(...(await buildDayPages(day, mapSource)));
-    await onDayBuilt?.(dayIndex + 1);
+  let builtDayCount = 0;
+  for (const days of groupDays(model.days)) {
+    pages.push(...(await buildDayPages(days, mapSource)));
+    builtDayCount += days.length;
+    await onProgress?.(builtDayCount);
   }
   if (model.intentions) pages.push(...buildIntentionsPages(model.intentions));
 

@@ -1,5 +1,6 @@
 import { SHADOWS } from '@/shared/theme';
 
+import { PRINT_COLORS } from './base-css';
 import { PAGE_HEIGHT_PT, PAGE_WIDTH_PT } from './metrics';
 
 const PX_PER_PT = 4 / 3;
@@ -15,7 +16,7 @@ body { width: auto; }
 .sheet {
   width: ${sheetWidthPx}px; height: ${(sheetWidthPx * PAGE_HEIGHT_PT) / PAGE_WIDTH_PT}px;
   margin: ${GUTTER_PX}px auto; overflow: hidden; content-visibility: auto;
-  border-radius: 4px; box-shadow: ${SHADOWS.floating.boxShadow};
+  border-radius: 4px; background: ${PRINT_COLORS.surface}; box-shadow: ${SHADOWS.floating.boxShadow};
 }
 .page { transform: scale(${sheetWidthPx / (PAGE_WIDTH_PT * PX_PER_PT)}); transform-origin: 0 0; }
 a { pointer-events: none; }

@@ -4,7 +4,7 @@ import type { Block } from './block';
 import { buildSectionHeading } from './elements';
 import { CONTENT_HEIGHT_PT } from './metrics';
 
-const MIN_LINE_COUNT = 3;
+const MIN_LINE_COUNT = 2;
 const WRITING_LINE: Block = { heightPt: 24, content: markup`<div class="row ruled"></div>` };
 
 /** Rules the unused part of the last page for handwriting, if it has room. */

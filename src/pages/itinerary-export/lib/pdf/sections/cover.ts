@@ -45,6 +45,9 @@ export async function buildCoverPage(
   const { totals } = model;
   const artSvg = buildCoverSvg({ ...model.cover, crop: 'hero', idPrefix: 'cover-art' });
   const mapSvg = await renderMap({ overlay: model.mapOverlay, ...MAP_SIZE });
+  const distanceCaption = totals.ferryText
+    ? `Total distance, with ${totals.ferryText} by ferry`
+    : 'Total distance';
   const unsealedCaption = totals.unrecordedText
     ? `Unsealed, plus ${totals.unrecordedText} with no surface recorded`
     : 'Unsealed';
@@ -57,8 +60,8 @@ export async function buildCoverPage(
     </div>
     <div class="cover-summary">
       <div class="cover-figures">
-        ${renderFigure(totals.distanceText, 'Total distance')}
-        ${renderFigure(totals.durationText ?? 'Unknown', 'Drive time')}
+        ${renderFigure(totals.distanceText, distanceCaption)}
+        ${renderFigure(totals.durationText ?? 'Unknown', totals.ferryText ? 'Drive and ferry time' : 'Drive time')}
         ${renderFigure(totals.unsealedText, unsealedCaption)}
         ${renderFigure(model.fuelPlan?.longestGapText ?? MISSING_VALUE, 'Longest run between fills')}
         ${renderFigure(model.nightCountText, model.overnightNamesText)}

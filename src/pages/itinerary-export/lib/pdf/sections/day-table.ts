@@ -4,20 +4,14 @@ import { joinDetails } from '@/shared/lib';
 import type { ExportDay, ExportModel, ExportTotals } from '../../../model/export-model';
 import { markup, trustMarkup, type Markup } from '../../markup';
 import { attachHeader } from '../../paginate';
-import { measureTextWidthPt } from '../../text-layout';
+import { measureTextWidthPt, splitWords } from '../../text-layout';
 import type { Block } from '../block';
-import {
-  buildSpacer,
-  layOutText,
-  MISSING_VALUE,
-  renderLine,
-  renderTruncatedLine,
-  stackBlocks,
-} from '../elements';
+import { buildSpacer, layOutText, MISSING_VALUE, renderLine, stackBlocks } from '../elements';
 import { CONTENT_WIDTH_PT, TEXT_STYLES, type TextStyleName } from '../metrics';
 
 type Column = { title: string; widthPt: number };
 type CellValue = string | null;
+type RowLayout = { thumbnailSizePt: number; paddingPt: number; hasSubtitle: boolean };
 
 const MIN_COLUMNS: Column[] = [
   { title: 'Distance', widthPt: 54 },
@@ -27,20 +21,17 @@ const MIN_COLUMNS: Column[] = [
   { title: 'Sunset', widthPt: 52 },
 ];
 const COLUMN_SPACING_PT = 9;
-const THUMBNAIL_SIZE_PT = 43.5;
+const ROW_LAYOUTS = {
+  full: { thumbnailSizePt: 43.5, paddingPt: 15.5, hasSubtitle: true },
+  compact: { thumbnailSizePt: 28.5, paddingPt: 8, hasSubtitle: false },
+};
+// More full rows than this would push the fuel plan and the warnings onto another page.
+const MAX_FULL_ROW_COUNT = 4;
 
 export const DAY_TABLE_CSS = `
-.day-thumbnail {
-  width: ${THUMBNAIL_SIZE_PT}pt; height: ${THUMBNAIL_SIZE_PT}pt;
-  margin-right: ${COLUMN_SPACING_PT}pt; border-radius: 7pt;
-}
+.day-thumbnail { margin-right: ${COLUMN_SPACING_PT}pt; border-radius: 16%; }
 .day-cell { text-align: right; }
 `;
-
-/** Joins each number to its unit with a no-break space. */
-function formatCell(value: CellValue | undefined): string {
-  return value?.replace(/(\d) /g, '$1\u00A0') ?? MISSING_VALUE;
-}
 
 function listTotalValues(totals: ExportTotals | null): CellValue[] {
   if (!totals) return [null, null, null];
@@ -55,16 +46,16 @@ function listTotalValues(totals: ExportTotals | null): CellValue[] {
 /** Widens each column to fit its total, which is its largest value. */
 function fitColumns(totalValues: CellValue[]): Column[] {
   return MIN_COLUMNS.map(({ title, widthPt }, index) => {
-    const wordWidthsPt = formatCell(totalValues[index])
-      .split(/[ \n]/)
-      .map((word) => measureTextWidthPt(word, TEXT_STYLES.strong) + COLUMN_SPACING_PT);
+    const wordWidthsPt = splitWords(totalValues[index] ?? MISSING_VALUE).map(
+      (word) => measureTextWidthPt(word, TEXT_STYLES.strong) + COLUMN_SPACING_PT,
+    );
     return { title, widthPt: Math.max(widthPt, ...wordWidthsPt) };
   });
 }
 
 function layOutCells(columns: Column[], values: CellValue[], style: TextStyleName): Block {
   const cells = columns.map(({ widthPt }, index) => {
-    const text = stackBlocks(layOutText(formatCell(values[index]), style, widthPt));
+    const text = stackBlocks(layOutText(values[index] ?? MISSING_VALUE, style, widthPt));
     return {
       ...text,
       content: markup`<div class="day-cell" style="width:${widthPt}pt">${text.content}</div>`,
@@ -77,23 +68,30 @@ function renderRow(className: string, firstCell: Markup, cells: Block): Markup {
   return markup`<div class="row ${className}"><div class="row grow">${firstCell}</div>${cells.content}</div>`;
 }
 
-function buildDayRow(day: ExportDay, dayIndex: number, columns: Column[]): Block {
+function buildDayRow(
+  day: ExportDay,
+  dayIndex: number,
+  columns: Column[],
+  { thumbnailSizePt, paddingPt, hasSubtitle }: RowLayout,
+): Block {
   const artSvg = buildCoverSvg({ ...day.cover, crop: 'thumbnail', idPrefix: `day-${dayIndex}` });
   const titleWidthPt = columns.reduce(
     (remainingPt, column) => remainingPt - column.widthPt,
-    CONTENT_WIDTH_PT - THUMBNAIL_SIZE_PT - COLUMN_SPACING_PT,
+    CONTENT_WIDTH_PT - thumbnailSizePt - COLUMN_SPACING_PT,
   );
-  const title = stackBlocks(layOutText(day.title, 'entry', titleWidthPt));
-  const firstCell = markup`<div class="picture day-thumbnail">${trustMarkup(artSvg)}</div>
-    <div>
-      ${renderLine(joinDetails(day.label, day.shortDateText), 'caption')}
-      ${title.content}
-      ${day.subtitle && renderTruncatedLine(day.subtitle, 'caption', titleWidthPt)}
-    </div>`;
+  const description = stackBlocks([
+    ...layOutText(joinDetails(day.label, day.shortDateText), 'caption', titleWidthPt),
+    ...layOutText(day.title, 'entry', titleWidthPt),
+    ...(hasSubtitle && day.subtitle ? layOutText(day.subtitle, 'caption', titleWidthPt) : []),
+  ]);
+  const firstCell = markup`
+    <div class="picture day-thumbnail" style="width:${thumbnailSizePt}pt;height:${thumbnailSizePt}pt">${trustMarkup(artSvg)}</div>
+    <div>${description.content}</div>`;
   const values = [...listTotalValues(day.totals), day.arrivalText, day.sunsetText];
+  const cells = layOutCells(columns, values, 'body');
   return {
-    heightPt: Math.max(title.heightPt + 38, 59),
-    content: renderRow('ruled', firstCell, layOutCells(columns, values, 'body')),
+    heightPt: Math.max(thumbnailSizePt, description.heightPt, cells.heightPt) + paddingPt,
+    content: renderRow('ruled', firstCell, cells),
   };
 }
 
@@ -119,8 +117,9 @@ export function layOutDayTable(model: ExportModel): Block[] {
       layOutCells(columns, titles, 'label'),
     ),
   };
+  const rowLayout = ROW_LAYOUTS[model.days.length > MAX_FULL_ROW_COUNT ? 'compact' : 'full'];
   const dayRows = model.days.map((day, dayIndex, days) => ({
-    ...buildDayRow(day, dayIndex, columns),
+    ...buildDayRow(day, dayIndex, columns, rowLayout),
     keepsWithNext: dayIndex === days.length - 1,
   }));
   const totalCells = layOutCells(columns, totalValues, 'strong');

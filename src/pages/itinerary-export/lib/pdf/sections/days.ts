@@ -1,4 +1,5 @@
 import { joinDetails } from '@/shared/lib';
+import type { MapOverlay, StaticMapRenderer } from '@/shared/map';
 
 import type { ExportDay } from '../../../model/export-model';
 import { markup, trustMarkup } from '../../markup';
@@ -14,7 +15,11 @@ import { buildInlineWarning, layOutStopList, STOP_LIST_CSS } from './stop-list';
 const MIN_MAP_HEIGHT_PT = 150;
 const MAX_MAP_HEIGHT_PT = 360;
 const MAP_MARGIN_PT = 8;
+const MAP_PLACEHOLDER: Block = { heightPt: MIN_MAP_HEIGHT_PT + MAP_MARGIN_PT, content: markup`` };
 const MAX_DETAIL_LINE_WIDTH_PT = 180;
+const DAY_SPACING_PT = 18;
+
+type DayGroup = [ExportDay, ...ExportDay[]];
 
 export const DAYS_CSS = `
 ${STOP_LIST_CSS}
@@ -61,39 +66,62 @@ function layOutDayNotes(day: ExportDay): Block[] {
   );
 }
 
-export async function buildDayPages(
-  day: ExportDay,
-  { renderMap, attribution }: PrintMapSource,
-): Promise<Page[]> {
+function paginateDay(day: ExportDay): Block[][] {
   const continuationHeading = buildDayHeading(day, true);
-  const mapPlaceholder = {
-    ...buildSpacer(day.mapOverlay ? MIN_MAP_HEIGHT_PT + MAP_MARGIN_PT : 0),
-    keepsWithNext: false,
-  };
   const blocks = [
     buildDayHeading(day, false),
-    mapPlaceholder,
+    ...(day.mapOverlay ? [MAP_PLACEHOLDER] : []),
     ...layOutDayNotes(day),
     ...layOutStopList(day, CONTENT_HEIGHT_PT - continuationHeading.heightPt),
   ];
-  const pages = paginateItems(blocks, continuationHeading, CONTENT_HEIGHT_PT);
+  return paginateItems(blocks, continuationHeading, CONTENT_HEIGHT_PT);
+}
 
-  // The map is drawn after pagination, so that it takes the height that the stops leave unused.
-  const [firstPage = []] = pages;
-  if (day.mapOverlay) {
-    const unusedHeightPt = CONTENT_HEIGHT_PT - sumHeightsPt(firstPage);
-    const heightPt = Math.min(Math.floor(MIN_MAP_HEIGHT_PT + unusedHeightPt), MAX_MAP_HEIGHT_PT);
-    const mapSvg = await renderMap({
-      overlay: day.mapOverlay,
-      widthPt: CONTENT_WIDTH_PT,
-      heightPt,
-    });
-    firstPage[firstPage.indexOf(mapPlaceholder)] = {
-      heightPt: heightPt + MAP_MARGIN_PT,
-      content: markup`<div class="picture map" style="height:${heightPt}pt">${trustMarkup(mapSvg)}</div>`,
-    };
+/** Adds `day` to the last of `pages` if all of it fits there, or else starts a page for it. */
+function appendDay(pages: Block[][], day: ExportDay): Block[][] {
+  const dayPages = paginateDay(day);
+  const sharedPage = [...(pages.at(-1) ?? []), buildSpacer(DAY_SPACING_PT), ...dayPages.flat()];
+  return sumHeightsPt(sharedPage) <= CONTENT_HEIGHT_PT
+    ? [...pages.slice(0, -1), sharedPage]
+    : [...pages, ...dayPages];
+}
+
+/** Replaces `MAP_PLACEHOLDER` with a map that takes the height that `page` leaves unused. */
+async function insertMap(
+  page: Block[],
+  overlay: MapOverlay,
+  renderMap: StaticMapRenderer,
+): Promise<Block[]> {
+  const unusedHeightPt = CONTENT_HEIGHT_PT - sumHeightsPt(page);
+  const heightPt = Math.min(Math.floor(MIN_MAP_HEIGHT_PT + unusedHeightPt), MAX_MAP_HEIGHT_PT);
+  const mapSvg = await renderMap({ overlay, widthPt: CONTENT_WIDTH_PT, heightPt });
+  const mapBlock = {
+    heightPt: heightPt + MAP_MARGIN_PT,
+    content: markup`<div class="picture map" style="height:${heightPt}pt">${trustMarkup(mapSvg)}</div>`,
+  };
+  return page.map((block) => (block === MAP_PLACEHOLDER ? mapBlock : block));
+}
+
+/** Starts a group at each day with stops, so that the days without any can share its page. */
+export function groupDays(days: ExportDay[]): DayGroup[] {
+  const groups: DayGroup[] = [];
+  for (const day of days) {
+    const group = groups.at(-1);
+    if (group && day.stops.length === 0) group.push(day);
+    else groups.push([day]);
   }
+  return groups;
+}
 
+export async function buildDayPages(
+  [day, ...emptyDays]: DayGroup,
+  { renderMap, attribution }: PrintMapSource,
+): Promise<Page[]> {
+  const [firstPage = [], ...otherPages] = emptyDays.reduce(appendDay, paginateDay(day));
+  const pages = [
+    day.mapOverlay ? await insertMap(firstPage, day.mapOverlay, renderMap) : firstPage,
+    ...otherPages,
+  ];
   return appendWritingLines(pages, 'Notes from the road').map((pageBlocks) =>
     buildContentPage(pageBlocks, `Map ${attribution}`),
   );

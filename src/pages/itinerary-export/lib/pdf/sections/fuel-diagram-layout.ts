@@ -3,7 +3,7 @@ import { measureTextWidthPt } from '../../text-layout';
 import { CONTENT_WIDTH_PT, TEXT_STYLES } from '../metrics';
 
 export const MARKER_SIZE_PT = 23;
-export const MAX_LABEL_WIDTH_PT = 110;
+export const MAX_LABEL_WIDTH_PT = 120;
 const LABEL_SPACING_PT = 12;
 const MAX_GAP_COUNT_PER_ROW = 3;
 const MIN_GAP_WIDTH_PT = 150;

@@ -24,7 +24,7 @@ const LEGEND: { kind: SurfaceSection['kind']; label: string }[] = [
   { kind: 'sealed', label: 'Sealed' },
   { kind: 'unsealed', label: 'Unsealed' },
   { kind: 'unrecorded', label: 'Not recorded' },
-  { kind: 'ferry', label: 'Ferry' },
+  { kind: 'ferry', label: 'Ferry, not counted' },
   { kind: 'approximate', label: 'Straight line' },
 ];
 const STATUS_TEXT_WIDTH_PT = 476;

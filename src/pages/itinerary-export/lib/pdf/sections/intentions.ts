@@ -96,7 +96,7 @@ function buildPositionRow({ dayText, name, coordinatesText, dueText }: DayEndPos
   const nameText = stackBlocks(layOutText(name, 'strong', PLACE_NAME_WIDTH_PT));
   const dueTime = stackBlocks(layOutText(dueText ?? MISSING_VALUE, 'body', DUE_TIME_WIDTH_PT));
   return {
-    heightPt: Math.max(nameText.heightPt, dueTime.heightPt) + 10,
+    heightPt: Math.max(nameText.heightPt, dueTime.heightPt) + 7,
     content: markup`<div class="row ruled position-row">
       ${renderLine(dayText, 'body')}
       <div>${nameText.content}</div>
@@ -128,7 +128,7 @@ function buildFormRow(labels: string[]): Block {
     (label) => markup`<div class="writing-line">${renderLine(label, 'caption')}</div>`,
   );
   return {
-    heightPt: 40,
+    heightPt: 38,
     content: markup`<div class="form-row">${fields}</div>`,
   };
 }
@@ -157,11 +157,15 @@ export function buildIntentionsPages(intentions: ExportIntentions): Page[] {
     ...VEHICLE_FIELDS.map(buildFormRow),
     buildEquipmentRow(),
   ];
+  const singlePage = [...instructions, ...positions, ...form];
   // The instructions refer to the form's phone numbers, so the two always share the first page.
-  const fitsOnePage = sumHeightsPt([...instructions, ...positions, ...form]) <= CONTENT_HEIGHT_PT;
-  const blocks = fitsOnePage ? [instructions, positions, form] : [instructions, form, positions];
-  const pages = paginateItems(blocks.flat(), continuationHeading, CONTENT_HEIGHT_PT);
-  return appendWritingLines(pages, 'Check-ins and changes of plan').map((pageBlocks) =>
-    buildContentPage(pageBlocks, FOOTER_TEXT),
-  );
+  const fitsOnePage = sumHeightsPt(singlePage) <= CONTENT_HEIGHT_PT;
+  const firstPage = fitsOnePage ? singlePage : [...instructions, ...form];
+  const positionPages = fitsOnePage
+    ? []
+    : paginateItems([continuationHeading, ...positions], continuationHeading, CONTENT_HEIGHT_PT);
+  return [
+    ...appendWritingLines([firstPage], 'Check-ins and changes of plan'),
+    ...positionPages,
+  ].map((pageBlocks) => buildContentPage(pageBlocks, FOOTER_TEXT));
 }

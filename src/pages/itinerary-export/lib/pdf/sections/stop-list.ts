@@ -1,6 +1,11 @@
 import { joinDetails } from '@/shared/lib';
 
-import type { ExportDay, ExportLeg, ExportStop } from '../../../model/export-model';
+import type {
+  ExportDay,
+  ExportDeparture,
+  ExportLeg,
+  ExportStop,
+} from '../../../model/export-model';
 import { markup, type Markup } from '../../markup';
 import { sumHeightsPt } from '../../paginate';
 import { measureTextWidthPt } from '../../text-layout';
@@ -18,10 +23,12 @@ const SURFACE_TEXT_WIDTH_PT = 240;
 const QR_CODE_SIZE_PT = 58;
 const STOP_PADDING_PT = 9.5;
 const MIN_STOP_HEIGHT_PT = QR_CODE_SIZE_PT + STOP_PADDING_PT;
-const BADGE_WIDTH_PT = 80;
+// A badge's margin, padding and icon.
+const BADGE_EXTRA_WIDTH_PT = 32;
 const WARNING_ICON_WIDTH_PT = 16;
 
-const { outline, overnight, overnightContainer, surface, textSecondary, warning } = PRINT_COLORS;
+const { outline, overnight, overnightContainer, surface, text, textSecondary, warning } =
+  PRINT_COLORS;
 
 export const STOP_LIST_CSS = `
 .timeline-row { position: relative; }
@@ -43,26 +50,25 @@ export const STOP_LIST_CSS = `
 .leg .icon { color: ${textSecondary}; }
 .leg > .label { min-width: 94pt; }
 .leg .grow { border-top: 0.75pt solid ${outline}; }
-.stop-name { display: flex; gap: 6pt; }
-.overnight-badge {
+.badge-row { display: flex; gap: 6pt; }
+.badge {
   display: flex; align-items: center; gap: 3pt; width: max-content; height: 15pt; padding: 0 6pt 0 5pt;
-  border-radius: 6pt; background: ${overnightContainer}; color: ${overnight};
+  border-radius: 6pt;
 }
+.badge.overnight { background: ${overnightContainer}; color: ${overnight}; }
+.badge.fuel { padding: 0 5pt 0 4pt; border: 0.75pt solid ${text}; }
 .inline-warning { display: flex; gap: 4pt; color: ${warning}; }
 .inline-warning .icon { margin-top: 1pt; }
 .qr-code svg { width: ${QR_CODE_SIZE_PT}pt; height: ${QR_CODE_SIZE_PT}pt; }
 `;
 
-const OVERNIGHT_BADGE: Block = {
-  heightPt: 16,
-  content: markup`<div class="overnight-badge">${renderIcon('overnight')}${renderLine('Overnight', 'label')}</div>`,
-};
+type Badge = { icon: 'overnight' | 'fuel'; label: string };
 
 export function buildInlineWarning(title: string, maxWidthPt: number): Block {
-  const text = stackBlocks(layOutText(title, 'label', maxWidthPt - WARNING_ICON_WIDTH_PT));
+  const lines = stackBlocks(layOutText(title, 'label', maxWidthPt - WARNING_ICON_WIDTH_PT));
   return {
-    ...text,
-    content: markup`<div class="inline-warning">${renderIcon('alert')}<div>${text.content}</div></div>`,
+    ...lines,
+    content: markup`<div class="inline-warning">${renderIcon('alert')}<div>${lines.content}</div></div>`,
   };
 }
 
@@ -82,43 +88,57 @@ function renderTimelineCells(marker: Markup, timeText: string | null, descriptio
     <div class="grow">${description.content}</div>`;
 }
 
-function buildDepartureRow(originName: string, timeText: string): Block {
-  const text = stackBlocks(layOutText(`Leave ${originName}`, 'strong', TEXT_WIDTH_PT));
-  const marker = markup`<div class="marker outlined">${renderIcon('departure')}</div>`;
+function buildDepartureRow({ originNumber, originName, timeText }: ExportDeparture): Block {
+  const description = stackBlocks(layOutText(`Leave ${originName}`, 'strong', TEXT_WIDTH_PT));
+  const marker = markup`<div class="marker outlined">${originNumber}</div>`;
   return buildTimelineRow(
     'first',
-    text.heightPt + 8.5,
-    renderTimelineCells(marker, timeText, text),
+    description.heightPt + 8.5,
+    renderTimelineCells(marker, timeText, description),
   );
 }
 
-function buildLegRow(leg: ExportLeg): Block {
+function layOutLeg(leg: ExportLeg): Block[] {
   const surfaceText = stackBlocks(layOutText(leg.surfaceText, 'caption', SURFACE_TEXT_WIDTH_PT));
   const content = markup`${renderIcon('vehicle')}
     ${renderLine(leg.summaryText, 'label')}
     ${renderSurfaceBar(leg.sections, 48, 3)}
     <div>${surfaceText.content}</div>
     <div class="grow"></div>`;
-  return buildTimelineRow('leg indented', surfaceText.heightPt + 7, content);
+  const warningRows = leg.warningTitles
+    .map((title) => buildInlineWarning(title, TEXT_WIDTH_PT))
+    .map((warning) => buildTimelineRow('indented', warning.heightPt, warning.content));
+  return [buildTimelineRow('leg indented', surfaceText.heightPt + 7, content), ...warningRows];
 }
 
-function layOutStopName({ name, isOvernight }: ExportStop): Block[] {
-  const lines = layOutText(name, 'name', TEXT_WIDTH_PT);
-  if (!isOvernight) return lines;
-  if (measureTextWidthPt(name, TEXT_STYLES.name) > TEXT_WIDTH_PT - BADGE_WIDTH_PT)
-    return [...lines, OVERNIGHT_BADGE];
-  const text = stackBlocks(lines);
-  return [
-    {
-      ...text,
-      content: markup`<div class="stop-name"><div>${text.content}</div>${OVERNIGHT_BADGE.content}</div>`,
-    },
-  ];
+function renderBadge({ icon, label }: Badge): Markup {
+  return markup`<div class="badge ${icon}">${renderIcon(icon)}${renderLine(label, 'label')}</div>`;
+}
+
+/** Puts the stop's badges beside its name, or below it if the line is too short. */
+function layOutStopName({ name, isOvernight, fillText }: ExportStop): Block[] {
+  const badges: Badge[] = [];
+  if (isOvernight) badges.push({ icon: 'overnight', label: 'Overnight' });
+  if (fillText) badges.push({ icon: 'fuel', label: fillText });
+  const nameLines = layOutText(name, 'name', TEXT_WIDTH_PT);
+  if (badges.length === 0) return nameLines;
+
+  const widthPt = badges.reduce(
+    (sumPt, { label }) =>
+      sumPt + measureTextWidthPt(label, TEXT_STYLES.label) + BADGE_EXTRA_WIDTH_PT,
+    measureTextWidthPt(name, TEXT_STYLES.name),
+  );
+  const fitsOneLine = nameLines.length === 1 && widthPt <= TEXT_WIDTH_PT;
+  const badgeRow = {
+    heightPt: TEXT_STYLES.name.lineHeightPt,
+    content: markup`<div class="badge-row">${fitsOneLine && nameLines[0]?.content}${badges.map(renderBadge)}</div>`,
+  };
+  return fitsOneLine ? [badgeRow] : [...nameLines, badgeRow];
 }
 
 /** Returns the stop with its leg as one block, then any lines of its note that no page could hold. */
 function layOutStop(stop: ExportStop, className: string, maxHeightPt: number): Block[] {
-  const legRows = stop.leg ? [buildLegRow(stop.leg)] : [];
+  const legRows = stop.leg ? layOutLeg(stop.leg) : [];
   const roadsText = stop.leg?.roadNames.join(', ') ?? '';
   const details = [
     ...layOutStopName(stop),
@@ -127,6 +147,7 @@ function layOutStop(stop: ExportStop, className: string, maxHeightPt: number): B
       'caption',
       TEXT_WIDTH_PT,
     ),
+    ...layOutText(stop.trackText ?? '', 'caption', TEXT_WIDTH_PT),
     ...layOutText(roadsText && `Via ${roadsText}`, 'caption', TEXT_WIDTH_PT),
     ...layOutText(stop.zoneChangeText ?? '', 'label', TEXT_WIDTH_PT),
     ...stop.warningTitles.map((title) => buildInlineWarning(title, TEXT_WIDTH_PT)),
@@ -150,9 +171,7 @@ function layOutStop(stop: ExportStop, className: string, maxHeightPt: number): B
 }
 
 export function layOutStopList({ departure, stops }: ExportDay, maxBlockHeightPt: number): Block[] {
-  const departureRows = departure
-    ? [buildDepartureRow(departure.originName, departure.timeText)]
-    : [];
+  const departureRows = departure ? [buildDepartureRow(departure)] : [];
   const stopBlocks = stops.flatMap((stop, index) => {
     const className = [stop.leg ? '' : 'first', index === stops.length - 1 ? 'last' : ''].join(' ');
     return layOutStop(stop, className, maxBlockHeightPt);
