@@ -37,7 +37,14 @@ export function getPointBounds({ lat, lng }: Coordinates): MapBounds {
 /** Returns the bounds of `positions`, or undefined when `positions` is empty. */
 export function getBounds(positions: readonly Coordinates[]): MapBounds | undefined {
   if (positions.length === 0) return undefined;
-  return positions.map(getPointBounds).reduce(mergeBounds);
+  const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
+  for (const { lat, lng } of positions) {
+    if (lat < bounds.south) bounds.south = lat;
+    if (lng < bounds.west) bounds.west = lng;
+    if (lat > bounds.north) bounds.north = lat;
+    if (lng > bounds.east) bounds.east = lng;
+  }
+  return bounds;
 }
 
 const MAX_CACHED_POLYLINE_COUNT = 20_000;

@@ -9,6 +9,11 @@ import type { Coordinates } from '@/shared/api';
 // With no mobile network to assist it, a first satellite fix can take this long.
 const FIX_TIMEOUT_MS = 45_000;
 
+/** Includes the Torres Strait and Lord Howe Island. */
+function isOnMap({ lat, lng }: Coordinates): boolean {
+  return lat >= -44 && lat <= -9 && lng >= 112 && lng <= 160;
+}
+
 export type LocationFailure = 'denied' | 'unavailable' | 'outsideAustralia';
 
 /** Asks for permission if needed, and resolves to the device's position or the reason for none. */
@@ -21,8 +26,8 @@ export async function locateDevice(): Promise<Coordinates | LocationFailure> {
       getCurrentPositionAsync({ accuracy: Accuracy.High }),
       new Promise<never>((_, reject) => (timer = setTimeout(reject, FIX_TIMEOUT_MS))),
     ]);
-    const { latitude: lat, longitude: lng } = coords;
-    return lat >= -44 && lat <= -9 && lng >= 112 && lng <= 160 ? { lat, lng } : 'outsideAustralia';
+    const position = { lat: coords.latitude, lng: coords.longitude };
+    return isOnMap(position) ? position : 'outsideAustralia';
   } catch {
     return 'unavailable';
   } finally {

@@ -1,9 +1,8 @@
-import simplify from 'simplify-js';
-
 import { buildLayerRules, type LayerRule, type Paint } from '../style/layers';
 import {
   containsBox,
   expandBox,
+  getViewBox,
   hasArea,
   intersectBoxes,
   overlapsBox,
@@ -19,14 +18,14 @@ const TILE_OVERLAP = 2;
 
 export type PaintedPath = { paint: Paint; path: string };
 
-/** Both in pixels. Polygons whose width and height sum to less than `minSize` are dropped. */
-type Generalisation = { tolerance: number; minSize: number };
+/** A shape whose width and height sum to fewer pixels than this is not drawn. */
+type MinSizes = { line: number; polygon: number };
 
 function buildTilePath(
   { tile, box }: PositionedTile,
   rule: LayerRule,
   visibleBox: Box,
-  { tolerance, minSize }: Generalisation,
+  minSizes: MinSizes,
 ): string {
   const overlap = intersectBoxes(box, visibleBox);
   if (!hasArea(overlap)) return '';
@@ -37,18 +36,16 @@ function buildTilePath(
     (edge, index) => (edge - (index % 2 ? top : left)) / scale,
   ) as Box;
   const isLine = rule.width !== undefined;
+  const minTileSize = (isLine ? minSizes.line : minSizes.polygon) / scale;
   const formatClippedShape = isLine ? formatClippedLine : formatClippedRing;
 
   let path = '';
-  for (const shape of tile?.getShapes(rule.layerName) ?? []) {
-    if (!overlapsBox(shape.box, tileClipBox)) continue;
-    const size = (shape.box[2] - shape.box[0] + shape.box[3] - shape.box[1]) * scale;
-    if (size < (isLine ? tolerance : minSize)) continue;
-    const vertices = simplify(shape.points, tolerance / scale).map(({ x, y }): Vertex => [
-      left + x * scale,
-      top + y * scale,
-    ]);
-    path += containsBox(tileClipBox, shape.box)
+  for (const { points, box: shapeBox } of tile?.getShapes(rule.layerName) ?? []) {
+    const tileSize = shapeBox[2] - shapeBox[0] + shapeBox[3] - shapeBox[1];
+    if (tileSize < minTileSize || !overlapsBox(shapeBox, tileClipBox)) continue;
+    // The archive is already simplified for each zoom.
+    const vertices = points.map(({ x, y }): Vertex => [left + x * scale, top + y * scale]);
+    path += containsBox(tileClipBox, shapeBox)
       ? formatPath(vertices)
       : formatClippedShape(vertices, clipBox);
   }
@@ -70,15 +67,15 @@ function formatBoxes(boxes: Box[]): string {
 }
 
 /** Returns one path per style rule, from the bottom up, to be drawn on the land colour. */
-export function buildBaseMapPaths(scene: Scene, generalisation: Generalisation): PaintedPath[] {
+export function buildBaseMapPaths(scene: Scene, minSizes: MinSizes): PaintedPath[] {
   const { view, overviewTiles, detailedTiles, detailedBox } = scene;
-  const viewBox: Box = [0, 0, view.width, view.height];
+  const viewBox = getViewBox(view);
   const overviewBoxes = subtractBox(viewBox, detailedBox);
   const pathsByLayer: Record<string, string> = {};
 
   function joinTilePaths(rule: LayerRule, tiles: PositionedTile[], boxes: Box[]): string {
     return tiles
-      .flatMap((tile) => boxes.map((box) => buildTilePath(tile, rule, box, generalisation)))
+      .flatMap((tile) => boxes.map((box) => buildTilePath(tile, rule, box, minSizes)))
       .join('');
   }
 

@@ -37,6 +37,10 @@ it('moves a name away from the edge of the view', () => {
   expect(label.offset.x).toBeLessThan(-20);
 });
 
+it('omits a name whose position is outside the visible box', () => {
+  expect(layOutLabels([SCONE], { ...OPTIONS, visibleBox: [0, 152, 300, 300] })).toEqual([]);
+});
+
 it('wraps a long name near its middle', () => {
   const [label] = layOutLabels([{ ...SCONE, name: 'Barrington Tops National Park' }], OPTIONS);
 

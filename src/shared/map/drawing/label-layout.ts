@@ -13,8 +13,10 @@ import type { Vertex } from './path-data';
 
 export const LINE_HEIGHT_EM = 1.2;
 
-// Hermes cannot measure text, so widths are estimated from Inter's mean advance.
-const CHARACTER_WIDTH_EM = 0.58;
+// Hermes cannot measure text, so widths are estimated from Inter's advances.
+const CHARACTER_WIDTHS_EM = { narrow: 0.33, regular: 0.63, wide: 0.92 };
+const NARROW_CHARACTERS = " '.,Ifijlrt";
+const WIDE_CHARACTERS = 'MWmw';
 const MAX_LINE_LENGTH = 16;
 const SYMBOL_RADIUS = 3;
 const SYMBOL_GAPS = [6, 11, 18];
@@ -36,7 +38,13 @@ type LabelLayoutOptions = {
 };
 
 export function estimateTextWidth(text: string, size: number): number {
-  return text.length * size * CHARACTER_WIDTH_EM;
+  const { narrow, regular, wide } = CHARACTER_WIDTHS_EM;
+  let widthEm = 0;
+  for (const character of text) {
+    if (NARROW_CHARACTERS.includes(character)) widthEm += narrow;
+    else widthEm += WIDE_CHARACTERS.includes(character) ? wide : regular;
+  }
+  return widthEm * size;
 }
 
 /** Splits a long name at the space nearest its middle. */
@@ -96,7 +104,8 @@ export function layOutLabels(
     const { name, kind, angle, x, y } = candidate;
     const style = LABEL_STYLES[kind];
     const symbolBox = buildBoxAround(candidate, SYMBOL_RADIUS);
-    if (labelsByName.has(name) || !labelGrid.isFree(expandBox(symbolBox, style.margin))) continue;
+    if (labelsByName.has(name) || !containsBox(visibleBox, symbolBox)) continue;
+    if (!labelGrid.isFree(expandBox(symbolBox, style.margin))) continue;
 
     const size = scaleFontSize?.(style.size) ?? style.size;
     const lines = angle === 0 && kind !== 'road' ? wrapName(name) : [name];

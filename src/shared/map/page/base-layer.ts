@@ -12,7 +12,7 @@ const TILE_SIZE = 512;
 const CANVAS_SIZE = TILE_SIZE + 1;
 // iOS limits the total memory of a page's canvases.
 const PIXEL_RATIO = Math.min(2, Math.ceil(window.devicePixelRatio));
-const GENERALISATION = { tolerance: 0.15, minSize: 1.5 };
+const MIN_SHAPE_SIZES = { line: 0.15, polygon: 1.5 };
 
 function paintScene(canvas: HTMLCanvasElement, scene: Scene, colors: MapColors): void {
   const context = canvas.getContext('2d');
@@ -23,7 +23,7 @@ function paintScene(canvas: HTMLCanvasElement, scene: Scene, colors: MapColors):
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.scale(PIXEL_RATIO / PATH_SCALE, PIXEL_RATIO / PATH_SCALE);
   context.lineJoin = 'round';
-  for (const { paint, path } of buildBaseMapPaths(scene, GENERALISATION)) {
+  for (const { paint, path } of buildBaseMapPaths(scene, MIN_SHAPE_SIZES)) {
     context.globalAlpha = paint.opacity ?? 1;
     if (paint.width === undefined) {
       context.fillStyle = colors[paint.color];

@@ -5,7 +5,7 @@ import { buildLabelMarkup } from '../drawing/label-markup';
 import type { MapBounds } from '../overlay';
 import { OVERVIEW_ARCHIVE_ID, type PageState } from '../protocol';
 import { MAP_COLORS } from '../style/colors';
-import { expandBox, type Box, type View } from '../tiles/projection';
+import { expandBox, getViewBox, type Box, type View } from '../tiles/projection';
 import { listLabelCandidates, type TileReaders } from '../tiles/scene';
 import { BaseLayer } from './base-layer';
 import { openArchive, sendMessage } from './bridge';
@@ -17,7 +17,7 @@ import { createRouteLayer } from './route-layer';
 import { streamScene } from './stream-scene';
 
 const ATTRIBUTION_HEIGHT = 24;
-const CONTROLS_SIZE = { width: 150, height: 58 };
+const CONTROLS_SIZE = { width: 166, height: 58 };
 
 export type MapController = {
   applyChanges: (changes: Partial<PageState>) => void;
@@ -95,7 +95,7 @@ export function createMap(initialState: PageState): MapController {
 
   function drawMarkers(): void {
     const view = (latestView = getView(map));
-    const bounds = unprojectBox(map, expandBox([0, 0, view.width, view.height], OFFSCREEN_MARGIN));
+    const bounds = unprojectBox(map, expandBox(getViewBox(view), OFFSCREEN_MARGIN));
     const pins = drawPins({ state, view }, findPlaces(bounds, view.zoom), (cluster) =>
       camera.zoomToPosition(cluster, cluster.expansionZoom + 0.5),
     );

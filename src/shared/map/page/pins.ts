@@ -11,6 +11,7 @@ import {
   buildBoxAround,
   containsPoint,
   expandBox,
+  getViewBox,
   overlapsBox,
   projectPosition,
   type Box,
@@ -75,7 +76,8 @@ function drawTeardrop(
   { content, pose, radius }: { content: string; pose: PinPose; radius: number },
   { state, view }: PinContext,
 ): DrawnPin {
-  const head = getHeadCentre(projectPosition(pin, view), pose, radius);
+  const tip = projectPosition(pin, view);
+  const head = getHeadCentre(tip, pose, radius);
   return {
     id: pin.id,
     position: pin,
@@ -86,12 +88,18 @@ function drawTeardrop(
       MAP_COLORS[state.colorScheme],
     ),
     zIndex: Z_INDEXES.stop,
-    boxes: [buildBoxAround(head, radius + 2)],
+    boxes: [buildBoxAround(head, radius + 2), buildBoxAround(tip, RADII.ring)],
   };
 }
 
 function buildStopNumber({ label }: MapStopPin, radius: number): string {
   return buildNumberMarkup(label, label.length > 2 ? 0.85 * radius : radius);
+}
+
+function truncateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_NAME_LENGTH).join('').trim()}…`;
 }
 
 function drawSelectedPin(pin: MapStopPin | MapPlacePin, context: PinContext): DrawnPin {
@@ -102,8 +110,7 @@ function drawSelectedPin(pin: MapStopPin | MapPlacePin, context: PinContext): Dr
     { content, pose: UPRIGHT_POSE, radius: RADII.selected },
     context,
   );
-  const name =
-    pin.name.length > MAX_NAME_LENGTH ? `${pin.name.slice(0, MAX_NAME_LENGTH).trim()}…` : pin.name;
+  const name = truncateName(pin.name);
   const offset = { x: 0, y: NAME_SIZE };
   const caption = buildLabelMarkup(
     { kind: 'selectedPin', lines: [name], size: NAME_SIZE, offset, angle: 0 },
@@ -184,7 +191,7 @@ export function drawPins(
 ): DrawnPin[] {
   const { state, view } = context;
   const colors = MAP_COLORS[state.colorScheme];
-  const visibleBox = expandBox([0, 0, view.width, view.height], OFFSCREEN_MARGIN);
+  const visibleBox = expandBox(getViewBox(view), OFFSCREEN_MARGIN);
   const isVisible = (pin: MapPin): boolean => containsPoint(visibleBox, projectPosition(pin, view));
   const fuelPins = state.fuelPins.map((pin): MapPlacePin => ({ ...pin, category: 'fuel' }));
 

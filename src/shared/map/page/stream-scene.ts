@@ -10,7 +10,8 @@ export async function streamScene(
   onScene: (scene: Scene) => void,
 ): Promise<void> {
   const fullScene = loadScene(readers, view);
-  const overviewScene = await loadScene({ overview: readers.overview }, view);
-  const timer = setTimeout(() => onScene(overviewScene), DETAIL_TIMEOUT_MS);
-  onScene(await fullScene.finally(() => clearTimeout(timer)));
+  const timeout = new Promise<null>((resolve) => setTimeout(resolve, DETAIL_TIMEOUT_MS, null));
+  const isSlow = (await Promise.race([fullScene, timeout])) === null;
+  if (isSlow && readers.detailed) onScene(await loadScene({ overview: readers.overview }, view));
+  onScene(await fullScene);
 }

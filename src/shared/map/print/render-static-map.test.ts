@@ -63,6 +63,15 @@ it('keeps markup in a label as text', async () => {
   expect(listTexts(await renderStops([{ ...SCONE, label: '<b>' }]))).toContain('&lt;b&gt;');
 });
 
+it('draws the map on a retry after a failed read', async () => {
+  const readBytes = jest.fn(createMapFiles().readOverview).mockRejectedValueOnce(new Error('EIO'));
+  const readers = { overview: createTileReader(readBytes) };
+  const request = { overlay: {}, widthPt: 517, heightPt: 220 };
+  await expect(renderStaticMap(readers, request, 'metric')).rejects.toThrow('EIO');
+
+  expect(listTexts(await renderStaticMap(readers, request, 'metric'))).toContain('Perth');
+});
+
 it('draws the overview when the detailed archive cannot be read', async () => {
   const detailed = createTileReader(() => Promise.reject(new Error('Network Error')));
 

@@ -16,6 +16,7 @@ import {
   buildBoxAround,
   containsPoint,
   expandBox,
+  getViewBox,
   projectBounds,
   projectPosition,
   type Box,
@@ -27,9 +28,11 @@ import { buildNorthArrow, buildScaleBar, MIN_FONT_SIZE_PT } from './annotations'
 
 const MAX_ZOOM = { overview: 9.5, detailed: 11.4 };
 const MARGIN_PT = { top: 34, side: 44, bottom: 28 };
-const GENERALISATION = { tolerance: 0.45, minSize: 5 };
+const MIN_SHAPE_SIZES_PT = { line: 0.45, polygon: 5 };
+const ROUTE_TOLERANCE_PT = 0.45;
 const ROUTE_SCALE = 0.62;
 const MIN_PIN_RADIUS_PT = 8.5;
+const RING_RADIUS_PT = 2.2;
 const colors = MAP_COLORS.light;
 
 export type StaticMapRequest = {
@@ -91,9 +94,11 @@ function drawStops(stopPins: MapStopPin[], view: View): { markup: string; boxes:
   const poses = layOutPins(numberedStops, { radius, leaderLengths: [0, 17], visibleBox });
 
   let markup = stops
-    .map((stop) => translateMarkup(stop, buildStopRingMarkup(2.2, Boolean(stop.isDimmed), colors)))
+    .map((stop) =>
+      translateMarkup(stop, buildStopRingMarkup(RING_RADIUS_PT, Boolean(stop.isDimmed), colors)),
+    )
     .join('');
-  const boxes: Box[] = [];
+  const boxes = stops.map((stop) => buildBoxAround(stop, RING_RADIUS_PT + 1));
   numberedStops.forEach((stop, index) => {
     const pose = poses[index];
     if (!pose) return;
@@ -112,7 +117,7 @@ export async function renderStaticMap(
 ): Promise<string> {
   const maxZoom = readers.detailed ? MAX_ZOOM.detailed : MAX_ZOOM.overview;
   const view = fitView(getRouteBounds(overlay) ?? AUSTRALIA_BOUNDS, widthPt, heightPt, maxZoom);
-  const viewBox: Box = [0, 0, widthPt, heightPt];
+  const viewBox = getViewBox(view);
   const scene = await loadScene(readers, view);
 
   const routeLines = (overlay.routeLines ?? [])
@@ -120,7 +125,7 @@ export async function renderStaticMap(
       const points = decodePolyline(line.polyline).map((position) =>
         projectPosition(position, view),
       );
-      const vertices = simplify(points, GENERALISATION.tolerance).map(({ x, y }): Vertex => [x, y]);
+      const vertices = simplify(points, ROUTE_TOLERANCE_PT).map(({ x, y }): Vertex => [x, y]);
       return { ...line, vertices };
     })
     .filter(({ vertices }) => vertices.length > 1);
@@ -128,7 +133,7 @@ export async function renderStaticMap(
     paint,
     path: lines.map(({ vertices }) => formatClippedLine(vertices, expandBox(viewBox, 4))).join(''),
   }));
-  const paths = [...buildBaseMapPaths(scene, GENERALISATION), ...routePaths];
+  const paths = [...buildBaseMapPaths(scene, MIN_SHAPE_SIZES_PT), ...routePaths];
   const stops = drawStops(overlay.stopPins ?? [], view);
   const annotations = [buildScaleBar(view, units), buildNorthArrow(view)];
   const labels = layOutLabels(listLabelCandidates(scene), {

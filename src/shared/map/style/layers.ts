@@ -10,6 +10,7 @@ export type LayerRule = Paint & {
 };
 
 const SHADE_LAYER_NAMES = ['light_shade', 'medium_shade', 'dark_shade', 'darkest_shade'];
+const MIN_VISIBLE_OPACITY = 0.01;
 const ROAD_WIDTHS = { local: 0.8, minor: 1.1, major: 1.6 };
 
 /** Returns 0 up to `startZoom`, 1 from `endZoom`, and a linear blend between them. */
@@ -73,5 +74,5 @@ export function buildLayerRules(zoom: number, hasDetail: boolean): LayerRule[] {
     { layerName: 'ferry', color: 'waterLabel', width: 0.8, dash: [4, 4], opacity: 0.5 },
     ...buildRoadRules(scale),
   ];
-  return rules.filter((rule) => rule.opacity !== 0);
+  return rules.filter((rule) => (rule.opacity ?? 1) >= MIN_VISIBLE_OPACITY);
 }

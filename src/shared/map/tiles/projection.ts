@@ -12,6 +12,10 @@ export function getWorldSize(zoom: number): number {
   return 256 * 2 ** zoom;
 }
 
+export function getViewBox({ width, height }: View): Box {
+  return [0, 0, width, height];
+}
+
 /** Returns the position of the coordinates relative to the top left corner of `view`. */
 export function projectPosition({ lat, lng }: Coordinates, view: View): Point {
   const worldSize = getWorldSize(view.zoom);

@@ -1,6 +1,8 @@
 import type { LabelKind } from '../style/labels';
 import {
+  containsBox,
   containsPoint,
+  getViewBox,
   getWorldSize,
   hasArea,
   intersectBoxes,
@@ -36,11 +38,16 @@ const NO_DETAIL: Pick<Scene, 'hasDetail' | 'detailedTiles' | 'detailedBox'> = {
 // Deserts and ranges are only in the overview, and an extract need not fill its whole box.
 const KINDS_KEPT_UNDER_DETAIL: LabelKind[] = ['city', 'town', 'region'];
 
-async function loadTiles(reader: TileReader, view: View, box: Box): Promise<PositionedTile[]> {
+// Terrain has a resolution of about 4 km, which the overview's tiles of this zoom already hold.
+const MAX_TERRAIN_ZOOM = 6;
+
+async function loadTiles(
+  reader: TileReader,
+  view: View,
+  box: Box,
+  zoom: number,
+): Promise<PositionedTile[]> {
   if (!hasArea(box)) return [];
-  const { minZoom, maxZoom } = await reader.readCoverage();
-  // Tiles are generalised for 512 pixels, which is their size one zoom above their own.
-  const zoom = Math.min(maxZoom, Math.max(minZoom, Math.round(view.zoom) - 1));
   const size = getWorldSize(view.zoom - zoom);
 
   function listIndexes(start: number, end: number): number[] {
@@ -63,10 +70,16 @@ async function loadTiles(reader: TileReader, view: View, box: Box): Promise<Posi
   );
 }
 
-async function loadCoveredTiles(reader: TileReader, view: View): Promise<[PositionedTile[], Box]> {
-  const { bounds } = await reader.readCoverage();
-  const box = intersectBoxes([0, 0, view.width, view.height], projectBounds(bounds, view));
-  return [await loadTiles(reader, view, box), box];
+async function loadCoveredTiles(
+  reader: TileReader,
+  view: View,
+  zoomLimit = Infinity,
+): Promise<[PositionedTile[], Box]> {
+  const { bounds, minZoom, maxZoom } = await reader.readCoverage();
+  const box = intersectBoxes(getViewBox(view), projectBounds(bounds, view));
+  // Tiles are generalised for 512 pixels, which is their size one zoom above their own.
+  const zoom = Math.min(zoomLimit, maxZoom, Math.max(minZoom, Math.round(view.zoom) - 1));
+  return [await loadTiles(reader, view, box, zoom), box];
 }
 
 async function loadDetail(reader: TileReader, view: View): Promise<typeof NO_DETAIL> {
@@ -76,10 +89,10 @@ async function loadDetail(reader: TileReader, view: View): Promise<typeof NO_DET
 
 /** Loads the tiles of `view`. If the detailed archive fails, the scene holds the overview alone. */
 export async function loadScene({ overview, detailed }: TileReaders, view: View): Promise<Scene> {
-  const [[overviewTiles, overviewBox], detail] = await Promise.all([
-    loadCoveredTiles(overview, view),
-    detailed ? loadDetail(detailed, view).catch(() => NO_DETAIL) : NO_DETAIL,
-  ]);
+  const detail = detailed ? await loadDetail(detailed, view).catch(() => NO_DETAIL) : NO_DETAIL;
+  const needsOnlyTerrain = containsBox(detail.detailedBox, getViewBox(view));
+  const zoomLimit = needsOnlyTerrain ? MAX_TERRAIN_ZOOM : Infinity;
+  const [overviewTiles, overviewBox] = await loadCoveredTiles(overview, view, zoomLimit);
   return { view, overviewTiles, overviewBox, ...detail };
 }
 
@@ -98,7 +111,7 @@ function positionLabels(tiles: PositionedTile[], visibleBox: Box): LabelCandidat
 /** Returns the names inside the scene's view, most important first. */
 export function listLabelCandidates(scene: Scene): LabelCandidate[] {
   const { view, overviewTiles, detailedTiles, detailedBox } = scene;
-  const overviewLabels = positionLabels(overviewTiles, [0, 0, view.width, view.height]).filter(
+  const overviewLabels = positionLabels(overviewTiles, getViewBox(view)).filter(
     (label) => KINDS_KEPT_UNDER_DETAIL.includes(label.kind) || !containsPoint(detailedBox, label),
   );
   return positionLabels(detailedTiles, detailedBox).concat(overviewLabels);

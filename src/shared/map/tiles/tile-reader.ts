@@ -1,4 +1,4 @@
-import { PMTiles } from 'pmtiles';
+import { PMTiles, type Source } from 'pmtiles';
 
 import type { MapBounds } from '../overlay';
 import { decodeTile, type Tile } from './tile';
@@ -12,15 +12,23 @@ export type TileReader = {
   readTile: (zoom: number, column: number, row: number) => Promise<Tile | undefined>;
 };
 
-/** Opens a PMTiles archive. Failed reads are cached too, so a retry needs a new reader. */
+/** Opens a PMTiles archive, and caches its most recently used tiles. */
 export function createTileReader(readBytes: ByteReader): TileReader {
-  const archive = new PMTiles({
-    getKey: () => 'archive',
-    getBytes: async (offset, length) => ({
-      data: new Uint8Array(await readBytes(offset, length)).buffer,
-    }),
-  });
   const tiles = new Map<string, Promise<Tile | undefined>>();
+  const source: Source = {
+    getKey: () => 'archive',
+    async getBytes(offset, length) {
+      try {
+        return { data: new Uint8Array(await readBytes(offset, length)).buffer };
+      } catch (error) {
+        // Both caches hold promises, so they would repeat this rejection to every retry.
+        archive = new PMTiles(source);
+        tiles.clear();
+        throw error;
+      }
+    },
+  };
+  let archive = new PMTiles(source);
 
   return {
     async readCoverage() {

@@ -16,14 +16,19 @@ export type LabelCandidate = Point & { name: string; kind: LabelKind; rank: numb
 export type Tile = { getShapes: (layerName: string) => Shape[]; labels: LabelCandidate[] };
 
 function buildShape(points: Point[]): Shape {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    if (x < box[0]) box[0] = x;
-    if (y < box[1]) box[1] = y;
-    if (x > box[2]) box[2] = x;
-    if (y > box[3]) box[3] = y;
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  // An indexed loop, because this visits every point and an iterator is slow without a JIT.
+  for (let index = 0; index < points.length; index += 1) {
+    const { x, y } = points[index]!;
+    if (x < left) left = x;
+    if (y < top) top = y;
+    if (x > right) right = x;
+    if (y > bottom) bottom = y;
   }
-  return { points, box };
+  return { points, box: [left, top, right, bottom] };
 }
 
 /** Decodes a Mapbox vector tile. A layer's shapes are decoded on first use. */
