@@ -11,8 +11,9 @@ import {
   type MapRouteLine,
   type MapViewProps,
 } from '@/shared/map';
-import { ActionBar, Button, IconButton, ListRow, Screen, Text } from '@/shared/ui';
+import { ActionBar, Button, ListRow, Screen, Text } from '@/shared/ui';
 import { MapSheet } from '@/widgets/map-sheet';
+import { DayPills } from '@/widgets/route-overview';
 
 import { buildSampleTimeline, ITINERARIES } from '../fixtures/itineraries';
 import { PLACES } from '../fixtures/places';
@@ -54,12 +55,11 @@ function SampleSheet({ overlay, focus }: Pick<MapViewProps, 'overlay' | 'focus'>
         onLongPress: (droppedPin) => setChanges({ droppedPin }),
       }}
       header={
-        <IconButton
-          icon="chevron-left"
-          label="Back"
-          variant="floating"
-          className="ml-4"
-          onPress={ignoreEvent}
+        <DayPills
+          dayCount={2}
+          selectedDayIndex={0}
+          onSelectDay={ignoreEvent}
+          onBack={ignoreEvent}
         />
       }
       fuelToggle={{ isOn: isFuelOn, onToggle: () => setIsFuelOn(!isFuelOn) }}

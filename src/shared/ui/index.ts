@@ -14,6 +14,7 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
 export { LoadErrorNotice } from './feedback/LoadErrorNotice';
 export { Notice } from './feedback/Notice';
+export { ProgressBar } from './feedback/ProgressBar';
 export { openLink } from './feedback/open-link';
 export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export { ActionBar } from './layout/ActionBar';

@@ -3,7 +3,15 @@ import { View } from 'react-native';
 
 import type { MapArchiveRead } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
-import { Button, Icon, IconButton, ListRow, Notice } from '@/shared/ui';
+import {
+  Button,
+  Icon,
+  IconButton,
+  ListRow,
+  Notice,
+  ProgressBar,
+  useHasLargeText,
+} from '@/shared/ui';
 
 import type { DownloadState } from '../model/download';
 
@@ -36,29 +44,28 @@ function DetailedMapRow({
   onDelete,
   onRefresh,
 }: OfflineMapRowsProps): ReactNode {
-  const renderRow = (subtitle: string, trailing: ReactNode): ReactNode => (
-    <ListRow icon="map-plus" title="Detailed map" subtitle={subtitle} trailing={trailing} />
+  const hasLargeText = useHasLargeText();
+  const renderRow = (subtitle: string, button: ReactNode): ReactNode => (
+    <ListRow
+      icon="map-plus"
+      title="Detailed map"
+      subtitle={subtitle}
+      {...(hasLargeText ? { badge: button } : { trailing: button })}
+    />
   );
 
   if (download.status === 'downloading') {
-    const percent = Math.floor((100 * download.byteCount) / download.sizeBytes);
     return (
       <>
         {renderRow(
           `${formatMegabytes(download.byteCount)} of ${formatMegabytes(download.sizeBytes)}. Keep Saltbush open.`,
           <Button label="Cancel" variant="outline" size="small" onPress={download.cancel} />,
         )}
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Map download"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="mx-4 mb-4 h-1.5 overflow-hidden rounded-full bg-border"
-        >
-          <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
-        </View>
+        <ProgressBar
+          label="Map download"
+          fraction={download.byteCount / download.sizeBytes}
+          className="mx-4 mb-4"
+        />
       </>
     );
   }

@@ -89,7 +89,7 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View aria-live="polite" className="flex-row items-center justify-center gap-1.5">
       <Icon name={icon} size={15} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} className="shrink">
+      <Text variant="caption" color="textSecondary" className="shrink">
         {text}
       </Text>
     </View>
@@ -105,7 +105,6 @@ export function ExportActionBar(props: ExportActionBarProps): ReactNode {
     failedAction && isAvailable(failedAction) && actions.includes(failedAction) ? (
       <Notice
         tone="error"
-        icon="alert-circle-outline"
         title={ACTIONS[failedAction].failure}
         message="Is your phone’s storage full?"
         action={{ label: 'Try again', onPress: () => onAction(failedAction) }}

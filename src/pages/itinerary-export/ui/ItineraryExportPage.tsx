@@ -9,6 +9,7 @@ import { MissingItineraryScreen } from '@/widgets/route-overview';
 
 import { layOutImages } from '../lib/image-layout';
 import { buildExportModel } from '../model/build-export-model';
+import { DEFAULT_CONTENT_OPTIONS } from '../model/export-model';
 import { useExportActions } from '../model/use-export-actions';
 import { usePdfHtml } from '../model/use-pdf-html';
 import type { ExportFormat } from './ExportActionBar';
@@ -26,7 +27,7 @@ function TimelineExport({
   const units = useUnits();
   const isOffline = useIsOffline();
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [options, setOptions] = useState({ includesNotes: true, includesIntentions: true });
+  const [options, setOptions] = useState(DEFAULT_CONTENT_OPTIONS);
 
   const model = useMemo(
     () => buildExportModel(timeline, { ...options, units }),

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCount } from '@/shared/lib';
-import { Button, Header, Notice, Screen, SegmentedControl } from '@/shared/ui';
+import { Button, FontScaleLimit, Header, Notice, Screen, SegmentedControl } from '@/shared/ui';
 
 import type { ImageRow } from '../lib/image-layout';
 import type { ContentOptions, ExportModel } from '../model/export-model';
@@ -82,11 +82,13 @@ export function ItineraryExportScreen(props: ItineraryExportScreenProps): ReactN
           onChange={props.onFormatChange}
         />
         {unroutedLegCount > 0 && !isRouting && (
-          <Notice
-            icon="cloud-off-outline"
-            title={isOffline ? 'You’re offline' : 'We couldn’t work out the whole route'}
-            message={`You can still export, with ${formatCount(unroutedLegCount, 'drive')} measured in a straight line and marked “approx.”`}
-          />
+          <FontScaleLimit>
+            <Notice
+              icon="cloud-off-outline"
+              title={isOffline ? 'You’re offline' : 'We couldn’t work out the whole route'}
+              message={`You can still export, with ${formatCount(unroutedLegCount, 'drive')} measured in a straight line and marked “approx.”`}
+            />
+          </FontScaleLimit>
         )}
       </View>
       <View

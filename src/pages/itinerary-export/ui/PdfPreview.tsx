@@ -1,9 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useDevice } from '@/shared/device';
 import { EmptyState, useTheme } from '@/shared/ui';
 
+import { PAGE_HEIGHT_PT, PAGE_WIDTH_PT } from '../lib/pdf/metrics';
 import { buildPreviewHtml } from '../lib/pdf/preview-html';
 import type { PdfState } from '../model/use-pdf-html';
 import { PreviewProgress } from './PreviewProgress';
@@ -17,7 +18,18 @@ function PdfPages({ html, viewWidth }: { html: string; viewWidth: number }): Rea
     () => buildPreviewHtml(html, viewWidth, canvas),
     [html, viewWidth, canvas],
   );
-  return <DocumentView html={previewHtml} label="PDF preview" />;
+  return (
+    <View className="flex-1">
+      {/* A blank page, which shows until the document has loaded and covers it. */}
+      <View
+        className="absolute inset-x-4 top-4 rounded bg-surface"
+        style={{ aspectRatio: PAGE_WIDTH_PT / PAGE_HEIGHT_PT }}
+      />
+      <View className="flex-1">
+        <DocumentView html={previewHtml} label="PDF preview" />
+      </View>
+    </View>
+  );
 }
 
 export function PdfPreview({ pdf, dayCount, viewWidth, onRetry }: PdfPreviewProps): ReactNode {
@@ -31,14 +43,16 @@ export function PdfPreview({ pdf, dayCount, viewWidth, onRetry }: PdfPreviewProp
       );
     case 'failed':
       return (
-        <View className="m-4 rounded-card bg-surface">
-          <EmptyState
-            icon="file-alert-outline"
-            title="We couldn’t lay out the PDF"
-            message="Your trip is safe on this phone."
-            action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
-          />
-        </View>
+        <ScrollView>
+          <View className="m-4 rounded-card bg-surface py-3">
+            <EmptyState
+              icon="file-alert-outline"
+              title="We couldn’t lay out the PDF"
+              message="Your trip is safe on this phone."
+              action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+            />
+          </View>
+        </ScrollView>
       );
     case 'ready':
       return <PdfPages html={pdf.html} viewWidth={viewWidth} />;

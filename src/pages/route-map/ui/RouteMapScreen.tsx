@@ -1,22 +1,16 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { formatDayDate, listStates, type Stop, type Timeline } from '@/entities/itinerary';
 import { joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { EmptyState, Screen, Text } from '@/shared/ui';
+import { FontScaleLimit, Screen, Text } from '@/shared/ui';
 import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
-import {
-  DayPills,
-  RouteSummaryBar,
-  SurfaceBreakdown,
-  useRouteOverlay,
-} from '@/widgets/route-overview';
+import { DayPills, RouteSummaryBar, useRouteOverlay } from '@/widgets/route-overview';
 
 import { describePin } from '../lib/describe-pin';
 import { getSurroundingBounds } from '../lib/get-surrounding-bounds';
-import { RouteStopRow } from './RouteStopRow';
+import { RouteStopList } from './RouteStopList';
 import { SelectedPinCard } from './SelectedPinCard';
 
 type RouteMapScreenProps = {
@@ -34,7 +28,6 @@ export function RouteMapScreen({
   onBack,
 }: RouteMapScreenProps): ReactNode {
   const units = useUnits();
-  const insets = useSafeAreaInsets();
   const mapSheetRef = useRef<MapSheetHandle>(null);
   const [selectedDayIndex, setSelectedDayIndex] = useState(initialDayIndex);
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
@@ -96,40 +89,32 @@ export function RouteMapScreen({
           />
         }
         sheetHeader={
-          <View className="min-h-[102px] gap-2.5 px-4 pb-3">
-            {selectedPin ? (
-              <SelectedPinCard
-                pin={selectedPin}
-                onOpenPlace={onOpenPlace}
-                onClose={clearSelection}
-              />
-            ) : (
-              <>
-                <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {title}
-                </Text>
-                <RouteSummaryBar totals={totals} isRouting={timeline.isRouting} />
-              </>
-            )}
-          </View>
+          <FontScaleLimit>
+            <View className="min-h-[102px] gap-2.5 px-4 pb-3">
+              {selectedPin ? (
+                <SelectedPinCard
+                  pin={selectedPin}
+                  onOpenPlace={onOpenPlace}
+                  onClose={clearSelection}
+                />
+              ) : (
+                <>
+                  <Text role="heading" variant="title" numberOfLines={1}>
+                    {title}
+                  </Text>
+                  <RouteSummaryBar totals={totals} isRouting={timeline.isRouting} />
+                </>
+              )}
+            </View>
+          </FontScaleLimit>
         }
       >
-        <FlatList
+        <RouteStopList
           key={dayIndex}
-          data={stops}
-          keyExtractor={({ stop }) => stop.id}
-          renderItem={({ item }) => (
-            <RouteStopRow
-              timelineStop={item}
-              hasDayHeading={!day && item.stop.order === 0}
-              onPress={() => showStop(item.stop)}
-            />
-          )}
-          ListHeaderComponent={<SurfaceBreakdown totals={totals} />}
-          ListEmptyComponent={
-            <EmptyState title="No stops yet" message="Go back and add one to see the route." />
-          }
-          contentContainerStyle={{ padding: 16, paddingTop: 4, paddingBottom: insets.bottom + 16 }}
+          stops={stops}
+          totals={totals}
+          hasDayHeadings={!day}
+          onStopPress={showStop}
         />
       </MapSheet>
     </Screen>

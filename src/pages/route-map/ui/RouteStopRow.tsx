@@ -40,11 +40,13 @@ export function RouteStopRow({
         <View className="w-6 items-center">
           <StopNumber number={number} />
         </View>
-        <Text variant="card" numberOfLines={2} className="flex-1">
-          {stop.name}
-        </Text>
-        {stop.hasFuel && <Badge icon="gas-station-outline" label="Fuel" />}
-        {isOvernight && <Badge icon="weather-night" label="Overnight" tone="overnight" />}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
+          <Text variant="card" className="shrink grow">
+            {stop.name}
+          </Text>
+          {stop.hasFuel && <Badge icon="gas-station-outline" label="Fuel" />}
+          {isOvernight && <Badge icon="weather-night" label="Overnight" tone="overnight" />}
+        </View>
       </Touchable>
     </View>
   );

@@ -27,7 +27,7 @@ export function SelectedPinCard({
       >
         <Thumbnail landscape={place.landscape} category={place.category} size={88} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          <Text variant="label" color="textSecondary">
             {detail}
           </Text>
           <Text variant="section" numberOfLines={2}>
