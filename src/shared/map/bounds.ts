@@ -51,7 +51,7 @@ const MAX_CACHED_POLYLINE_COUNT = 20_000;
 // Decoding every line again after each edit of a long route is slow on Hermes.
 const boundsByPolyline = new Map<string, MapBounds | undefined>();
 
-function getPolylineBounds(polyline: string): MapBounds | undefined {
+export function getPolylineBounds(polyline: string): MapBounds | undefined {
   if (!boundsByPolyline.has(polyline)) {
     if (boundsByPolyline.size >= MAX_CACHED_POLYLINE_COUNT) boundsByPolyline.clear();
     boundsByPolyline.set(polyline, getBounds(decodePolyline(polyline)));
