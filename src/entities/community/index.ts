@@ -4,7 +4,7 @@ export { usePagedList, type PagedList } from './api/use-paged-list';
 export { useRefetchOnFocus } from './api/use-refetch-on-focus';
 export { useUnshare } from './api/use-unshare';
 export { REPORT_REASON_LABELS, REPORT_TARGET_NOUNS } from './config/reports';
-export { describeSharedItinerary } from './lib/describe-shared-itinerary';
+export { describeSharedItinerary, formatStates } from './lib/describe-shared-itinerary';
 export { formatTimeAgo } from './lib/format-time-ago';
 export { AuthorLine } from './ui/AuthorLine';
 export { PagedFlatList } from './ui/PagedFlatList';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Icon, MenuSheet, Text, Touchable } from '@/shared/ui';
+import { FontScaleLimit, Icon, MenuSheet, Text, Touchable } from '@/shared/ui';
 
 type SortMenuProps<Sort extends string> = {
   labels: Record<Sort, string>;
@@ -22,9 +22,11 @@ export function SortMenu<Sort extends string>({
         className="min-h-11 flex-row items-center gap-0.5"
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="label" weight="semibold" color="textSecondary">
-          {labels[sort]}
-        </Text>
+        <FontScaleLimit>
+          <Text variant="label" weight="semibold" color="textSecondary">
+            {labels[sort]}
+          </Text>
+        </FontScaleLimit>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Touchable>
       <MenuSheet

@@ -1,5 +1,6 @@
 export { AppIcon } from './artwork/AppIcon';
 export { CoverArt } from './artwork/CoverArt';
+export { RowThumbnail } from './artwork/RowThumbnail';
 export { Thumbnail } from './artwork/Thumbnail';
 export { TitledCover } from './artwork/TitledCover';
 export { Button } from './controls/Button';
@@ -29,6 +30,7 @@ export { useBottomInset } from './layout/use-bottom-inset';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { SectionHeader } from './lists/SectionHeader';
+export { StepperRow } from './lists/StepperRow';
 export { SwitchRow } from './lists/SwitchRow';
 export { confirmAction, showDialog } from './overlays/dialog';
 export { MenuSheet } from './overlays/MenuSheet';

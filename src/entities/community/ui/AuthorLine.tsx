@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Landscape, type Author, type Category } from '@/shared/api';
-import { Text, Thumbnail } from '@/shared/ui';
+import { FontScaleLimit, Text, Thumbnail } from '@/shared/ui';
 
 const LANDSCAPES = Object.values(Landscape);
 const AVATAR_CATEGORIES: Category[] = ['campsite', 'track', 'lookout', 'swimming'];
@@ -37,7 +37,7 @@ export function AuthorLine({ author, caption, trailing }: AuthorLineProps): Reac
           </Text>
         )}
       </View>
-      {trailing}
+      <FontScaleLimit>{trailing}</FontScaleLimit>
     </View>
   );
 }

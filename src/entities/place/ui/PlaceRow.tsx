@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { PlaceRead } from '@/shared/api';
 import { useUnits } from '@/shared/preferences';
-import { Card, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
+import { Card, RowThumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 import { describePlace } from '../lib/describe-place';
 import { getPlaceCover } from '../lib/get-place-cover';
@@ -23,7 +23,7 @@ export function PlaceRow({ place, onPress, badge, trailing }: PlaceRowProps): Re
   return (
     <Card className="flex-row items-center pr-2.5">
       <Touchable onPress={() => onPress()} className="flex-1 flex-row items-center gap-3 p-2">
-        <Thumbnail {...getPlaceCover(place, 'thumbnail')} />
+        <RowThumbnail {...getPlaceCover(place, 'thumbnail')} />
         <TitleBlock title={place.name} subtitle={describePlace(place, units)} numberOfLines={3}>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RatingSummary ratingAvg={place.ratingAvg} ratingCount={place.ratingCount} />

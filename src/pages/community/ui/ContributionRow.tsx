@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Card, Notice, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
+import { Badge, Card, Notice, RowThumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type ContributionRowProps = {
   title: string;
   details: string;
-  thumbnail: ComponentProps<typeof Thumbnail>;
+  thumbnail: ComponentProps<typeof RowThumbnail>;
   badge: ComponentProps<typeof Badge>;
   moderatorNote?: string;
   trailing: ReactNode;
@@ -21,7 +21,7 @@ export function ContributionRow({
   const className = 'flex-1 flex-row items-center gap-3';
   const content = (
     <>
-      <Thumbnail {...props.thumbnail} />
+      <RowThumbnail {...props.thumbnail} />
       <TitleBlock title={props.title} subtitle={props.details} numberOfLines={3}>
         <View className="items-start pt-0.5">
           <Badge {...props.badge} />

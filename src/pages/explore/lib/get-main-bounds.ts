@@ -1,20 +1,23 @@
+import { getDistance } from 'geolib';
+
 import type { Coordinates } from '@/shared/api';
-import type { MapBounds } from '@/shared/map';
+import { getBounds, type MapBounds } from '@/shared/map';
 
-const OUTLIER_FRACTION = 0.05;
+const CORE_FRACTION = 2 / 3;
+const MAX_CORE_RADIUS_MULTIPLE = 3;
+const MIN_OUTLIER_DISTANCE_M = 100_000;
 
-function getTrimmedRange(values: number[]): [number, number] {
-  const outlierCount = Math.floor(values.length * OUTLIER_FRACTION);
-  const keptValues = [...values]
-    .sort((a, b) => a - b)
-    .slice(outlierCount, values.length - outlierCount);
-  return [Math.min(...keptValues), Math.max(...keptValues)];
+function getQuantile(values: number[], fraction: number): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length * fraction)] ?? 0;
 }
 
 /** Returns the bounds of `positions` less outliers, such as Kimberley, TAS among the Kimberley's. */
 export function getMainBounds(positions: Coordinates[]): MapBounds | undefined {
-  if (positions.length === 0) return undefined;
-  const [south, north] = getTrimmedRange(positions.map(({ lat }) => lat));
-  const [west, east] = getTrimmedRange(positions.map(({ lng }) => lng));
-  return { south, west, north, east };
+  const lats = positions.map(({ lat }) => lat);
+  const lngs = positions.map(({ lng }) => lng);
+  const median = { lat: getQuantile(lats, 0.5), lng: getQuantile(lngs, 0.5) };
+  const getDistanceM = (position: Coordinates): number => getDistance(median, position);
+  const coreRadiusM = getQuantile(positions.map(getDistanceM), CORE_FRACTION);
+  const maxDistanceM = Math.max(coreRadiusM * MAX_CORE_RADIUS_MULTIPLE, MIN_OUTLIER_DISTANCE_M);
+  return getBounds(positions.filter((position) => getDistanceM(position) <= maxDistanceM));
 }

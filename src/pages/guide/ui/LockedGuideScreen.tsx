@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/shared/theme';
 import {
@@ -37,6 +38,7 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
 type LockedGuideScreenProps = { onUnlock: () => void; onBack: () => void };
 
 export function LockedGuideScreen({ onUnlock, onBack }: LockedGuideScreenProps): ReactNode {
+  const coverHeight = useSafeAreaFrame().height / 3;
   return (
     <Screen>
       <Header
@@ -46,7 +48,12 @@ export function LockedGuideScreen({ onUnlock, onBack }: LockedGuideScreenProps):
       />
       <ScrollView className="flex-1" contentContainerClassName="gap-5 px-4 pb-5 pt-1">
         <View>
-          <CoverArt landscape="high-country" category="track" className="h-52 rounded-card" />
+          <CoverArt
+            landscape="high-country"
+            category="track"
+            className="rounded-card"
+            style={{ height: coverHeight }}
+          />
           <View
             className="-mt-7 mr-3 max-w-[80%] self-end rounded-card rounded-br-md border border-floatingBorder bg-surface px-3.5 py-2.5"
             style={SHADOWS.floating}

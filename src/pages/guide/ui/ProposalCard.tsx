@@ -61,7 +61,7 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
         landscape={cover.landscape}
         // This wide crop would cut off the figure on the lookout.
         category={cover.category === 'lookout' ? 'track' : cover.category}
-        className="h-32"
+        style={{ aspectRatio: 2.5 }}
       />
       <View className="absolute right-2 top-2">
         <FontScaleLimit>
@@ -77,8 +77,11 @@ export function ProposalCard({ proposal, onAccept, onRevise }: ProposalCardProps
           <Text role="heading" variant="section">
             {title}
           </Text>
+          {itinerary.startDate !== null && (
+            <Text variant="label">{formatDateRange(itinerary)}</Text>
+          )}
           <Text variant="label" color="textSecondary">
-            {joinDetails(formatDateRange(itinerary), formatProposalTotals(proposal, units))}
+            {formatProposalTotals(proposal, units)}
           </Text>
         </View>
         <View role="list" className="-mb-1">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CATEGORY_LABELS, getPlaceCover } from '@/entities/place';
 import type { RecommendedPlace } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
-import { Badge, Button, Card, Icon, Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
+import { Badge, Button, Card, Icon, RowThumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type RecommendationCardProps = RecommendedPlace & {
   dayLabel: string | undefined;
@@ -31,7 +31,7 @@ export function RecommendationCard({
   return (
     <Card role="group" aria-label={place.name}>
       <Touchable onPress={onOpen} className="flex-row items-center gap-3 p-2.5 pb-1.5">
-        <Thumbnail {...getPlaceCover(place, 'thumbnail')} />
+        <RowThumbnail {...getPlaceCover(place, 'thumbnail')} />
         <TitleBlock
           title={place.name}
           subtitle={joinDetails(CATEGORY_LABELS[place.category], reason)}

@@ -21,7 +21,12 @@ export function Welcome({ onSend }: { onSend: (text: string) => void }): ReactNo
       className="flex-1"
       contentContainerClassName="gap-4 p-4"
     >
-      <CoverArt landscape="red-centre" category="track" className="h-40 rounded-card" />
+      <CoverArt
+        landscape="red-centre"
+        category="track"
+        className="rounded-card"
+        style={{ aspectRatio: 2 }}
+      />
       <View className="gap-1">
         <Text role="heading" variant="display">
           Where to next?

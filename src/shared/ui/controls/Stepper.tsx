@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
 
-type StepperProps = {
+export type StepperProps = {
   /** Completes the button labels "Decrease …" and "Increase …". */
   label: string;
   value: number;

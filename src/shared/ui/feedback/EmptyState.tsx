@@ -10,6 +10,7 @@ import { Text } from '../primitives/Text';
 
 /** Below this window height, at a font scale of 1, full-size artwork pushes the action off screen. */
 const MIN_HEIGHT_FOR_LARGE_COVER = 700;
+const MAX_MESSAGE_WIDTH = 300;
 
 export type EmptyStateProps = PropsWithChildren<{
   title: string;
@@ -44,7 +45,7 @@ export function EmptyState({
           <Icon name={icon} size={26} color="textSecondary" />
         </View>
       )}
-      <View className="max-w-full gap-1.5">
+      <View className="w-full gap-1.5" style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}>
         <Text role="heading" variant={cover ? 'title' : 'section'} className="text-center">
           {title}
         </Text>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TitleBlock } from '../primitives/TitleBlock';
 import { Touchable } from '../primitives/Touchable';
+import { useHasLargeText } from '../theme/use-has-large-text';
 
 export type ListRowProps = {
   title: string;
@@ -34,6 +35,7 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const color = isDestructive ? 'error' : 'text';
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress !== undefined && trailing === undefined && !isRadio && !isDestructive;
@@ -42,9 +44,10 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textSecondary'} />}
       <TitleBlock title={title} subtitle={subtitle} weight="medium" color={color}>
+        {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
         {badge && <View className="flex-row pt-0.5">{badge}</View>}
       </TitleBlock>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text color="textSecondary" numberOfLines={2} className="max-w-[50%] text-right">
           {value}
         </Text>

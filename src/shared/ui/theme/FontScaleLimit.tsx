@@ -9,7 +9,7 @@ export function useMaxFontScale(): number {
   return use(MaxFontScaleContext);
 }
 
-/** Limits the font scale inside a bar or overlay that does not scroll, and so covers content. */
+/** Limits the font scale of a fixed bar, overlay or trailing control, which would displace content. */
 export function FontScaleLimit({ children }: PropsWithChildren): ReactNode {
   return <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

@@ -1,3 +1,4 @@
+import { formatStates } from '@/entities/community';
 import { CATEGORY_LABELS, getPlaceCover } from '@/entities/place';
 import type { Author, PlaceSubmission, SharedItinerarySummary } from '@/shared/api';
 import type { Cover } from '@/shared/artwork';
@@ -24,7 +25,7 @@ export function buildHighlights(
       ...share,
       kind: 'itinerary',
       category: share.coverCategory,
-      details: joinDetails(formatCount(share.dayCount, 'day'), share.states.join(', ')),
+      details: joinDetails(formatCount(share.dayCount, 'day'), formatStates(share.states)),
     })),
     ...places.map<Highlight>((place) => ({
       ...place,

@@ -40,7 +40,7 @@ function HighlightCard({
     >
       <Thumbnail landscape={landscape} category={category} photoUrl={photoUrl} />
       <TitleBlock title={highlight.title} subtitle={highlight.details} numberOfLines={2}>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className={`flex-row items-center gap-x-2 ${hasLargeText ? 'flex-wrap' : ''}`}>
           <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
           <Text variant="label" color="textSecondary" numberOfLines={1} className="shrink">
             {highlight.author?.displayName}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Cover } from '@/shared/artwork';
-import { Badge, Card, Text, Thumbnail } from '@/shared/ui';
+import { Badge, Card, Text, Thumbnail, useHasLargeText } from '@/shared/ui';
 
 const FANNED_COVERS: (Cover & { className: string })[] = [
   { landscape: 'tropical-north', category: 'swimming', className: '-rotate-12' },
@@ -11,8 +11,12 @@ const FANNED_COVERS: (Cover & { className: string })[] = [
 ];
 
 export function LockedHighlights({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Card onPress={onUnlock} className="mx-4 flex-row items-center gap-4 py-3 pl-4 pr-3">
+    <Card
+      onPress={onUnlock}
+      className={`mx-4 gap-4 py-3 pl-4 pr-3 ${hasLargeText ? 'pt-5' : 'flex-row items-center'}`}
+    >
       <View className="flex-row items-center">
         {FANNED_COVERS.map(({ className, ...cover }) => (
           <View key={cover.category} className={`rounded-button bg-surface p-0.5 ${className}`}>
@@ -20,7 +24,7 @@ export function LockedHighlights({ onUnlock }: { onUnlock: () => void }): ReactN
           </View>
         ))}
       </View>
-      <View className="flex-1 items-start gap-1.5">
+      <View className="shrink items-start gap-1.5">
         <Text weight="semibold">Trips and off-grid spots from other travellers</Text>
         <Badge label="Unlock with Premium" icon="lock-outline" tone="accent" />
       </View>

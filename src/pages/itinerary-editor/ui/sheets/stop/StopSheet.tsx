@@ -11,7 +11,7 @@ import {
 } from '@/entities/itinerary';
 import { buildMapUrl, formatCoordinates, formatDuration, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Button, ListGroup, ListRow, openLink, Sheet, Stepper } from '@/shared/ui';
+import { Button, ListGroup, ListRow, openLink, Sheet, StepperRow } from '@/shared/ui';
 import { describeCategory, describeStopTime } from '@/widgets/route-overview';
 
 import { findAdjacentDestination } from '../../../model/stop-moves';
@@ -28,24 +28,20 @@ const MOVE_STEPS = [
 function StayRow({ timelineStop, timelineDay, actions }: StopSheetProps): ReactNode {
   const { stop, departure } = timelineStop;
   return (
-    <ListRow
+    <StepperRow
       icon="timer-sand"
       title="Stay"
       subtitle={
         departure ? `Until ${formatClockTime(departure, timelineDay.departure)}` : undefined
       }
-      trailing={
-        <Stepper
-          label="length of stay"
-          value={stop.stayDurationMin}
-          min={0}
-          max={MAX_STAY_DURATION_MIN}
-          step={STAY_STEP_MIN}
-          formatValue={formatDuration}
-          onChange={(minutes) =>
-            actions.applyEdit((itinerary) => setStayDuration(itinerary, stop.id, minutes))
-          }
-        />
+      label="length of stay"
+      value={stop.stayDurationMin}
+      min={0}
+      max={MAX_STAY_DURATION_MIN}
+      step={STAY_STEP_MIN}
+      formatValue={formatDuration}
+      onChange={(minutes) =>
+        actions.applyEdit((itinerary) => setStayDuration(itinerary, stop.id, minutes))
       }
     />
   );
