@@ -16,12 +16,25 @@ BEGIN
 END $$
 """
 FUEL_STOP_COLUMNS = (
-    "name, category, state, lat, lng, time_zone, landscape, facilities, status, is_retired"
+    "name",
+    "category",
+    "state",
+    "lat",
+    "lng",
+    "time_zone",
+    "landscape",
+    "facilities",
+    "status",
+    "is_retired",
 )
 
 
 def format_sells_fuel(row: str) -> str:
     return f"""({row}.category = 'fuel' OR {row}.facilities @> '{{"has_fuel": true}}')"""
+
+
+def format_columns(row: str) -> str:
+    return f"({', '.join(f'{row}.{column}' for column in FUEL_STOP_COLUMNS)})"
 
 
 def create_trigger(name: str, event: str, condition: str) -> None:
@@ -42,8 +55,9 @@ def upgrade() -> None:
     create_trigger("record_fuel_change_on_insert", "INSERT", format_sells_fuel("NEW"))
     create_trigger(
         "record_fuel_change_on_update",
-        f"UPDATE OF {FUEL_STOP_COLUMNS}",
-        f"({format_sells_fuel('OLD')} OR {format_sells_fuel('NEW')}) AND OLD IS DISTINCT FROM NEW",
+        "UPDATE",
+        f"({format_sells_fuel('OLD')} OR {format_sells_fuel('NEW')})"
+        f" AND {format_columns('OLD')} IS DISTINCT FROM {format_columns('NEW')}",
     )
     op.drop_index("ix_places_fuel")
 
