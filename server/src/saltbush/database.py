@@ -60,6 +60,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,
         pool_pre_ping=True,
+        # A prepared statement gets one plan for every bounding box, which is slow for some sizes.
+        connect_args={"prepare_threshold": None},
         # Keeps users' notes, addresses and tokens out of logged errors.
         hide_parameters=True,
     )
