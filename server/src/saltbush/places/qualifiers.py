@@ -22,6 +22,7 @@ FEATURE_FILTERS: dict[str, Filter] = {
         ["fuel station", "fuel stop", "gas station", "petrol station", "service station"],
         SELLS_FUEL,
     ),
+    **dict.fromkeys(["fuel", "petrol", "servo"], SELLS_FUEL),
     # Most stations have no record of which fuels they sell.
     "diesel": SELLS_FUEL & ~Place.facilities.contains(Facilities(has_diesel=False)),
     **dict.fromkeys(

@@ -14,10 +14,11 @@ from saltbush.places.filters import Filter
 from saltbush.places.models import Place
 from saltbush.places.names import STOP_WORDS, split_words
 from saltbush.places.qualifiers import build_qualifier_filter, find_qualifiers, remove_qualifiers
-from saltbush.places.regions import find_region
+from saltbush.places.regions import REGIONS, find_region
 from saltbush.places.spatial import build_region_filter
 
 MAX_NAME_SPELLING_COUNT = 16
+REGION_FILTERS = {region.id: build_region_filter(region) for region in REGIONS}
 INITIALS_SEPARATOR = re.compile(r"(?<=\b[a-z])[./](?=[a-z]\b)", re.IGNORECASE)
 # A postcode, the country, or "near me".
 IGNORED_SUFFIX = re.compile(
@@ -87,8 +88,8 @@ def build_match_filters(phrases: Sequence[str]) -> dict[Match, Filter]:
         Match.NAME_WORDS: Place.name_keywords.bool_op("@@")(tsquery),
         Match.KEYWORDS: Place.keywords.bool_op("@@")(tsquery),
     }
-    if regions := {region.id: region for region in map(find_region, names) if region}:
-        filters[Match.REGION] = or_(*map(build_region_filter, regions.values()))
+    if region_ids := {region.id for region in map(find_region, names) if region}:
+        filters[Match.REGION] = or_(*(REGION_FILTERS[region_id] for region_id in region_ids))
     return filters
 
 

@@ -1,6 +1,7 @@
 """Corrects the typos of one word in a search phrase against the keywords of all places."""
 
 from collections.abc import Iterable
+from itertools import accumulate
 from string import ascii_lowercase
 
 from rapidfuzz.distance import OSA
@@ -59,19 +60,21 @@ async def find_unknown_word(session: AsyncSession, phrase: str) -> str | None:
     return next((word for word in words if word not in terms), None)
 
 
-def get_typo_indexes(phrase: str, unknown_word: str | None) -> range:
-    """Returns the indexes of `unknown_word` and the spaces around it, else of all of `phrase`."""
+async def find_typo_indexes(session: AsyncSession, phrase: str, unknown_word: str | None) -> range:
+    """Returns the indexes of `phrase` at which one edit could correct it."""
     if unknown_word is None:
         return range(len(phrase))
+    # The typo is no later than the first letter at which `unknown_word` differs from every term.
+    known_prefixes = await find_first_terms(session, accumulate(unknown_word))
     start = f" {phrase} ".index(f" {unknown_word} ")
-    return range(max(start - 1, 0), start + len(unknown_word) + 1)
+    return range(max(start - 1, 0), start + len(known_prefixes) + 1)
 
 
 async def find_single_edits(
     session: AsyncSession, phrase: str, unknown_word: str | None
 ) -> list[str]:
     """Returns the single edits of `phrase` that consist of keywords, the last maybe unfinished."""
-    indexes = get_typo_indexes(phrase, unknown_word)
+    indexes = await find_typo_indexes(session, phrase, unknown_word)
     edits = [edit.split() for edit in list_single_edits(phrase, indexes)]
     terms = await find_first_terms(session, {word for words in edits for word in words})
     typed_words = phrase.split()

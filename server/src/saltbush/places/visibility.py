@@ -1,5 +1,6 @@
 """Which places a viewer may see."""
 
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +22,7 @@ async def is_premium_viewer(tier: ViewerTier) -> bool:
 IsPremium = Annotated[bool, Depends(is_premium_viewer)]
 
 
+@cache
 def build_visibility_filter(*, is_premium: bool) -> ColumnElement[bool]:
     """Matches approved places, and among them submissions only if `is_premium`."""
     is_approved = (Place.status == PlaceStatus.APPROVED) & ~Place.is_retired

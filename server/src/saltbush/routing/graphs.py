@@ -65,7 +65,9 @@ def build_graph(
         source,
         environment=environment,
     )
-    run_osrm_program("osrm-partition", f"--max-cell-sizes={MAX_CELL_SIZES}", graph_path, environment=environment)
+    run_osrm_program(
+        "osrm-partition", f"--max-cell-sizes={MAX_CELL_SIZES}", graph_path, environment=environment
+    )
     run_osrm_program("osrm-customize", graph_path, environment=environment)
 
 
