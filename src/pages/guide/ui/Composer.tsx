@@ -95,7 +95,6 @@ export function Composer({
   return (
     <View className="gap-2.5 px-4 pt-2">
       <FontScaleLimit>
-        {' '}
         {isOffline && (
           <Notice
             icon="cloud-off-outline"
