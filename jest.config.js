@@ -49,6 +49,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest kills a worker that takes over 500 ms to exit, and the exit time grows with the heap.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['**/src/app/device/**/*.test.{ts,tsx}']),
