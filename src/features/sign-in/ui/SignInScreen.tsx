@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import {
   Button,
+  FontScaleLimit,
   Notice,
   Screen,
   ScreenStatusBar,
@@ -33,11 +34,14 @@ const TEXTS = {
   },
 };
 
+// Mostly below the link, so that it does not overlap the button above.
+const LINK_HIT_SLOP = { top: 4, bottom: 24, left: 8, right: 8 };
+
 type SignInScreenProps = SignInOptions & { reason: keyof typeof TEXTS; onDismiss: () => void };
 
 function DocumentLink({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable role="link" hitSlop={14} onPress={onPress}>
+    <Touchable role="link" hitSlop={LINK_HIT_SLOP} onPress={onPress}>
       <Text variant="caption" weight="medium" color="textSecondary" className="underline">
         {label}
       </Text>
@@ -88,24 +92,26 @@ export function SignInScreen({
               onPress={() => onProviderPress(provider)}
             />
           ))}
-          <Touchable
-            className="-mb-1.5 -mt-2 min-h-11 justify-center self-center px-4"
-            onPress={() => onDismiss()}
-          >
-            <Text variant="card" className="underline">
-              {dismissLabel}
-            </Text>
-          </Touchable>
-          <View className="-mx-3 flex-row flex-wrap justify-center gap-x-1">
-            <Text variant="caption" color="textSecondary">
-              By continuing you accept the
-            </Text>
-            <DocumentLink label="Terms" onPress={() => onDocumentPress('Terms')} />
-            <Text variant="caption" color="textSecondary">
-              and
-            </Text>
-            <DocumentLink label="Privacy Policy" onPress={() => onDocumentPress('Privacy')} />
-          </View>
+          <FontScaleLimit>
+            <Touchable
+              className="-mb-1.5 -mt-2 min-h-11 justify-center self-center px-4"
+              onPress={() => onDismiss()}
+            >
+              <Text variant="card" className="underline">
+                {dismissLabel}
+              </Text>
+            </Touchable>
+            <View className="-mx-3 flex-row flex-wrap justify-center gap-x-1">
+              <Text variant="caption" color="textSecondary">
+                By continuing you accept the
+              </Text>
+              <DocumentLink label="Terms" onPress={() => onDocumentPress('Terms')} />
+              <Text variant="caption" color="textSecondary">
+                and
+              </Text>
+              <DocumentLink label="Privacy Policy" onPress={() => onDocumentPress('Privacy')} />
+            </View>
+          </FontScaleLimit>
         </View>
       </ScrollView>
     </Screen>
