@@ -1,25 +1,14 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDistance, KM_PER_MILE, type Units } from '@/shared/lib';
 import type { Vehicle } from '@/shared/preferences';
-import { ListGroup, ListRow, Stepper, Text, useHasLargeText, type IconName } from '@/shared/ui';
+import { ListGroup, StepperRow, Text } from '@/shared/ui';
 
 const RANGE_SCALES = {
   metric: { kmPerUnit: 1, min: 100, max: 3000, step: 50 },
   imperial: { kmPerUnit: KM_PER_MILE, min: 75, max: 1850, step: 25 },
 };
-
-type StepperRowProps = ComponentProps<typeof Stepper> & { icon: IconName; title: string };
-
-function StepperRow({ icon, title, ...stepperProps }: StepperRowProps): ReactNode {
-  const stepper = <Stepper {...stepperProps} />;
-  return useHasLargeText() ? (
-    <ListRow icon={icon} title={title} badge={stepper} />
-  ) : (
-    <ListRow icon={icon} title={title} trailing={stepper} />
-  );
-}
 
 type VehicleGroupProps = { vehicle: Vehicle; units: Units; onChange: (vehicle: Vehicle) => void };
 
