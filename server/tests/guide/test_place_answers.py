@@ -47,3 +47,9 @@ async def test_does_not_discover_a_place_far_from_any_road(conversation, create_
     reply = await conversation.send_message("hidden gems in Barrington Tops")
 
     assert "Walk-in Camp" not in list_recommended_names(reply)
+
+
+async def test_answers_a_question_about_access_with_the_seasonal_closure(conversation):
+    reply = await conversation.send_message("is the Simpson open in January?")
+
+    assert "closed 1 December to 15 March" in reply["reply"]

@@ -123,6 +123,19 @@ async def test_submission_is_not_offered_below_premium(post_plan, create_place):
     assert "Spot" not in list_values(await post_plan(2, "Westville", "Midville"))
 
 
+async def test_required_sights_count_towards_the_sight_quota(post_plan, create_place):
+    sights = [
+        await create_place(category="other", importance=100, **get_point(km))
+        for km in range(5, 41, 5)
+    ]
+
+    response = await post_plan(
+        1, "Westville", "Midville", viaPlaceIds=[str(x.id) for x in sights[:4]]
+    )
+
+    assert len(list_stops(response)) == 6
+
+
 async def test_excluded_place_is_not_chosen(post_plan):
     place_id = list_values(await post_plan(3, "Westville", "Eastville"), "id")[1]
 
@@ -178,7 +191,7 @@ async def test_no_fuel_stop_is_added_within_range(post_plan):
 async def test_stretch_without_fuel_is_noted(post_plan):
     response = await post_plan(3, "Camp 600", "Farville")
 
-    assert "km between Fuel 700 and Farville" in response.json()["notes"][0]
+    assert "km from Fuel 700 to Farville" in response.json()["notes"][0]
 
 
 async def test_impossible_request_says_how_many_days_it_needs(post_plan):

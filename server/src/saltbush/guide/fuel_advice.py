@@ -11,6 +11,7 @@ from saltbush.places.models import Place
 from saltbush.places.schemas import Category
 from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import fetch_candidates
+from saltbush.planning.formats import format_fuel_name
 from saltbush.planning.fuel import SAME_FILL_KM, FuelPoint, list_fuel_points
 from saltbush.planning.schedule import Schedule
 from saltbush.routing.schemas import Leg
@@ -24,7 +25,7 @@ async def fetch_location_name(context: AppContext, point: FuelPoint) -> str:
     is_nearby = build_radius_filter(point.position, TOWN_RADIUS_KM)
     is_town = Place.category == Category.TOWN
     towns = await fetch_candidates(context, IS_VISIBLE, is_town, is_nearby, limit=1)
-    return towns[0].name if towns else point.name
+    return towns[0].name if towns else format_fuel_name(point.name)
 
 
 async def describe_longest_fuel_gap(

@@ -25,6 +25,7 @@ from saltbush.places.models import Place
 from saltbush.places.nearby import IS_IMPORTED_TOWN, find_nearby_places
 from saltbush.places.schemas import Category, Facilities, Facility, PlaceQuery, PlaceRead
 from saltbush.planning.candidates import Candidate, Visit, fetch_candidates, fetch_plan_stops
+from saltbush.planning.closures import SEASONAL_CLOSURES, fetch_closed_places
 from saltbush.planning.corridor import select_along_line
 
 RESULT_COUNT = 4
@@ -146,12 +147,25 @@ async def answer_search(turn: Turn) -> GuideReply:
     )
 
 
+async def describe_closures(turn: Turn) -> list[str]:
+    """Returns a sentence for each seasonal closure of the named places and regions."""
+    places = [place for each in turn.included_destinations for place in each.places]
+    regions = [each.region for each in turn.included_destinations if each.region]
+    return [
+        f"{closure.title}. {closure.detail}"
+        for closure in SEASONAL_CLOSURES
+        if any(map(closure.contains_position, regions))
+        or await fetch_closed_places(turn.context, closure, places)
+    ]
+
+
 async def answer_description(turn: Turn) -> GuideReply:
     """Shows the named places, and says what the guide cannot know."""
     named = [each.places[0] for each in turn.included_destinations if each.places]
     places = await fetch_place_reads(turn.context, named[:RESULT_COUNT])
     reply = join_sentences(
         "Here's what I have. Open a place for its weather and facilities." if places else None,
+        *await describe_closures(turn),
         "I can't check road conditions, prices or bookings, so ask locally before you go.",
         "For distances and drive times, ask me to plan the trip.",
     )

@@ -40,6 +40,7 @@ NICKNAMES = {
     "the isa": "mount isa",
     "the oodnadatta": "oodnadatta track",
     "the strzelecki": "strzelecki track",
+    "the tip": "pajinka road",
     "wagga": "wagga wagga",
 }
 NUMBER_WORDS = {

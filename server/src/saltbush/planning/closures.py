@@ -83,6 +83,7 @@ class AccessRule(ApiModel):
     """A closure has a `period`. A permit has none."""
 
     title: str
+    detail: str
     period: Period | None = None
     areas: list[AccessArea]
 
@@ -96,6 +97,7 @@ class AccessRule(ApiModel):
 ACCESS_RULES = TypeAdapter(list[AccessRule]).validate_json(
     (files(__package__) / "access_rules.json").read_bytes()
 )
+SEASONAL_CLOSURES = [rule for rule in ACCESS_RULES if rule.period]
 
 
 def list_closures(request: PlanRequest) -> list[AccessRule]:

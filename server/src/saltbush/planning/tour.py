@@ -7,7 +7,13 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from saltbush.places.schemas import Category
-from saltbush.planning.candidates import Candidate, Visit, remove_same_locations, remove_visits
+from saltbush.planning.candidates import (
+    OVERNIGHT_CATEGORIES,
+    Candidate,
+    Visit,
+    remove_same_locations,
+    remove_visits,
+)
 from saltbush.planning.constraints import PlanConstraints
 from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
 from saltbush.planning.matrix import DriveMatrix
@@ -95,12 +101,16 @@ class TourGraph:
 
 
 def build_quotas(
-    graph: TourGraph, sights: Sequence[Candidate], request: PlanRequest
+    graph: TourGraph, sights: Sequence[Candidate], constraints: PlanConstraints
 ) -> list[Quota]:
-    """Limits the number of stops, and of each category, so that days are unhurried and varied."""
+    """Limits the number of stops, and of each category, to keep the days short and varied."""
+    request = constraints.request
     sight_count = math.ceil(SIGHTS_PER_DAY * request.day_count) + 1
     daytime_sights = [sight for sight in sights if sight.category is not Category.CAMPSITE]
-    quotas = [Quota(graph.list_nodes(*daytime_sights), sight_count)]
+    required_count = sum(
+        x.category not in OVERNIGHT_CATEGORIES and not x.track for x in constraints.vias
+    )
+    quotas = [Quota(graph.list_nodes(*daytime_sights), max(sight_count - required_count, 0))]
     for category in Category:
         share = MAX_INTEREST_SHARE if category in request.categories else MAX_CATEGORY_SHARE
         max_count = math.ceil(share * sight_count)
@@ -140,7 +150,7 @@ def choose_required_tour(
 def compute_prizes(
     shortlist: Shortlist, matrix: DriveMatrix, request: PlanRequest
 ) -> dict[Candidate, float]:
-    """Driving a curated track is the point of it, so its duration is added to its score."""
+    """A curated track is driven for its own sake, so its duration is added to its score."""
     prizes = {}
     for place, score in shortlist.sight_scores.items():
         visits = matrix.list_reachable_visits([place])
@@ -190,7 +200,7 @@ def choose_tour(
     graph = replace(graph, visits=graph.visits + matrix.list_reachable_visits(prizes))
     problem = replace(
         graph.build_problem(required_prizes | prizes),
-        quotas=build_quotas(graph, list(prizes), request),
+        quotas=build_quotas(graph, list(prizes), constraints),
         budget_min=max(
             constraints.drive_budget_min, required_min + 1 + SPARE_TIME_SHARE * spare_min
         ),

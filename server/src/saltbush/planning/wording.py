@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 
 from saltbush.places.regions import REGIONS, find_regions_containing
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.formats import format_whole_hours, join_words
+from saltbush.planning.formats import format_fuel_name, format_whole_hours, join_words
 from saltbush.planning.fuel import FuelPlan
 from saltbush.planning.schedule import Schedule
 from saltbush.planning.schemas import MAX_TITLE_LENGTH
@@ -39,9 +39,11 @@ def build_title(constraints: PlanConstraints, schedule: Schedule) -> str:
 
 def list_fuel_notes(fuel_plan: FuelPlan, schedule: Schedule) -> Iterator[str]:
     for start, end in fuel_plan.gaps:
+        start_name, end_name = format_fuel_name(start.name), format_fuel_name(end.name)
+        ending = "and back" if start_name == end_name else f"to {end_name}"
         yield (
-            f"We know of no fuel for {end.distance_km - start.distance_km:,.0f} km between "
-            f"{start.name} and {end.name}. On these roads that is beyond your range: carry extra."
+            f"We know of no fuel for {end.distance_km - start.distance_km:,.0f} km from "
+            f"{start_name} {ending}. On these roads that is beyond your range: carry extra."
         )
     for fill in fuel_plan.fills:
         destination = schedule.visits[fill.leg_index + 1].place.name
