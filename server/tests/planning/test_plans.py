@@ -309,3 +309,13 @@ async def test_limit_that_one_stretch_raises_does_not_lengthen_the_other_days(po
     )
 
     assert sum(day["durationMin"] > 300 for day in response.json()["days"]) == 1
+
+
+async def test_trip_with_spare_time_between_distant_ends_makes_a_detour(client, create_place):
+    start, end = [await create_place(category="town", **get_point(km)) for km in (0, 260)]
+    await create_place("Minor Lookout", category="lookout", importance=30, **get_point(285))
+
+    body = {"dayCount": 1, "startPlaceId": str(start.id), "endPlaceId": str(end.id)}
+    response = await client.post("/plans", json=body)
+
+    assert "Minor Lookout" in list_values(response)

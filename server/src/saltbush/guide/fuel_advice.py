@@ -7,8 +7,9 @@ from saltbush.context import AppContext
 from saltbush.guide.gazetteer import IS_VISIBLE
 from saltbush.guide.turn import Turn
 from saltbush.guide.wording import format_distance
+from saltbush.places.filters import SELLS_FUEL
 from saltbush.places.models import Place
-from saltbush.places.schemas import Category
+from saltbush.places.schemas import Category, PlaceSource
 from saltbush.places.spatial import build_radius_filter
 from saltbush.planning.candidates import fetch_candidates
 from saltbush.planning.formats import format_fuel_name
@@ -21,11 +22,12 @@ TOWN_RADIUS_KM = 4
 
 
 async def fetch_location_name(context: AppContext, point: FuelPoint) -> str:
-    """Returns the name of the town that `point` is in, since a station's is often just a brand."""
+    """Names `point` by its town or curated roadhouse, since imported names are often brands."""
     is_nearby = build_radius_filter(point.position, TOWN_RADIUS_KM)
     is_town = Place.category == Category.TOWN
-    towns = await fetch_candidates(context, IS_VISIBLE, is_town, is_nearby, limit=1)
-    return towns[0].name if towns else format_fuel_name(point.name)
+    is_curated_fuel = SELLS_FUEL & (Place.source == PlaceSource.CATALOGUE)
+    places = await fetch_candidates(context, IS_VISIBLE, is_town | is_curated_fuel, is_nearby)
+    return places[0].name if places else format_fuel_name(point.name)
 
 
 async def describe_longest_fuel_gap(

@@ -29,7 +29,7 @@ TRACK_TOWN_RADIUS_KM = 400
 RESTRICTED_CAMP_NAME_PATTERN = (
     r"\m(walker|walk.in|hiker|hike.in|hiking|canoe|boat.access|scout|girl guide|school camp|youth"
     r"|christian|conference|education|outdoor|volunteer|organiser|staff|workers|group camp"
-    r"|aboriginal community|camp.?fire|festival|bash\M)"
+    r"|aboriginal community|stallholder|camp.?fire|festival|bash\M)"
 )
 IS_RESTRICTED_CAMP = (
     (Place.category == Category.CAMPSITE)

@@ -22,6 +22,8 @@ MAX_CURATED_SNAP_KM = 2.0
 MAX_IMPORTED_SNAP_KM = 0.5
 TRACK_LENGTH_TOLERANCE = 0.35
 MID_TRACK_TOLERANCE_MIN = 8
+# A place on a side road is along a track if its detour is within this share of the track.
+MID_TRACK_DETOUR_SHARE = 0.2
 # The Bass Strait ferry is not driving, but it leaves only part of a day for driving.
 BASS_STRAIT_DAILY_LIMIT_SHARE = 0.5
 
@@ -57,8 +59,11 @@ class DriveMatrix:
         for track in (each.place for each in tour if each.place.track and not visit.place.track):
             directions = self.list_reachable_visits([track])
             from_ends_min = [self.sum_drive_min(direction, visit) for direction in directions]
-            detour_min = sum(from_ends_min) - self.sum_drive_min(*directions)
-            if abs(detour_min) < MID_TRACK_TOLERANCE_MIN < min(from_ends_min):
+            track_min = self.sum_drive_min(*directions)
+            detour_min = abs(sum(from_ends_min) - track_min)
+            max_detour_min = max(MID_TRACK_TOLERANCE_MIN, MID_TRACK_DETOUR_SHARE * track_min)
+            along_track_min = min(from_ends_min) - detour_min / 2
+            if detour_min < max_detour_min and along_track_min > MID_TRACK_TOLERANCE_MIN:
                 return True
         return False
 

@@ -2,9 +2,7 @@
 
 import math
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, replace
-
-import numpy as np
+from dataclasses import replace
 
 from saltbush.places.schemas import Category
 from saltbush.planning.candidates import (
@@ -15,89 +13,29 @@ from saltbush.planning.candidates import (
     remove_visits,
 )
 from saltbush.planning.constraints import PlanConstraints
-from saltbush.planning.errors import NoPlacesError, UnreachablePlaceError
+from saltbush.planning.errors import UnreachablePlaceError
 from saltbush.planning.matrix import DriveMatrix
 from saltbush.planning.schemas import PlanRequest
 from saltbush.planning.shortlist import Shortlist
 from saltbush.planning.solver import (
-    END_NODE,
     REQUIRED_PRIZE_MIN,
-    START_NODE,
-    NodeGroup,
-    PathProblem,
     Quota,
     solve_path,
 )
-from saltbush.routing.osrm import FloatArray
+from saltbush.planning.tour_graph import TourGraph, build_required_graph
 
-FIRST_VISIT_NODE = 2
-END_COST_MIN_PER_IMPORTANCE = 2
 SIGHTS_PER_DAY = 2.5
 MAX_CATEGORY_SHARE = 0.4
 MAX_INTEREST_SHARE = 0.7
 # The share of the time left by the required places that sights may use, on a tight trip.
 SPARE_TIME_SHARE = 0.35
-# A tour that uses less of its budget than each share in turn is solved again with higher prizes.
-MIN_BUDGET_SHARES = (0.6, 0.2, 0.05)
+# A tour is solved again with higher prizes if it uses less than this share of its budget, and then
+# if its detours use less than each of these shares of what the required places leave.
+MIN_BUDGET_SHARE = 0.6
+MIN_DETOUR_SHARES = (0.2, 0.05)
 IDLE_PRIZE_FACTOR = 3
 # A track must leave part of the day for reaching it and the next camp.
 MAX_TRACK_DAILY_LIMIT_SHARE = 0.95
-
-
-def compute_end_cost_min(visit: Visit) -> float:
-    """A trip should start and end in a well-known town, not the nearest hamlet."""
-    return END_COST_MIN_PER_IMPORTANCE * (100 - visit.place.importance)
-
-
-def select_end_minutes(minutes: FloatArray, ends: list[Visit], has_end_costs: bool) -> FloatArray:
-    """Returns each row's value for its cheapest column; the columns correspond to `ends`."""
-    costs = minutes + [compute_end_cost_min(end) for end in ends]
-    return (costs if has_end_costs else minutes)[np.arange(len(costs)), costs.argmin(axis=1)]
-
-
-@dataclass(frozen=True)
-class TourGraph:
-    """A tour runs from one of `starts`, through some of `visits`, to one of `ends`."""
-
-    matrix: DriveMatrix
-    starts: list[Visit]
-    ends: list[Visit]
-    visits: list[Visit]
-
-    def build_node_matrix(self, minutes: FloatArray, *, has_end_costs: bool) -> FloatArray:
-        """The start and end nodes stand for whichever of `starts` and `ends` costs least."""
-        starts, ends = self.matrix.list_indexes(self.starts), self.matrix.list_indexes(self.ends)
-        indexes = [starts[0], ends[0], *self.matrix.list_indexes(self.visits)]
-        node_minutes = minutes[np.ix_(indexes, indexes)]
-        outbound_min = minutes[np.ix_(starts, indexes)].T
-        inbound_min = minutes[np.ix_(indexes, ends)]
-        node_minutes[START_NODE] = select_end_minutes(outbound_min, self.starts, has_end_costs)
-        node_minutes[:, END_NODE] = select_end_minutes(inbound_min, self.ends, has_end_costs)
-        node_minutes[START_NODE, END_NODE] = minutes[np.ix_(starts, ends)].min()
-        return node_minutes
-
-    def list_nodes(self, *places: Candidate) -> list[int]:
-        numbered_visits = enumerate(self.visits, FIRST_VISIT_NODE)
-        return [node for node, visit in numbered_visits if visit.place in places]
-
-    def build_problem(self, prizes: Mapping[Candidate, float]) -> PathProblem:
-        groups = [NodeGroup(self.list_nodes(place), prize) for place, prize in prizes.items()]
-        return PathProblem(
-            cost_min=self.build_node_matrix(self.matrix.elapsed_min, has_end_costs=True),
-            drive_min=self.build_node_matrix(self.matrix.drive_min, has_end_costs=False),
-            groups=[group for group in groups if group.nodes],
-        )
-
-    def build_tour(self, nodes: Sequence[int]) -> list[Visit]:
-        visits = [self.visits[node - FIRST_VISIT_NODE] for node in nodes]
-        start, end = min(
-            ((start, end) for start in self.starts for end in self.ends),
-            key=lambda pair: (
-                self.matrix.sum_drive_min(pair[0], *visits, pair[1])
-                + sum(map(compute_end_cost_min, pair))
-            ),
-        )
-        return [start, *(visit for visit in visits if visit not in (start, end)), end]
 
 
 def build_quotas(
@@ -121,21 +59,15 @@ def build_quotas(
     return [quota for quota in quotas if len(quota.nodes) > quota.max_count]
 
 
-def build_required_graph(
-    constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
-) -> TourGraph:
-    for place in constraints.required_places:
-        if not matrix.list_reachable_visits([place]):
-            raise UnreachablePlaceError(place.name)
-    endpoints = matrix.list_reachable_visits(shortlist.endpoints)
-    main_visits = matrix.list_reachable_visits([*constraints.vias, *shortlist.sight_scores])
-    if constraints.is_loop:
-        endpoints = sorted(endpoints, key=lambda x: matrix.sum_drive_min(x, *main_visits[:1]))[:1]
-    starts = [Visit(constraints.start)] if constraints.start else endpoints
-    ends = [Visit(constraints.end)] if constraints.end else endpoints
-    if not (starts and ends):
-        raise NoPlacesError
-    return TourGraph(matrix, starts, ends, matrix.list_reachable_visits(constraints.vias))
+def solve_required_path(constraints: PlanConstraints, graph: TourGraph) -> list[int]:
+    nodes = solve_path(graph.build_problem(dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN)))
+    tour = graph.build_tour(nodes)
+    if math.isinf(graph.matrix.sum_drive_min(*tour)):
+        raise UnreachablePlaceError(constraints.required_places[-1].name)
+    for via in constraints.vias:
+        if all(visit.place != via for visit in tour):
+            raise UnreachablePlaceError(via.name)
+    return nodes
 
 
 def choose_required_tour(
@@ -143,8 +75,7 @@ def choose_required_tour(
 ) -> list[Visit]:
     """Returns the quickest tour with no sights."""
     graph = build_required_graph(constraints, shortlist, matrix)
-    problem = graph.build_problem(dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN))
-    return graph.build_tour(solve_path(problem))
+    return graph.build_tour(solve_required_path(constraints, graph))
 
 
 def compute_prizes(
@@ -163,51 +94,61 @@ def compute_prizes(
     return prizes
 
 
-def find_redundant_sights(
-    tour: Sequence[Visit], prizes: Mapping[Candidate, float], matrix: DriveMatrix
+def find_repeated_sights(
+    tour: Sequence[Visit], prizes: Mapping[Candidate, float]
 ) -> set[Candidate]:
-    """Returns the sights that lie part-way along a track of `tour`, or at a better stop of it."""
+    """Returns the optional places of `tour` that share a location with a better stop."""
     stops = [visit for visit in tour if visit.place.category is not Category.TOWN]
     stops.sort(key=lambda visit: -prizes.get(visit.place, REQUIRED_PRIZE_MIN))
     repeated_visits = set(stops) - set(remove_same_locations(stops))
-    return {
-        visit.place
-        for visit in tour
-        if visit.place in prizes and (visit in repeated_visits or matrix.is_mid_track(visit, tour))
-    }
+    return {visit.place for visit in repeated_visits if visit.place in prizes}
+
+
+def solve_tour(
+    constraints: PlanConstraints,
+    graph: TourGraph,
+    required_nodes: Sequence[int],
+    prizes: dict[Candidate, float],
+) -> list[Visit]:
+    """Extends the path `required_nodes` of `graph` with the best places of `prizes`."""
+    matrix = graph.matrix
+    required_tour = graph.build_tour(required_nodes)
+    required_min = matrix.sum_drive_min(*required_tour)
+    spare_min = constraints.request.day_count * constraints.usual_daily_drive_min - required_min
+    if spare_min <= 0:
+        return required_tour
+    budget_min = max(constraints.drive_budget_min, required_min + 1 + SPARE_TIME_SHARE * spare_min)
+    graph = replace(graph, visits=graph.visits + matrix.list_reachable_visits(prizes))
+    problem = replace(
+        graph.build_problem(dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN) | prizes),
+        quotas=build_quotas(graph, list(prizes), constraints),
+        budget_min=budget_min,
+    )
+    thresholds_min = [
+        MIN_BUDGET_SHARE * budget_min,
+        *(required_min + share * (budget_min - required_min) for share in MIN_DETOUR_SHARES),
+    ]
+    tour = graph.build_tour(solve_path(problem, required_nodes))
+    for threshold_min in thresholds_min:
+        if matrix.sum_drive_min(*tour) < threshold_min:
+            problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
+            tour = graph.build_tour(solve_path(problem, required_nodes))
+    return tour
 
 
 def choose_tour(
     constraints: PlanConstraints, shortlist: Shortlist, matrix: DriveMatrix
 ) -> list[Visit]:
     """Returns the start, the required places and the sights worth their detours, and the end."""
-    request = constraints.request
     graph = build_required_graph(constraints, shortlist, matrix)
-    required_prizes = dict.fromkeys(constraints.vias, REQUIRED_PRIZE_MIN)
-    required_nodes = solve_path(graph.build_problem(required_prizes))
-    required_tour = graph.build_tour(required_nodes)
-    required_min = matrix.sum_drive_min(*required_tour)
-    if math.isinf(required_min):
-        raise UnreachablePlaceError(constraints.required_places[-1].name)
-    for via in constraints.vias:
-        if all(visit.place != via for visit in required_tour):
-            raise UnreachablePlaceError(via.name)
-
-    spare_min = request.day_count * constraints.usual_daily_drive_min - required_min
-    if spare_min <= 0:
-        return required_tour
-    prizes = compute_prizes(shortlist, matrix, request)
-    graph = replace(graph, visits=graph.visits + matrix.list_reachable_visits(prizes))
-    problem = replace(
-        graph.build_problem(required_prizes | prizes),
-        quotas=build_quotas(graph, list(prizes), constraints),
-        budget_min=max(
-            constraints.drive_budget_min, required_min + 1 + SPARE_TIME_SHARE * spare_min
-        ),
-    )
-    tour = graph.build_tour(solve_path(problem, required_nodes))
-    for min_share in MIN_BUDGET_SHARES:
-        if matrix.sum_drive_min(*tour) < min_share * problem.budget_min:
-            problem = replace(problem, cost_min=problem.cost_min / IDLE_PRIZE_FACTOR)
-            tour = graph.build_tour(solve_path(problem, required_nodes))
-    return remove_visits(tour, find_redundant_sights(tour, prizes, matrix))
+    required_nodes = solve_required_path(constraints, graph)
+    prizes = compute_prizes(shortlist, matrix, constraints.request)
+    tour = solve_tour(constraints, graph, required_nodes, prizes)
+    if any(visit.place in prizes and matrix.is_mid_track(visit, tour) for visit in tour):
+        # That tour doubles back for those sights, so removing them would leave a poor order.
+        prizes = {
+            x: prize for x, prize in prizes.items() if not matrix.is_mid_track(Visit(x), tour)
+        }
+        tour = solve_tour(constraints, graph, required_nodes, prizes)
+    mid_track_sights = {x.place for x in tour if x.place in prizes and matrix.is_mid_track(x, tour)}
+    return remove_visits(tour, mid_track_sights | find_repeated_sights(tour, prizes))
