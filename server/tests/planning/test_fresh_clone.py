@@ -146,7 +146,7 @@ async def test_birdsville_track_fits_the_default_daily_limit(plan_valid_trip, se
 async def test_french_line_has_overnight_stops_in_the_desert(context, seeded_catalogue, session):
     request = PlanRequest(day_count=7, via_place_ids=await find_ids(session, "French Line%"))
 
-    plan = await plan_trip(context, request)
+    plan = await plan_trip(context, request, is_daily_limit_fixed=False)
 
     assert "Colson Track Junction" in [day.stops[-1].place.name for day in plan.days]
 

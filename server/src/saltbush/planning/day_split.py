@@ -17,6 +17,7 @@ STOP_WORKLOAD_MIN = 25
 # A day this far from the mean workload costs as much as a detour of the same length.
 IMBALANCE_SCALE_MIN = 90
 SHORT_DAY_DRIVE_MIN = 25
+SHORT_DAY_WORKLOAD_SHARE = 0.35
 SHORT_DAY_COST_MIN = 150
 REST_DAY_COST_MIN = 2000
 # Doubling back to a camp can even out the days, so a long detour costs more than its driving.
@@ -115,11 +116,15 @@ def build_day_costs(graph: DayGraph, day_count: int, limit_min: float) -> FloatA
     sight_counts = np.cumsum([0, *is_sight, 0])[[x.tour_index for x in graph.day_ends]]
     workload_min = graph.drive_min + STOP_WORKLOAD_MIN * (sight_counts - sight_counts[:, None])
     detours_min = np.array([day_end.detour_min for day_end in graph.day_ends])
+    mean_workload_min = workload_min[0, -1] / day_count
+    is_short_day = (graph.drive_min < SHORT_DAY_DRIVE_MIN) | (
+        workload_min < SHORT_DAY_WORKLOAD_SHARE * mean_workload_min
+    )
     is_ferry_day = build_crossing_mask([day_end.visit for day_end in graph.day_ends])
     costs: FloatArray = (
         np.where(is_ferry_day, FERRY_DAY_COST_FACTOR * graph.drive_min, graph.drive_min)
-        + (workload_min - workload_min[0, -1] / day_count) ** 2 / IMBALANCE_SCALE_MIN
-        + SHORT_DAY_COST_MIN * (graph.drive_min < SHORT_DAY_DRIVE_MIN)
+        + (workload_min - mean_workload_min) ** 2 / IMBALANCE_SCALE_MIN
+        + SHORT_DAY_COST_MIN * is_short_day
         + LONG_DETOUR_COST_FACTOR * (detours_min - LONG_DETOUR_MIN).clip(min=0)
         - [day_end.score_min for day_end in graph.day_ends]
     )

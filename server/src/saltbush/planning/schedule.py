@@ -8,7 +8,7 @@ from saltbush.geo import measure_distance_km
 from saltbush.planning.candidates import Candidate, Visit
 from saltbush.routing.schemas import Leg
 
-MAX_IDLE_DAY_KM = 10
+MAX_IDLE_DAY_KM = 25
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,7 @@ class Schedule:
         return list(paths)[1:]
 
     def count_idle_days(self) -> int:
-        """Counts the days with no sight that end at or beside the previous overnight stop."""
+        """Counts the days with no sight that end at or near the previous overnight stop."""
         legs_km = [measure_distance_km(x.place, y.place) for x, y in pairwise(self.visits)]
         return sum(len(x) <= 1 and sum(x) < MAX_IDLE_DAY_KM for x in self.group_by_day(legs_km))
 

@@ -103,12 +103,15 @@ def add_minor_sights(schedule: Schedule, corridor: Corridor, limit_min: float) -
     """Inserts minor sights into the days that have room, where they are worth the detour."""
     matrix = corridor.matrix
     for visit, score in sorted(corridor.minor_sight_scores.items(), key=lambda item: -item[1]):
-        if is_common(visit.place.category, schedule) or matrix.is_mid_track(visit, schedule.visits):
+        if is_common(visit.place.category, schedule):
             continue
         if any(is_same_location(visit.place, stop.place) for stop in schedule.visits):
             continue
         least_detour_min = matrix.measure_detours_min(schedule.visits, visit).min()
         max_detour_min = min(score, least_detour_min + MAX_BACKTRACKING_MIN / 2)
+        if matrix.is_mid_track(visit, schedule.visits):
+            # Only another leg along the same road reaches it without doubling back.
+            max_detour_min = min(max_detour_min, MAX_BACKTRACKING_MIN)
         insertions = []
         for day, path in zip(schedule.days, schedule.day_paths, strict=True):
             if not day or build_crossing_mask(path).any():

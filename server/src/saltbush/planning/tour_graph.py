@@ -54,7 +54,11 @@ class TourGraph:
         inbound_min = minutes[np.ix_(indexes, ends)]
         node_minutes[START_NODE] = select_end_minutes(outbound_min, self.starts, has_end_costs)
         node_minutes[:, END_NODE] = select_end_minutes(inbound_min, self.ends, has_end_costs)
-        node_minutes[START_NODE, END_NODE] = minutes[np.ix_(starts, ends)].min()
+        direct_min = minutes[np.ix_(starts, ends)]
+        if has_end_costs:
+            costs_min = [list(map(compute_end_cost_min, x)) for x in (self.starts, self.ends)]
+            direct_min += np.add.outer(*costs_min)
+        node_minutes[START_NODE, END_NODE] = direct_min.min()
         return node_minutes
 
     def list_nodes(self, *places: Candidate) -> list[int]:
