@@ -16,7 +16,7 @@ import {
   Notice,
   Screen,
   SegmentedControl,
-  Stepper,
+  StepperRow,
   SwitchRow,
   Text,
   Thumbnail,
@@ -95,35 +95,27 @@ export function ItineraryPlannerScreen({
           <StateChips states={form.states} onChange={(states) => onChange({ states })} />
         )}
         <ListGroup>
-          <ListRow
+          <StepperRow
             icon="calendar-blank-outline"
             title="Length"
-            trailing={
-              <Stepper
-                label="days"
-                value={form.dayCount}
-                min={1}
-                max={apiSchemas.createPlanBodyDayCountMax}
-                formatValue={(dayCount) => formatCount(dayCount, 'day')}
-                onChange={(dayCount) => onChange({ dayCount })}
-              />
-            }
+            label="days"
+            value={form.dayCount}
+            min={1}
+            max={apiSchemas.createPlanBodyDayCountMax}
+            formatValue={(dayCount) => formatCount(dayCount, 'day')}
+            onChange={(dayCount) => onChange({ dayCount })}
           />
-          <ListRow
+          <StepperRow
             icon="steering"
             title="Daily driving"
             subtitle="At most"
-            trailing={
-              <Stepper
-                label="daily driving"
-                value={form.maxDailyDriveMin}
-                min={120}
-                max={apiSchemas.createPlanBodyMaxDailyDriveMinMax}
-                step={60}
-                formatValue={formatDuration}
-                onChange={(maxDailyDriveMin) => onChange({ maxDailyDriveMin })}
-              />
-            }
+            label="daily driving"
+            value={form.maxDailyDriveMin}
+            min={120}
+            max={apiSchemas.createPlanBodyMaxDailyDriveMinMax}
+            step={60}
+            formatValue={formatDuration}
+            onChange={(maxDailyDriveMin) => onChange({ maxDailyDriveMin })}
           />
           <ListRow
             icon="calendar-arrow-right"
