@@ -42,5 +42,6 @@ export type MapOverlay = {
 };
 
 export function decodePolyline(polyline: string): Coordinates[] {
-  return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+  // Destructuring each pair would create an iterator a point, which is slow without a JIT.
+  return decode(polyline).map((pair) => ({ lat: pair[0], lng: pair[1] }));
 }

@@ -40,14 +40,15 @@ function buildTilePath(
   const formatClippedShape = isLine ? formatClippedLine : formatClippedRing;
 
   let path = '';
-  for (const { points, box: shapeBox } of tile?.getShapes(rule.layerName) ?? []) {
+  for (const { feature, box: shapeBox } of tile?.getShapes(rule.layerName) ?? []) {
     const tileSize = shapeBox[2] - shapeBox[0] + shapeBox[3] - shapeBox[1];
     if (tileSize < minTileSize || !overlapsBox(shapeBox, tileClipBox)) continue;
+    const isInside = containsBox(tileClipBox, shapeBox);
     // The archive is already simplified for each zoom.
-    const vertices = points.map(({ x, y }): Vertex => [left + x * scale, top + y * scale]);
-    path += containsBox(tileClipBox, shapeBox)
-      ? formatPath(vertices)
-      : formatClippedShape(vertices, clipBox);
+    for (const points of feature.loadGeometry()) {
+      const vertices = points.map(({ x, y }): Vertex => [left + x * scale, top + y * scale]);
+      path += isInside ? formatPath(vertices) : formatClippedShape(vertices, clipBox);
+    }
   }
   return path;
 }

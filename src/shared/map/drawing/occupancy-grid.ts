@@ -5,40 +5,61 @@ import type { Vertex } from './path-data';
 
 const CELL_SIZE = 3;
 
+function getCellIndex(edge: number, maxIndex: number): number {
+  return Math.min(maxIndex, Math.max(0, Math.round(edge / CELL_SIZE)));
+}
+
 /** Records which parts of a view are already drawn on. */
 export class OccupancyGrid {
-  private readonly rows: Uint8Array[];
+  private readonly columnCount: number;
+  private readonly rowCount: number;
+  private readonly cells: Uint8Array;
 
   constructor({ width, height }: { width: number; height: number }) {
-    const length = Math.ceil(height / CELL_SIZE);
-    this.rows = Array.from({ length }, () => new Uint8Array(Math.ceil(width / CELL_SIZE)));
+    this.columnCount = Math.ceil(width / CELL_SIZE);
+    this.rowCount = Math.ceil(height / CELL_SIZE);
+    this.cells = new Uint8Array(this.columnCount * this.rowCount);
   }
 
   isFree(box: Box): boolean {
-    return this.getCells(box).every((cells) => !cells.includes(1));
+    const { left, top, right, bottom } = this.getCellRange(box);
+    for (let row = top; row < bottom; row += 1) {
+      for (let column = left; column < right; column += 1) {
+        if (this.cells[row * this.columnCount + column]) return false;
+      }
+    }
+    return true;
   }
 
   occupyBox(box: Box): void {
-    this.getCells(box).forEach((cells) => cells.fill(1));
-  }
-
-  occupyLine(vertices: Vertex[], visibleBox: Box): void {
-    for (const line of clipPolyline(vertices, visibleBox)) {
-      line.reduce((start, end) => {
-        const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
-        if (length < CELL_SIZE) return start;
-        for (let fraction = 0; fraction < 1; fraction += CELL_SIZE / length) {
-          const x = start[0] + (end[0] - start[0]) * fraction;
-          const y = start[1] + (end[1] - start[1]) * fraction;
-          this.occupyBox(buildBoxAround({ x, y }, CELL_SIZE));
-        }
-        return end;
-      });
+    const { left, top, right, bottom } = this.getCellRange(box);
+    for (let row = top; row < bottom; row += 1) {
+      this.cells.fill(1, row * this.columnCount + left, row * this.columnCount + right);
     }
   }
 
-  private getCells(box: Box): Uint8Array[] {
-    const [left, top, right, bottom] = box.map((edge) => Math.max(0, Math.round(edge / CELL_SIZE)));
-    return this.rows.slice(top, bottom).map((row) => row.subarray(left, right));
+  occupyLine(vertices: Vertex[], visibleBox: Box): void {
+    if (vertices.length < 2) return;
+    for (const line of clipPolyline(vertices, visibleBox)) {
+      line.forEach((end, index) => this.occupySegment(line[index - 1] ?? end, end));
+    }
+  }
+
+  private occupySegment(start: Vertex, end: Vertex): void {
+    const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
+    for (let distance = 0; distance < length; distance += CELL_SIZE) {
+      const x = start[0] + ((end[0] - start[0]) * distance) / length;
+      const y = start[1] + ((end[1] - start[1]) * distance) / length;
+      this.occupyBox(buildBoxAround({ x, y }, CELL_SIZE));
+    }
+  }
+
+  private getCellRange(box: Box): Record<'left' | 'top' | 'right' | 'bottom', number> {
+    return {
+      left: getCellIndex(box[0], this.columnCount),
+      top: getCellIndex(box[1], this.rowCount),
+      right: getCellIndex(box[2], this.columnCount),
+      bottom: getCellIndex(box[3], this.rowCount),
+    };
   }
 }

@@ -2,6 +2,7 @@ import { Browser, Map as LeafletMap, type LeafletMouseEvent } from 'leaflet';
 
 import { layOutLabels } from '../drawing/label-layout';
 import { buildLabelMarkup } from '../drawing/label-markup';
+import { projectPolyline } from '../drawing/project-polyline';
 import type { MapBounds } from '../overlay';
 import { OVERVIEW_ARCHIVE_ID, type PageState } from '../protocol';
 import { MAP_COLORS } from '../style/colors';
@@ -60,7 +61,7 @@ export function createMap(initialState: PageState): MapController {
   const map = createLeafletMap(state);
   const camera = new Camera(map, () => state);
   const baseLayer = new BaseLayer({ readers, colors: MAP_COLORS[state.colorScheme] });
-  const routeLayer = createRouteLayer(map);
+  const showRoute = createRouteLayer(map);
   const showPins = createMarkerSet(map, 'markerPane');
   const showLabels = createMarkerSet(map, 'labelPane');
 
@@ -81,7 +82,7 @@ export function createMap(initialState: PageState): MapController {
         view,
         visibleBox: [4, padding.top + 4, view.width - 4, bottom - ATTRIBUTION_HEIGHT],
         obstacleBoxes: isInteractive ? [...pinBoxes, controlsBox] : pinBoxes,
-        obstacleLines: routeLayer.projectLines(view),
+        obstacleLines: state.routeLines.map(({ polyline }) => projectPolyline(polyline, view)),
       });
       showLabels(
         labels.map((label) => ({
@@ -119,7 +120,7 @@ export function createMap(initialState: PageState): MapController {
       document.documentElement.style.setProperty('--land', colors.land);
       baseLayer.setSource({ readers, colors });
     }
-    if (changes.colorScheme || changes.routeLines) routeLayer.setLines(state.routeLines, colors);
+    if (changes.colorScheme || changes.routeLines) showRoute(state.routeLines, colors);
     if (changes.placePins || changes.selectedPinId !== undefined) {
       findPlaces = createClusterIndex(
         state.placePins.filter(({ id }) => id !== state.selectedPinId),

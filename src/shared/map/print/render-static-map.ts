@@ -1,21 +1,14 @@
-import simplify from 'simplify-js';
-
 import type { Units } from '@/shared/lib';
 
-import { AUSTRALIA_BOUNDS, getPolylineBounds, getRouteBounds } from '../bounds';
+import { AUSTRALIA_BOUNDS, getRouteBounds } from '../bounds';
 import { buildBaseMapPaths, type PaintedPath } from '../drawing/base-map';
 import { estimateTextWidth, layOutLabels } from '../drawing/label-layout';
 import { buildLabelMarkup } from '../drawing/label-markup';
-import { formatClippedLine, PATH_SCALE, type Vertex } from '../drawing/path-data';
+import { formatClippedLine, PATH_SCALE } from '../drawing/path-data';
 import { getHeadCentre, layOutPins } from '../drawing/pin-layout';
 import { buildNumberMarkup, buildPinMarkup, buildStopRingMarkup } from '../drawing/pin-markup';
-import {
-  decodePolyline,
-  type MapBounds,
-  type MapOverlay,
-  type MapRouteLine,
-  type MapStopPin,
-} from '../overlay';
+import { projectPolyline } from '../drawing/project-polyline';
+import { type MapBounds, type MapOverlay, type MapStopPin } from '../overlay';
 import { MAP_COLORS } from '../style/colors';
 import { buildRouteStrokes } from '../style/route';
 import {
@@ -23,7 +16,6 @@ import {
   containsPoint,
   expandBox,
   getViewBox,
-  overlapsBox,
   projectBounds,
   projectPosition,
   type Box,
@@ -47,8 +39,6 @@ export type StaticMapRequest = {
   widthPt: number;
   heightPt: number;
 };
-
-type ProjectedLine = MapRouteLine & { vertices: Vertex[] };
 
 function fitView(bounds: MapBounds, width: number, height: number, maxZoom: number): View {
   const [left, top, right, bottom] = projectBounds(bounds, {
@@ -90,16 +80,6 @@ function translateMarkup({ x, y }: Point, markup: string): string {
   return `<g transform="translate(${x.toFixed(1)} ${y.toFixed(1)})">${markup}</g>`;
 }
 
-function projectVisibleLines(lines: MapRouteLine[], view: View): ProjectedLine[] {
-  return lines.flatMap((line) => {
-    const bounds = getPolylineBounds(line.polyline);
-    if (!bounds || !overlapsBox(projectBounds(bounds, view), getViewBox(view))) return [];
-    const points = decodePolyline(line.polyline).map((position) => projectPosition(position, view));
-    const vertices = simplify(points, ROUTE_TOLERANCE_PT).map(({ x, y }): Vertex => [x, y]);
-    return vertices.length > 1 ? { ...line, vertices } : [];
-  });
-}
-
 function drawStops(stopPins: MapStopPin[], view: View): { markup: string; boxes: Box[] } {
   const visibleBox: Box = [2, 2, view.width - 2, view.height - 2];
   const stops = stopPins
@@ -139,7 +119,9 @@ export async function renderStaticMap(
   const viewBox = getViewBox(view);
   const scene = await loadScene(readers, view);
 
-  const routeLines = projectVisibleLines(overlay.routeLines ?? [], view);
+  const routeLines = (overlay.routeLines ?? [])
+    .map((line) => ({ ...line, vertices: projectPolyline(line.polyline, view) }))
+    .filter(({ vertices }) => vertices.length > 1);
   const routePaths = buildRouteStrokes(routeLines, ROUTE_SCALE).map(({ paint, lines }) => ({
     paint,
     path: lines.map(({ vertices }) => formatClippedLine(vertices, expandBox(viewBox, 4))).join(''),

@@ -7,29 +7,13 @@ import type { Box, Point } from './projection';
 /** The width of a tile in its own coordinates. */
 export const TILE_EXTENT = 4096;
 
-/** A line, or one ring of a polygon. */
-type Shape = { points: Point[]; box: Box };
+/** A line or polygon. Most are outside a given view, so only their boxes are decoded in advance. */
+type Shape = { feature: VectorTileFeature; box: Box };
 
 /** A name that the map may draw. A lower `rank` is more important. */
 export type LabelCandidate = Point & { name: string; kind: LabelKind; rank: number; angle: number };
 
 export type Tile = { getShapes: (layerName: string) => Shape[]; labels: LabelCandidate[] };
-
-function buildShape(points: Point[]): Shape {
-  let left = Infinity;
-  let top = Infinity;
-  let right = -Infinity;
-  let bottom = -Infinity;
-  // An indexed loop, because this visits every point and an iterator is slow without a JIT.
-  for (let index = 0; index < points.length; index += 1) {
-    const { x, y } = points[index]!;
-    if (x < left) left = x;
-    if (y < top) top = y;
-    if (x > right) right = x;
-    if (y > bottom) bottom = y;
-  }
-  return { points, box: [left, top, right, bottom] };
-}
 
 /** Decodes a Mapbox vector tile. A layer's shapes are decoded on first use. */
 export function decodeTile(bytes: ArrayBuffer): Tile {
@@ -43,9 +27,10 @@ export function decodeTile(bytes: ArrayBuffer): Tile {
 
   return {
     getShapes: (layerName) =>
-      (shapesByLayer[layerName] ??= readFeatures(layerName).flatMap((feature) =>
-        feature.loadGeometry().map(buildShape),
-      )),
+      (shapesByLayer[layerName] ??= readFeatures(layerName).map((feature) => ({
+        feature,
+        box: feature.bbox() as Box,
+      }))),
     labels: readFeatures('labels')
       .map(
         (feature) =>

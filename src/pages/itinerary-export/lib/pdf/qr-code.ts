@@ -8,7 +8,12 @@ const MASK_PATTERN = 2;
 
 /** Renders a QR code that is also a link. The layout around it provides the quiet zone. */
 export function renderQrCode(url: string): Markup {
-  const { modules } = createQrCode(url, { errorCorrectionLevel: 'M', maskPattern: MASK_PATTERN });
+  // One byte segment needs no more modules here, and skips the search for a mix of modes.
+  const segment = { mode: 'byte', data: new TextEncoder().encode(url) } as const;
+  const { modules } = createQrCode([segment], {
+    errorCorrectionLevel: 'M',
+    maskPattern: MASK_PATTERN,
+  });
   const { size, data } = modules;
   let path = '';
   for (let row = 0; row < size; row += 1) {
