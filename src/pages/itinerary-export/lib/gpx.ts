@@ -21,6 +21,8 @@ function renderWaypoint(stop: ExportStop, day: ExportDay): Markup {
     day.label,
     stop.timeText,
     stop.isOvernight && 'Overnight',
+    stop.trackText,
+    stop.fillText,
     stop.note,
   );
   return markup`

@@ -26,7 +26,7 @@ import {
 
 import { describeFill } from './build-fuel-plan';
 import { buildDayOverlay } from './build-overlays';
-import { buildTotals } from './build-totals';
+import { buildTotals, formatReportedDistance } from './build-totals';
 import type {
   ExportDay,
   ExportDeparture,
@@ -51,10 +51,16 @@ function listWarningTitles(warnings: RouteWarning[], target: RouteWarning['targe
   return warnings.filter((warning) => warning.target === target).map((warning) => warning.title);
 }
 
+function describeSurface(leg: TimelineLeg, units: Units): string {
+  if (leg.distanceKm === 0) return 'No driving';
+  const trackText = formatReportedDistance(leg.trackKm, units);
+  return joinDetails(formatSurface(leg, units), trackText && `${trackText} 4WD track`);
+}
+
 function buildLeg(leg: TimelineLeg, warnings: RouteWarning[], units: Units): ExportLeg {
   return {
     summaryText: formatTotals(leg, units),
-    surfaceText: leg.distanceKm > 0 ? formatSurface(leg, units) : 'No driving',
+    surfaceText: describeSurface(leg, units),
     roadNames: leg.distanceKm > 0 ? leg.roadNames : [],
     warningTitles: listWarningTitles(warnings, 'leg'),
     sections: listSurfaceSections(leg),

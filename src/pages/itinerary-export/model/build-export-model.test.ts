@@ -53,6 +53,14 @@ describe('days', () => {
     expect(listPinNumbers(model.days[1].mapOverlay)).toEqual([2, 3]);
   });
 
+  it('gives the 4WD track distance of a leg', () => {
+    const leg = { distanceKm: 50, unsealedKm: 20, trackKm: 6 };
+
+    const model = buildModel(buildItinerary([['A', 'B']]), { B: leg });
+
+    expect(model.days[0].stops[1].leg.surfaceText).toBe('20 km unsealed · 6 km 4WD track');
+  });
+
   it('states that the leg of a track ends at its far end', () => {
     expect(buildModel(buildItinerary([['A', TRACK]])).days[0].stops[1].trackText).toBe(
       '200 km long. The distance and time are to its far end.',

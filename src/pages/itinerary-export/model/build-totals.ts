@@ -10,7 +10,8 @@ import type { ExportTotals } from './export-model';
 
 const MIN_REPORTED_KM = 0.1;
 
-function formatReportedDistance(distanceKm: number, units: Units): string | null {
+/** Returns null for a distance too short to report. */
+export function formatReportedDistance(distanceKm: number, units: Units): string | null {
   return distanceKm >= MIN_REPORTED_KM ? formatDistance(distanceKm, units) : null;
 }
 

@@ -23,7 +23,7 @@ const MIN_COLUMNS: Column[] = [
 const COLUMN_SPACING_PT = 9;
 const ROW_LAYOUTS = {
   full: { thumbnailSizePt: 43.5, paddingPt: 15.5, hasSubtitle: true },
-  compact: { thumbnailSizePt: 28.5, paddingPt: 8, hasSubtitle: false },
+  compact: { thumbnailSizePt: 28.5, paddingPt: 7, hasSubtitle: false },
 };
 // More full rows than this would push the fuel plan and the warnings onto another page.
 const MAX_FULL_ROW_COUNT = 4;

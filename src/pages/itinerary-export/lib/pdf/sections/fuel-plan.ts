@@ -90,7 +90,7 @@ function buildDiagramBlock({ gaps, markers }: FuelDiagramRow): Block {
     </div>`,
   );
   return {
-    heightPt: 96,
+    heightPt: 94,
     content: markup`<div class="fuel-diagram">${gapElements}${markers.map(renderMarker)}</div>`,
   };
 }

@@ -39,7 +39,7 @@ function buildWarningRow({ icon, title, daysText, detail, sourceText }: ExportWa
     ...layOutText(sourceText ?? '', 'caption', WARNING_TEXT_WIDTH_PT),
   ]);
   return {
-    heightPt: description.heightPt + 16,
+    heightPt: description.heightPt + 13,
     content: markup`<div class="row warning-row">
       <div class="marker">${renderIcon(icon)}</div>
       <div class="grow secondary">${description.content}</div>
