@@ -92,7 +92,7 @@ test('acceptance check 6: the shared PDF has the days, stops and totals of the e
   expect(pdf.name).toBe('Over the Tops.pdf');
   expect(pdf.text).toContain(editorTotals);
   expect(pdf.text).toMatch(
-    /DAY 1 · FRIDAY 14 MAY.*Gloucester -32.*Cobark Lookout -31.*Polblue Campground.*winter bags.*DAY 2.*Moonan Flat -31.*Scone -32/,
+    /DAY 1 · FRIDAY 14 MAY.*Gloucester Fill up.*-32.*Cobark Lookout -31.*Polblue Campground.*winter bags.*DAY 2.*Moonan Flat -31.*Scone -32/,
   );
   expect(pdf.qrCodes).toEqual(listMapUrls(itinerary));
 });

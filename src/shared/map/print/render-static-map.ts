@@ -28,7 +28,6 @@ import { buildNorthArrow, buildScaleBar, MIN_FONT_SIZE_PT } from './annotations'
 const MAX_ZOOM = { overview: 9.5, detailed: 11.4 };
 const MARGIN_PT = { top: 34, side: 44, bottom: 28 };
 const MIN_SHAPE_SIZES_PT = { line: 0.45, polygon: 5 };
-const ROUTE_TOLERANCE_PT = 0.45;
 const ROUTE_SCALE = 0.62;
 const MIN_PIN_RADIUS_PT = 8.5;
 const RING_RADIUS_PT = 2.2;

@@ -247,6 +247,20 @@ it('prints a rest day on the page of the day before it', async () => {
   expect(pages[2].text).toMatch(/DAY 1.*DAY 2.*Staying at B/);
 });
 
+it('prints a rest day above the next day when the previous page is full', async () => {
+  const itinerary = buildItinerary([['A'], ['B', 'C', 'D', 'E', 'F'], [], ['G']]);
+
+  await browserPage.setContent(await buildHtml(buildTestTimeline(itinerary)));
+
+  expect(await browserPage.locator('.page').nth(4).innerText()).toMatch(/DAY 3.*DAY 4/s);
+});
+
+it('prints the intentions of a week on one page', async () => {
+  const html = await buildHtml(buildTestTimeline(buildLongItinerary(7, 1)));
+
+  expect(html).not.toContain('Trip intentions, continued');
+});
+
 it('prints the day table of 14 days on one page', async () => {
   await browserPage.setContent(await buildHtml(buildTestTimeline(buildLongItinerary(14, 1))));
 

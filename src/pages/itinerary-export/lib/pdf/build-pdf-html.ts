@@ -22,9 +22,9 @@ export async function buildPdfHtml(
 ): Promise<PdfHtml> {
   const pages = [await buildCoverPage(model, mapSource), ...buildOverviewPages(model)];
   let builtDayCount = 0;
-  for (const days of groupDays(model.days)) {
-    pages.push(...(await buildDayPages(days, mapSource)));
-    builtDayCount += days.length;
+  for (const dayGroup of groupDays(model.days)) {
+    pages.push(...(await buildDayPages(dayGroup, mapSource)));
+    builtDayCount += dayGroup.dayCount;
     await onProgress?.(builtDayCount);
   }
   if (model.intentions) pages.push(...buildIntentionsPages(model.intentions));

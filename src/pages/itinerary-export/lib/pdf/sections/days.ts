@@ -19,7 +19,8 @@ const MAP_PLACEHOLDER: Block = { heightPt: MIN_MAP_HEIGHT_PT + MAP_MARGIN_PT, co
 const MAX_DETAIL_LINE_WIDTH_PT = 180;
 const DAY_SPACING_PT = 18;
 
-type DayGroup = [ExportDay, ...ExportDay[]];
+/** Consecutive days that share `pages`. At most one of them has a map. */
+type DayGroup = { pages: Block[][]; mapOverlay: MapOverlay | null; dayCount: number };
 
 export const DAYS_CSS = `
 ${STOP_LIST_CSS}
@@ -77,15 +78,6 @@ function paginateDay(day: ExportDay): Block[][] {
   return paginateItems(blocks, continuationHeading, CONTENT_HEIGHT_PT);
 }
 
-/** Adds `day` to the last of `pages` if all of it fits there, or else starts a page for it. */
-function appendDay(pages: Block[][], day: ExportDay): Block[][] {
-  const dayPages = paginateDay(day);
-  const sharedPage = [...(pages.at(-1) ?? []), buildSpacer(DAY_SPACING_PT), ...dayPages.flat()];
-  return sumHeightsPt(sharedPage) <= CONTENT_HEIGHT_PT
-    ? [...pages.slice(0, -1), sharedPage]
-    : [...pages, ...dayPages];
-}
-
 /** Replaces `MAP_PLACEHOLDER` with a map that takes the height that `page` leaves unused. */
 async function insertMap(
   page: Block[],
@@ -102,27 +94,41 @@ async function insertMap(
   return page.map((block) => (block === MAP_PLACEHOLDER ? mapBlock : block));
 }
 
-/** Starts a group at each day with stops, so that the days without any can share its page. */
-export function groupDays(days: ExportDay[]): DayGroup[] {
-  const groups: DayGroup[] = [];
+/** Paginates `days` lazily. A day with no map shares a page with its neighbour if both fit. */
+export function* groupDays(days: ExportDay[]): Generator<DayGroup> {
+  let group: DayGroup | undefined;
   for (const day of days) {
-    const group = groups.at(-1);
-    if (group && day.stops.length === 0) group.push(day);
-    else groups.push([day]);
+    const pages = paginateDay(day);
+    const sharedPage = [
+      ...(group?.pages.at(-1) ?? []),
+      buildSpacer(DAY_SPACING_PT),
+      ...pages.flat(),
+    ];
+    const hasTwoMaps = Boolean(group?.mapOverlay && day.mapOverlay);
+    if (group && !hasTwoMaps && sumHeightsPt(sharedPage) <= CONTENT_HEIGHT_PT) {
+      group = {
+        pages: [...group.pages.slice(0, -1), sharedPage],
+        mapOverlay: group.mapOverlay ?? day.mapOverlay,
+        dayCount: group.dayCount + 1,
+      };
+    } else {
+      if (group) yield group;
+      group = { pages, mapOverlay: day.mapOverlay, dayCount: 1 };
+    }
   }
-  return groups;
+  if (group) yield group;
 }
 
 export async function buildDayPages(
-  [day, ...emptyDays]: DayGroup,
+  { pages, mapOverlay }: DayGroup,
   { renderMap, attribution }: PrintMapSource,
 ): Promise<Page[]> {
-  const [firstPage = [], ...otherPages] = emptyDays.reduce(appendDay, paginateDay(day));
-  const pages = [
-    day.mapOverlay ? await insertMap(firstPage, day.mapOverlay, renderMap) : firstPage,
-    ...otherPages,
-  ];
-  return appendWritingLines(pages, 'Notes from the road').map((pageBlocks) =>
+  const drawnPages = await Promise.all(
+    pages.map((page) =>
+      mapOverlay && page.includes(MAP_PLACEHOLDER) ? insertMap(page, mapOverlay, renderMap) : page,
+    ),
+  );
+  return appendWritingLines(drawnPages, 'Notes from the road').map((pageBlocks) =>
     buildContentPage(pageBlocks, `Map ${attribution}`),
   );
 }

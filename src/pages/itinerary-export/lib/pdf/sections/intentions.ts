@@ -150,18 +150,16 @@ export function buildIntentionsPages(intentions: ExportIntentions): Page[] {
     ...OVERDUE_STEPS.map(buildOverdueStep),
   ];
   const positions = layOutPositions(intentions);
-  const form = [
-    buildSectionHeading('Who is going'),
-    ...PARTY_FIELDS.map(buildFormRow),
-    buildSectionHeading('Vehicle and gear'),
-    ...VEHICLE_FIELDS.map(buildFormRow),
-    buildEquipmentRow(),
-  ];
-  const singlePage = [...instructions, ...positions, ...form];
+  const party = [buildSectionHeading('Who is going'), ...PARTY_FIELDS.map(buildFormRow)];
+  const vehicle = [...VEHICLE_FIELDS.map(buildFormRow), buildEquipmentRow()];
+  const form = [...party, buildSectionHeading('Vehicle and gear'), ...vehicle];
+  const singlePage = [
+    [...instructions, ...positions, ...form],
+    [...instructions, ...positions, ...party, ...vehicle],
+  ].find((blocks) => sumHeightsPt(blocks) <= CONTENT_HEIGHT_PT);
   // The instructions refer to the form's phone numbers, so the two always share the first page.
-  const fitsOnePage = sumHeightsPt(singlePage) <= CONTENT_HEIGHT_PT;
-  const firstPage = fitsOnePage ? singlePage : [...instructions, ...form];
-  const positionPages = fitsOnePage
+  const firstPage = singlePage ?? [...instructions, ...form];
+  const positionPages = singlePage
     ? []
     : paginateItems([continuationHeading, ...positions], continuationHeading, CONTENT_HEIGHT_PT);
   return [

@@ -27,7 +27,7 @@ const MIN_STOP_HEIGHT_PT = QR_CODE_SIZE_PT + STOP_PADDING_PT;
 const BADGE_EXTRA_WIDTH_PT = 32;
 const WARNING_ICON_WIDTH_PT = 16;
 
-const { outline, overnight, overnightContainer, surface, text, textSecondary, warning } =
+const { accentContainer, outline, overnight, overnightContainer, surface, textSecondary, warning } =
   PRINT_COLORS;
 
 export const STOP_LIST_CSS = `
@@ -56,7 +56,7 @@ export const STOP_LIST_CSS = `
   border-radius: 6pt;
 }
 .badge.overnight { background: ${overnightContainer}; color: ${overnight}; }
-.badge.fuel { padding: 0 5pt 0 4pt; border: 0.75pt solid ${text}; }
+.badge.fuel { background: ${accentContainer}; }
 .inline-warning { display: flex; gap: 4pt; color: ${warning}; }
 .inline-warning .icon { margin-top: 1pt; }
 .qr-code svg { width: ${QR_CODE_SIZE_PT}pt; height: ${QR_CODE_SIZE_PT}pt; }
