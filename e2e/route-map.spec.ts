@@ -24,9 +24,7 @@ test('a listed stop is selected on the map and opens its place', async ({ page }
 });
 
 test('a sheet that is dragged past its top counts as expanded', async ({ page }) => {
-  await page.waitForURL(/\/map/);
-
-  await swipeVertically(page.getByRole('heading', { name: /^Barrington Tops/ }), -720);
+  await swipeVertically(getButton(page, 'Show more of the list'), -720);
 
   await expect(getButton(page, 'Show more map')).toBeVisible();
 });
