@@ -44,13 +44,14 @@ function DetailedMapRow({
   onDelete,
   onRefresh,
 }: OfflineMapRowsProps): ReactNode {
-  const hasLargeText = useHasLargeText();
+  const hasIconButton = downloaded !== null && download.status !== 'downloading';
+  const isButtonBelow = useHasLargeText() && !hasIconButton;
   const renderRow = (subtitle: string, button: ReactNode): ReactNode => (
     <ListRow
       icon="map-plus"
       title="Detailed map"
       subtitle={subtitle}
-      {...(hasLargeText ? { badge: button } : { trailing: button })}
+      {...(isButtonBelow ? { badge: button } : { trailing: button })}
     />
   );
 

@@ -8,7 +8,7 @@ import { formatClippedLine, PATH_SCALE } from '../drawing/path-data';
 import { getHeadCentre, layOutPins } from '../drawing/pin-layout';
 import { buildNumberMarkup, buildPinMarkup, buildStopRingMarkup } from '../drawing/pin-markup';
 import { projectPolyline } from '../drawing/project-polyline';
-import { type MapBounds, type MapOverlay, type MapStopPin } from '../overlay';
+import type { MapBounds, MapOverlay, MapStopPin } from '../overlay';
 import { MAP_COLORS } from '../style/colors';
 import { buildRouteStrokes } from '../style/route';
 import {
