@@ -9,7 +9,6 @@ export { IconButton } from './controls/IconButton';
 export { Input } from './controls/Input';
 export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
-export { Stepper } from './controls/Stepper';
 export { TextField } from './controls/TextField';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
