@@ -6,6 +6,7 @@ export {
   formatRouteDistance,
   formatSurface,
   formatTotals,
+  MIN_DISPLAYED_KM,
 } from './lib/format-route';
 export {
   formatClockTime,

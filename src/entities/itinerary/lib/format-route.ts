@@ -4,8 +4,8 @@ import type { Itinerary } from '../model/itinerary';
 import { countStops } from '../model/selectors';
 import type { FuelPlan, RouteTotals } from '../model/timeline/timeline';
 
-// The smallest distance that formatDistance does not write as 0.
-const MIN_DISPLAYED_KM = 0.1;
+/** A shorter distance is too small to display. */
+export const MIN_DISPLAYED_KM = 0.1;
 
 /** Returns "2 days · 5 stops". */
 export function formatItinerarySize(itinerary: Itinerary): string {

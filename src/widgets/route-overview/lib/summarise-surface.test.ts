@@ -1,6 +1,6 @@
 import type { RouteTotals } from '@/entities/itinerary';
 
-import { summariseSurface } from './summarise-surface';
+import { describeLegSurface, summariseSurface } from './summarise-surface';
 
 function buildTotals(unsealedKm: number, unrecordedKm: number): RouteTotals {
   const sealedKm = 100 - unsealedKm - unrecordedKm;
@@ -27,5 +27,19 @@ describe('summariseSurface', () => {
 
   it('omits a range narrower than 1 km', () => {
     expect(summariseSurface(buildTotals(20.3, 0.3), 'metric')).toBe('21 km unsealed');
+  });
+});
+
+describe('describeLegSurface', () => {
+  it('names the surface of an unsealed leg that includes a short track', () => {
+    const leg = { ...buildTotals(100, 0), trackKm: 5 };
+
+    expect(describeLegSurface(leg, 'metric')).toMatch(/^Unsealed\n5\skm 4WD track$/);
+  });
+
+  it('names only the track when the rest of the leg is sealed', () => {
+    const leg = { ...buildTotals(5, 0), trackKm: 5 };
+
+    expect(describeLegSurface(leg, 'metric')).toMatch(/^5\skm 4WD track$/);
   });
 });

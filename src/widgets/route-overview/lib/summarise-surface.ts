@@ -1,4 +1,4 @@
-import { formatSurface, type RouteTotals } from '@/entities/itinerary';
+import { formatSurface, MIN_DISPLAYED_KM, type RouteTotals } from '@/entities/itinerary';
 import { formatDistance, type Units } from '@/shared/lib';
 
 /** Returns "57 km", or "57–125 km" when up to 68 km more has no recorded surface. */
@@ -14,7 +14,18 @@ export function formatUnsealedRange(
 
 /** Like `formatSurface`, but shortens unsealed and unrecorded distances to one range. */
 export function summariseSurface(totals: RouteTotals, units: Units): string {
-  const hasBothKinds = totals.unsealedKm >= 0.1 && totals.unrecordedKm >= 0.1;
+  const hasBothKinds = Math.min(totals.unsealedKm, totals.unrecordedKm) >= MIN_DISPLAYED_KM;
   if (hasBothKinds) return `${formatUnsealedRange(totals, units)} unsealed`;
   return formatSurface(totals, units);
+}
+
+/** Like `summariseSurface`, with any 4WD track on a second line, or alone if the rest is sealed. */
+export function describeLegSurface(leg: RouteTotals, units: Units): string {
+  if (leg.isApproximate) return 'Straight line';
+  if (leg.distanceKm < MIN_DISPLAYED_KM) return 'Same spot';
+  const surface = summariseSurface(leg, units);
+  if (leg.trackKm < 1) return surface;
+  const track = `${formatDistance(leg.trackKm, units)} 4WD track`;
+  const otherKm = leg.distanceKm - leg.sealedKm - leg.trackKm;
+  return otherKm < 1 ? track : `${surface}\n${track}`;
 }

@@ -1,3 +1,4 @@
+import { MIN_DISPLAYED_KM } from '@/entities/itinerary';
 import type { RoadDistances } from '@/shared/api';
 import type { ColorName } from '@/shared/theme';
 
@@ -8,8 +9,6 @@ export type SurfaceShare = {
   isDashed: boolean;
 };
 
-const MIN_LISTED_KM = 0.1;
-
 /** Returns the surfaces that `distances` includes. An approximate leg has none. */
 export function listSurfaceShares(distances: RoadDistances): SurfaceShare[] {
   const { sealedKm, unsealedKm, unrecordedKm, ferryKm } = distances;
@@ -19,5 +18,5 @@ export function listSurfaceShares(distances: RoadDistances): SurfaceShare[] {
     { label: 'Not recorded', distanceKm: unrecordedKm, color: 'textSecondary', isDashed: true },
     { label: 'Ferry', distanceKm: ferryKm, color: 'sea', isDashed: false },
   ];
-  return shares.filter(({ distanceKm }) => distanceKm >= MIN_LISTED_KM);
+  return shares.filter(({ distanceKm }) => distanceKm >= MIN_DISPLAYED_KM);
 }

@@ -2,22 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatTotals, type TimelineLeg } from '@/entities/itinerary';
-import { formatDistance, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Icon, Skeleton, Text } from '@/shared/ui';
 
-import { summariseSurface } from '../lib/summarise-surface';
+import { describeLegSurface } from '../lib/summarise-surface';
 import { listSurfaceShares } from '../model/surfaces';
 import { SurfaceBar } from './SurfaceBar';
-
-function describeSurface(leg: TimelineLeg, units: Units): string {
-  if (leg.isApproximate) return 'Straight line';
-  if (leg.distanceKm === 0) return 'Same spot';
-  const surface = summariseSurface(leg, units);
-  if (leg.trackKm < 1) return surface;
-  const track = `${formatDistance(leg.trackKm, units)} 4WD track`;
-  return leg.distanceKm - leg.unsealedKm < 1 ? track : `${surface}\n${track}`;
-}
 
 /** A leg's distance, drive time and surfaces. The surfaces wrap as a whole when space is short. */
 export function LegSummary({ leg }: { leg: TimelineLeg }): ReactNode {
@@ -35,7 +25,7 @@ export function LegSummary({ leg }: { leg: TimelineLeg }): ReactNode {
         ) : (
           <View className="shrink flex-row items-center gap-1.5">
             <Text variant="caption" color="textSecondary" className="shrink">
-              {describeSurface(leg, units)}
+              {describeLegSurface(leg, units)}
             </Text>
             {shares.length > 0 && <SurfaceBar shares={shares} className="w-9" />}
           </View>
