@@ -35,8 +35,8 @@ function SummaryLine({ totals, onPress }: { totals: RouteTotals; onPress: () => 
     <Touchable
       aria-label={`Route summary: ${summary}`}
       accessibilityHint="Opens the route map"
-      hitSlop={{ top: 2, bottom: 14 }}
-      className="-mt-1 flex-row items-center border-b border-border pb-2.5"
+      hitSlop={{ bottom: 15 }}
+      className="flex-row items-center border-b border-border pb-2.5"
       onPress={() => onPress()}
     >
       <Text variant="label" color="textSecondary" numberOfLines={2} className="shrink">
