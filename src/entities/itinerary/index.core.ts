@@ -17,6 +17,7 @@ export {
   formatZoneShift,
 } from './lib/format-time';
 export { buildMapOverlay } from './lib/map-overlay';
+export { shortenPlaceName } from './lib/shorten-place-name';
 export {
   addCalendarDays,
   addMinutes,

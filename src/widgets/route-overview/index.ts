@@ -1,9 +1,4 @@
-export {
-  describeCategory,
-  describeStop,
-  describeStopTime,
-  shortenStopName,
-} from './lib/describe-stop';
+export { describeCategory, describeStop, describeStopTime } from './lib/describe-stop';
 export { findFuelStop } from './lib/find-fuel-stop';
 export { formatUnsealedRange, summariseSurface } from './lib/summarise-surface';
 export { getNight, type Night } from './model/night';

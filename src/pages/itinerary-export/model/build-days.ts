@@ -5,6 +5,7 @@ import {
   formatTimeZone,
   formatTotals,
   formatZoneShift,
+  shortenPlaceName,
   type FuelGap,
   type RouteWarning,
   type Stop,
@@ -34,7 +35,7 @@ import type {
   ExportOptions,
   ExportStop,
 } from './export-model';
-import { formatWaypointName, shortenPlaceName, summariseNames } from './place-names';
+import { formatWaypointName, summariseNames } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
 const CATEGORIES_BY_SCENERY: Cover['category'][] = [

@@ -5,6 +5,7 @@ import {
   formatDateRange,
   formatDayDate,
   listStates,
+  shortenPlaceName,
   type Timeline,
 } from '@/entities/itinerary/index.core';
 import { STATE_NAMES } from '@/entities/place/index.core';
@@ -17,7 +18,7 @@ import { buildOverviewOverlay } from './build-overlays';
 import { buildTotals } from './build-totals';
 import { buildWarnings } from './build-warnings';
 import type { ExportModel, ExportOptions } from './export-model';
-import { shortenPlaceName, summariseNames } from './place-names';
+import { summariseNames } from './place-names';
 
 /** Returns "Friday 14 to Sunday 16 May 2027". */
 function formatLongDateRange({ days }: Timeline): string | null {

@@ -1,6 +1,7 @@
 import {
   describeFuelPlan,
   formatRouteDistance,
+  shortenPlaceName,
   type FuelGap,
   type Timeline,
   type TimelineStop,
@@ -8,7 +9,6 @@ import {
 import { joinDetails, KM_PER_MILE, type Units } from '@/shared/lib';
 
 import type { ExportFuelGap, ExportFuelPlan, FuelMarker } from './export-model';
-import { shortenPlaceName } from './place-names';
 import { listSurfaceSectionsBetween } from './surface-sections';
 
 // A town, its roadhouse and its campsite are drawn as one marker.

@@ -7,6 +7,7 @@ import {
   formatTimeZone,
   getCalendarDate,
   getMinuteOfDay,
+  shortenPlaceName,
   type Timeline,
   type TimelineDay,
   type ZonedTime,
@@ -14,7 +15,7 @@ import {
 import { formatCoordinates } from '@/shared/lib';
 
 import type { DayEndPosition, ExportIntentions, ScheduledTime } from './export-model';
-import { formatWaypointName, shortenPlaceName } from './place-names';
+import { formatWaypointName } from './place-names';
 
 const OVERDUE_DELAY_MIN = 5 * 60;
 

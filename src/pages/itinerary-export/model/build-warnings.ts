@@ -1,8 +1,11 @@
-import type { RouteWarning, Timeline } from '@/entities/itinerary/index.core';
+import {
+  shortenPlaceName,
+  type RouteWarning,
+  type Timeline,
+} from '@/entities/itinerary/index.core';
 import { formatCount, formatDistance, type Units } from '@/shared/lib';
 
 import type { ExportWarning } from './export-model';
-import { shortenPlaceName } from './place-names';
 
 const MIN_REPORTED_SURFACE_KM = 1;
 const MAX_LISTED_RANGE_COUNT = 12;

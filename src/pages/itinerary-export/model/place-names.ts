@@ -1,12 +1,5 @@
 import type { Stop } from '@/entities/itinerary/index.core';
 
-const CAMPGROUND_SUFFIX = / (campground|camp ground|campsite|camping (area|ground))$/i;
-
-/** Returns "Polblue" for "Polblue Campground", for headings and diagram labels. */
-export function shortenPlaceName(name: string): string {
-  return name.replace(CAMPGROUND_SUFFIX, '');
-}
-
 /** Returns "A", "A and B" or "A and 2 more". */
 export function summariseNames(names: string[]): string {
   return names.length > 2 ? `${names[0]} and ${names.length - 1} more` : names.join(' and ');

@@ -20,11 +20,6 @@ type StopTimes = Pick<
   'stop' | 'arrival' | 'departure' | 'dayDeparture' | 'zoneShiftMin'
 >;
 
-/** Returns "Polblue" for "Polblue Campground". */
-export function shortenStopName(name: string): string {
-  return name.replace(/(?<!^The) (camp ?(ground|site)|camping (area|ground))$/i, '');
-}
-
 /** Returns "Lookout", "Town · Fuel", "4WD track · 12 km", "Dropped pin" or an unnamed pin's position. */
 export function describeCategory(place: PlaceSnapshot, units: Units): string {
   if (place.placeId === null) {

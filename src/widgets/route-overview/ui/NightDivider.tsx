@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatClockTime } from '@/entities/itinerary';
+import { formatClockTime, shortenPlaceName } from '@/entities/itinerary';
 import { Icon, Text } from '@/shared/ui';
 
-import { shortenStopName } from '../lib/describe-stop';
 import type { Night } from '../model/night';
 
 export function NightDivider({ night }: { night: Night }): ReactNode {
@@ -22,7 +21,7 @@ export function NightDivider({ night }: { night: Night }): ReactNode {
             numberOfLines={2}
             className="shrink"
           >
-            {`Night ${night.number} at ${shortenStopName(night.stopName)}`}
+            {`Night ${night.number} at ${shortenPlaceName(night.stopName)}`}
           </Text>
           <View className="h-px grow bg-border" />
         </View>

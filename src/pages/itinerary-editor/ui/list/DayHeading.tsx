@@ -1,16 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatClockTime, formatDayDate, formatTotals } from '@/entities/itinerary';
+import {
+  formatClockTime,
+  formatDayDate,
+  formatTotals,
+  shortenPlaceName,
+} from '@/entities/itinerary';
 import { joinDetails, type Units } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
 import { Badge, Icon, Text, Touchable } from '@/shared/ui';
-import {
-  DetailLine,
-  NightDivider,
-  shortenStopName,
-  TargetWarnings,
-} from '@/widgets/route-overview';
+import { DetailLine, NightDivider, TargetWarnings } from '@/widgets/route-overview';
 
 import { getStopCountChange, useDragStore } from '../../model/drag-store';
 import type { EditorActions } from '../../model/editor-actions';
@@ -26,7 +26,7 @@ function summariseDay({ hasStops, isRestDay, totals }: DayRow, units: Units): st
 function describeDeparture({ departure, originName }: DayRow): string | null {
   if (!departure) return null;
   const time = formatClockTime(departure);
-  return originName ? `Leave ${shortenStopName(originName)} at ${time}` : `Leave at ${time}`;
+  return originName ? `Leave ${shortenPlaceName(originName)} at ${time}` : `Leave at ${time}`;
 }
 
 export const DayHeading = memo(function DayHeading({ row, actions }: DayHeadingProps): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { shortenPlaceName } from '@/entities/itinerary';
 import { Button, Icon, Text, TitleBlock, useHasLargeText } from '@/shared/ui';
-import { shortenStopName } from '@/widgets/route-overview';
 
 import type { EditorActions } from '../../model/editor-actions';
 import type { EmptyDayRow } from '../../model/rows';
@@ -11,7 +11,7 @@ type EmptyDayPromptProps = { row: EmptyDayRow; actions: EditorActions };
 
 export function EmptyDayPrompt({ row, actions }: EmptyDayPromptProps): ReactNode {
   const { dayId, dayIndex, isRestDay } = row;
-  const originName = row.originName && shortenStopName(row.originName);
+  const originName = row.originName && shortenPlaceName(row.originName);
   const basis = useHasLargeText() ? 'basis-full' : 'basis-0';
 
   if (isRestDay) {

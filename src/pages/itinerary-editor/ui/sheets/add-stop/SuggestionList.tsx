@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import type { Itinerary } from '@/entities/itinerary';
+import { shortenPlaceName, type Itinerary } from '@/entities/itinerary';
 import { CATEGORIES, CategoryChip, PlaceRow } from '@/entities/place';
 import type { Category, PlaceRead } from '@/shared/api';
 import { formatDistance, formatDuration, joinDetails } from '@/shared/lib';
@@ -16,7 +16,6 @@ import {
   SkeletonRows,
   useBottomInset,
 } from '@/shared/ui';
-import { shortenStopName } from '@/widgets/route-overview';
 
 import { useSuggestions, type Suggestion } from '../../../api/use-suggestions';
 import type { SuggestionArea } from '../../../model/suggestion-area';
@@ -33,7 +32,7 @@ type SuggestionListProps = {
 const NEGLIGIBLE_DETOUR = { distanceKm: 1, durationMin: 3 };
 
 function describeArea(area: SuggestionArea): string {
-  if (area.kind === 'nearby') return `Near ${shortenStopName(area.name)}`;
+  if (area.kind === 'nearby') return `Near ${shortenPlaceName(area.name)}`;
   return area.kind === 'leg' ? 'Along the way' : 'Places to start';
 }
 
