@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { chooseCoverArt, formatItinerarySize, type Itinerary } from '@/entities/itinerary';
-import { Thumbnail, TitleBlock, Touchable } from '@/shared/ui';
+import { RowThumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type ItineraryOptionProps = PropsWithChildren<{ itinerary: Itinerary; onPress: () => void }>;
 
@@ -9,7 +9,7 @@ type ItineraryOptionProps = PropsWithChildren<{ itinerary: Itinerary; onPress: (
 export function ItineraryOption({ itinerary, onPress, children }: ItineraryOptionProps): ReactNode {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-2.5 pl-2.5 pr-4">
-      <Thumbnail {...chooseCoverArt(itinerary)} size={48} />
+      <RowThumbnail {...chooseCoverArt(itinerary)} size={48} />
       <TitleBlock
         title={itinerary.title}
         subtitle={formatItinerarySize(itinerary)}

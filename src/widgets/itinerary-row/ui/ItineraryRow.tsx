@@ -11,7 +11,7 @@ import {
 import { SyncStatusLabel } from '@/features/sync-itineraries';
 import { formatCount, joinDetails } from '@/shared/lib';
 import { useUnits } from '@/shared/preferences';
-import { Card, Icon, Thumbnail, TitleBlock, Touchable, useHasLargeText } from '@/shared/ui';
+import { Card, Icon, RowThumbnail, TitleBlock, Touchable } from '@/shared/ui';
 
 type ItineraryRowProps = {
   itinerary: Itinerary;
@@ -22,7 +22,6 @@ type ItineraryRowProps = {
 
 export function ItineraryRow({ itinerary, onPress, trailing }: ItineraryRowProps): ReactNode {
   const units = useUnits();
-  const hasLargeText = useHasLargeText();
   const totals = useRouteTotals(itinerary);
   const details = joinDetails(
     formatDateRange(itinerary) ?? formatCount(itinerary.days.length, 'day'),
@@ -32,11 +31,8 @@ export function ItineraryRow({ itinerary, onPress, trailing }: ItineraryRowProps
   );
   return (
     <Card className="flex-row items-center pr-1">
-      <Touchable
-        onPress={() => onPress()}
-        className={`flex-1 flex-row items-center gap-3 p-2.5 ${hasLargeText ? 'pl-4' : ''}`}
-      >
-        {!hasLargeText && <Thumbnail {...chooseCoverArt(itinerary)} />}
+      <Touchable onPress={() => onPress()} className="flex-1 flex-row items-center gap-3 p-2.5">
+        <RowThumbnail {...chooseCoverArt(itinerary)} />
         <TitleBlock title={itinerary.title} subtitle={details} numberOfLines={2}>
           <SyncStatusLabel itineraryId={itinerary.id} />
         </TitleBlock>

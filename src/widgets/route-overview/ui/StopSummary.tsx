@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatZoneShift } from '@/entities/itinerary';
 import { useUnits } from '@/shared/preferences';
-import { Badge, Text, Thumbnail, useHasLargeText } from '@/shared/ui';
+import { Badge, RowThumbnail, Text } from '@/shared/ui';
 
 import { describeStop, describeStopTime } from '../lib/describe-stop';
 import type { StopDetails } from '../model/stop-details';
@@ -33,10 +33,9 @@ function StopTime({ details }: { details: StopDetails }): ReactNode {
 export function StopSummary({ details, overline, noteLineCount }: StopSummaryProps): ReactNode {
   const { stop, isOvernight, zoneShiftMin } = details;
   const description = describeStop(details, useUnits());
-  const hasLargeText = useHasLargeText();
   return (
-    <View className={`flex-row gap-3 ${hasLargeText ? 'pl-1.5' : ''}`}>
-      {!hasLargeText && <Thumbnail landscape={stop.landscape} category={stop.category} size={56} />}
+    <View className="flex-row gap-3">
+      <RowThumbnail landscape={stop.landscape} category={stop.category} size={56} />
       <View className="flex-1">
         {overline ?? <StopTime details={details} />}
         <Text variant="card" numberOfLines={3}>
