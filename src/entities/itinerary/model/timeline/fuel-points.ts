@@ -10,7 +10,7 @@ const TRACK_EXTRA_FUEL_FACTOR = 0.5;
 export const SAME_FILL_KM = 5;
 
 /** `stops` are those driven to after `from`, up to `to`: the next stop with fuel, or the finish. */
-export type FuelSection = { from: TimelineStop; to: TimelineStop; stops: TimelineStop[] };
+type FuelSection = { from: TimelineStop; to: TimelineStop; stops: TimelineStop[] };
 
 /** An end of a section, or a fuel stop beside it. */
 export type FuelPoint = {
