@@ -27,7 +27,7 @@ import {
 
 import { describeFill } from './build-fuel-plan';
 import { buildDayOverlay } from './build-overlays';
-import { buildTotals, formatReportedDistance } from './build-totals';
+import { buildTotals } from './build-totals';
 import type {
   ExportDay,
   ExportDeparture,
@@ -38,6 +38,7 @@ import type {
 import { formatWaypointName, summariseNames } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
+const MIN_REPORTED_TRACK_KM = 1;
 const CATEGORIES_BY_SCENERY: Cover['category'][] = [
   'track',
   'swimming',
@@ -54,8 +55,10 @@ function listWarningTitles(warnings: RouteWarning[], target: RouteWarning['targe
 
 function describeSurface(leg: TimelineLeg, units: Units): string {
   if (leg.distanceKm === 0) return 'No driving';
-  const trackText = formatReportedDistance(leg.trackKm, units);
-  return joinDetails(formatSurface(leg, units), trackText && `${trackText} 4WD track`);
+  return joinDetails(
+    formatSurface(leg, units),
+    leg.trackKm >= MIN_REPORTED_TRACK_KM && `${formatDistance(leg.trackKm, units)} 4WD track`,
+  );
 }
 
 function buildLeg(leg: TimelineLeg, warnings: RouteWarning[], units: Units): ExportLeg {

@@ -11,7 +11,7 @@ import type { ExportTotals } from './export-model';
 const MIN_REPORTED_KM = 0.1;
 
 /** Returns null for a distance too short to report. */
-export function formatReportedDistance(distanceKm: number, units: Units): string | null {
+function formatReportedDistance(distanceKm: number, units: Units): string | null {
   return distanceKm >= MIN_REPORTED_KM ? formatDistance(distanceKm, units) : null;
 }
 
