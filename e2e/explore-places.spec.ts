@@ -96,3 +96,12 @@ test('a viewed place is listed while offline', async ({ page, context }) => {
   await expect(page.getByRole('heading', { name: 'Places you’ve opened' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Cobark Lookout/ })).toBeVisible();
 });
+
+test('searching from Home focuses the field above an expanded list', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Search places' }).click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(getResult(page, '').nth(8)).toBeInViewport();
+});

@@ -102,8 +102,6 @@ export function ExplorePage({ route: { params } }: StaticScreenProps<ExplorePara
           selectedPinId={selectedPinId}
           selectedPlace={selectedPlace}
           dayLabels={dayLabels}
-          // The sheet ignores `snapTo` until its first layout.
-          initialSnapPoint={params?.focusSearch ? 'expanded' : 'half'}
           searchFieldRef={searchFieldRef}
           onFiltersChange={changeFilters}
           onSortChange={setSort}

@@ -5,7 +5,7 @@ import { findCoordinates } from '@/entities/place';
 import { VoiceSearchButton } from '@/features/voice-input';
 import type { ListPlacesSort, PlacePins } from '@/shared/api';
 import { Chip, FontScaleLimit, IconButton, SearchField, useTabBarInset } from '@/shared/ui';
-import { MapSheet, type MapSheetHandle, type SheetSnapPoint } from '@/widgets/map-sheet';
+import { MapSheet, type MapSheetHandle } from '@/widgets/map-sheet';
 
 import { useMapViewport } from '../model/use-map-viewport';
 import { FilterBar } from './FilterBar';
@@ -17,7 +17,6 @@ export type ExploreScreenProps = ResultListProps & {
   pins: PlacePins | undefined;
   selectedPinId: string | null;
   sort: ListPlacesSort;
-  initialSnapPoint?: SheetSnapPoint;
   searchFieldRef?: Ref<TextInput>;
   onSelectPin: (placeId: string | null) => void;
   onSortChange: (sort: ListPlacesSort) => void;
@@ -27,7 +26,6 @@ export function ExploreScreen({
   pins,
   selectedPinId,
   sort,
-  initialSnapPoint,
   searchFieldRef,
   onSelectPin,
   onSortChange,
@@ -55,7 +53,6 @@ export function ExploreScreen({
     <>
       <MapSheet
         ref={sheetRef}
-        initialSnapPoint={initialSnapPoint}
         bottomInset={tabBarInset}
         map={{
           ...viewport.mapProps,

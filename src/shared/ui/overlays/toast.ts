@@ -5,6 +5,7 @@ import type { IconName } from '../primitives/Icon';
 
 type Toast = {
   message: string;
+  /** Omitted beside `action`, which needs its width. */
   icon?: IconName;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
