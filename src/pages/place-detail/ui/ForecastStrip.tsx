@@ -46,7 +46,7 @@ export function ForecastStrip({ days }: { days: UpcomingDay[] }): ReactNode {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       className="border-t border-border"
       contentContainerClassName={`grow justify-between pt-3 ${hasLargeText ? 'gap-4' : 'gap-1'}`}
     >

@@ -48,7 +48,7 @@ function StoredCopyNotice({ error, onRetry }: { error: ApiError; onRetry: () => 
       tone="neutral"
       icon="cloud-off-outline"
       message={`${reason}, so this is the copy saved on your phone.`}
-      action={error.isOffline ? undefined : { label: 'Try again', onPress: onRetry }}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }
