@@ -34,7 +34,6 @@ export function DepartureSheet({ isOpen, timelineDay, actions }: DaySheetProps):
       onClose={actions.closeSheet}
     >
       <FontScaleLimit>
-        {' '}
         <SegmentedControl
           label="Part of the day"
           options={HALF_DAY_OPTIONS}
