@@ -8,7 +8,7 @@ export { findCoordinates } from './lib/find-coordinates';
 export { getPlaceCover } from './lib/get-place-cover';
 export { parseCoordinates, resemblesCoordinates } from './lib/parse-coordinates';
 export { toSearchQuery } from './lib/to-search-query';
-export { storeViewedPlace, useViewedPlaces } from './model/viewed-places';
+export { clearViewedPlaces, storeViewedPlace, useViewedPlaces } from './model/viewed-places';
 export { CategoryChip } from './ui/CategoryChip';
 export { PlacePickerSheet } from './ui/PlacePickerSheet';
 export { PlaceRow } from './ui/PlaceRow';

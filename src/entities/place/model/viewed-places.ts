@@ -35,3 +35,7 @@ export function storeViewedPlace(placeId: string, entry: ViewedPlace | null): vo
     };
   });
 }
+
+export function clearViewedPlaces(): void {
+  useViewedPlaceStore.setState({ entries: [] });
+}

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { subscribeToSession } from '@/entities/session';
 import { createPersistedStore } from '@/shared/storage';
+
+import { subscribeToOwnerChange } from './subscribe-to-owner-change';
 
 // The notes share one AsyncStorage row, which Android fails to read above 2 MB.
 const MAX_SERIALISED_LENGTH = 600_000;
@@ -27,10 +28,9 @@ const useNoteStore = createPersistedStore<{ notes: PlaceNote[] }>({
 });
 
 // An account sees the ownerless notes as its own, so they must not stay visible when it leaves.
-subscribeToSession((session, { ownerId }) => {
-  if (ownerId === null || ownerId === session.ownerId) return;
+subscribeToOwnerChange((previousOwnerId) => {
   useNoteStore.setState(({ notes }) => ({
-    notes: notes.map((note) => ({ ...note, ownerId: note.ownerId ?? ownerId })),
+    notes: notes.map((note) => ({ ...note, ownerId: note.ownerId ?? previousOwnerId })),
   }));
 });
 

@@ -1,3 +1,4 @@
+import { createTokenStorage, signInAs } from '@test/accounts';
 import { API_URL, setUpApiServer } from '@test/api-server';
 import { buildItinerary, buildTestStop, resetItineraries, seedItinerary } from '@test/itineraries';
 import { createWrapper } from '@test/render';
@@ -6,6 +7,7 @@ import { http, HttpResponse } from 'msw';
 
 import { resetPersistedStores } from '@test/persisted-stores';
 import { storeViewedPlace } from '@/entities/place';
+import { expireSession, signOut } from '@/entities/session';
 
 import { usePlace } from './use-place';
 
@@ -65,4 +67,24 @@ it('discards the stored nearest fuel when the server lists none', async () => {
   const { result } = renderHook(() => usePlace(PLACE.id), { wrapper: createWrapper() });
 
   await waitFor(() => expect(result.current.nearestFuel).toBeNull(), { timeout: 10_000 });
+});
+
+it.each([
+  { event: 'a sign-out', endSession: signOut, isKept: false },
+  {
+    event: 'another account signs in',
+    endSession: () => signInAs('free', { id: 'other-user' }),
+    isKept: false,
+  },
+  { event: 'the session expires', endSession: expireSession, isKept: true },
+])('has isKept=$isKept for a viewed place after $event', async ({ endSession, isKept }) => {
+  server.use(http.delete(`${API_URL}/me/session`, () => new HttpResponse(null, { status: 204 })));
+  await signInAs('premium');
+  storeViewedPlace(PLACE.id, { place: PLACE, nearestFuel: null });
+
+  await endSession(createTokenStorage());
+
+  expect((await loadPlace(HttpResponse.error, 'error')).details).toEqual(
+    isKept ? PLACE : undefined,
+  );
 });

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { useItineraries } from '@/entities/itinerary';
-import { storeViewedPlace, useViewedPlaces } from '@/entities/place';
+import { clearViewedPlaces, storeViewedPlace, useViewedPlaces } from '@/entities/place';
 import {
   useGetNearestFuel,
   useGetPlace,
@@ -11,6 +11,10 @@ import {
 } from '@/shared/api';
 
 import { findStopSummary, type PlaceSummary } from './place-summary';
+import { subscribeToOwnerChange } from './subscribe-to-owner-change';
+
+// The stored places reveal an account's browsing, and may include places that need Premium.
+subscribeToOwnerChange(clearViewedPlaces);
 
 type PlaceState = {
   summary: PlaceSummary | undefined;
