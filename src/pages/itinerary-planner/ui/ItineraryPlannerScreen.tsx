@@ -10,7 +10,6 @@ import {
   Button,
   FormScrollView,
   Header,
-  IconButton,
   ListGroup,
   ListRow,
   Notice,
