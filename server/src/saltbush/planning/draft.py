@@ -26,6 +26,10 @@ class Draft:
     legs: list[Leg]
     fuel_plan: FuelPlan
 
+    @property
+    def rest_day_count(self) -> int:
+        return self.schedule.days.count([])
+
     def measure_excess_min(self) -> int:
         """Returns how far the longest day's driving exceeds the daily limit, or 0."""
         longest_min = max(self.schedule.list_daily_drive_min(self.legs))
