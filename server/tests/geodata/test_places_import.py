@@ -86,6 +86,12 @@ def test_names_a_place_from_its_surroundings(extract_builder, import_places, tag
     assert expected in import_places()
 
 
+def test_a_lower_case_name_is_capitalised(extract_builder, import_places):
+    extract_builder.add_node(CAMP | {"name": "gravel pit campsite"})
+
+    assert list(import_places()) == ["Gravel Pit Campsite"]
+
+
 def test_the_name_of_a_fuel_chain_gets_its_locality(extract_builder, import_places):
     extract_builder.add_town("Moonan Flat")
     for lng in (151.24, 151.4, 151.6):

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from pathlib import Path
+from string import capwords
 
 import osmium
 import shapely
@@ -53,7 +54,8 @@ class Feature:
     @property
     def name(self) -> str:
         # A semicolon separates the values of a tag that has several.
-        return " ".join(self.tags.get("name", "").partition(";")[0].split())
+        name = " ".join(self.tags.get("name", "").partition(";")[0].split())
+        return capwords(name) if name.islower() else name
 
 
 @dataclass(frozen=True)
