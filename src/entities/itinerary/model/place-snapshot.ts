@@ -1,8 +1,7 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
-
 import type { Landscape, LegFuelStop, PlaceRead } from '@/shared/api';
 
 import { CUSTOM_LOCATION_LABEL } from '../config/defaults';
+import { findTimeZone } from '../lib/find-time-zone';
 import type { PlaceSnapshot, Position } from './itinerary';
 import { ItineraryLimitError, MAX_STOP_NAME_LENGTH, removeLoneSurrogates } from './limits';
 
@@ -59,7 +58,7 @@ export function snapshotCustomLocation(location: CustomLocation): PlaceSnapshot 
     state: null,
     lat: location.lat,
     lng: location.lng,
-    timeZone: lookUpTimeZone(location.lat, location.lng),
+    timeZone: findTimeZone(location),
     landscape: location.landscape ?? 'golden-plains',
     parkName: null,
     hasFuel: false,

@@ -90,13 +90,13 @@ export function buildIntentions(timeline: Timeline): ExportIntentions | null {
   const firstDay = timeline.days.find((day) => day.stops.length > 0);
   const finalDay = timeline.days.at(-1);
   const firstStop = timeline.stops[0]?.stop;
-  const lastStop = timeline.stops.at(-1)?.stop;
-  if (!firstDay?.departure || !finalDay || !firstStop || !lastStop) return null;
+  const finish = timeline.stops.at(-1)?.exit;
+  if (!firstDay?.departure || !finalDay || !firstStop || !finish) return null;
   return {
     originName: shortenPlaceName(firstStop.name),
     hasDates: firstDay.date !== null,
     departure: describeTime(firstDay.departure, firstDay),
-    ...describeFinish(finalDay, lastStop.timeZone),
+    ...describeFinish(finalDay, finish.timeZone),
     positions: listDayEndPositions(timeline),
     roadNames: [...new Set(timeline.stops.flatMap(({ leg }) => leg?.roadNames ?? []))],
   };

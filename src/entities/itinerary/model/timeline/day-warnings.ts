@@ -1,7 +1,6 @@
 import { formatDuration } from '@/shared/lib';
 
 import { formatClockTime } from '../../lib/format-time';
-import { getSunTimes } from '../../lib/sun-times';
 import {
   addMinutes,
   countMinutesBetween,
@@ -40,8 +39,7 @@ function suggestSplit(day: TimelineDay, candidates: TimelineStop[]): WarningFix 
 function suggestEarlierDeparture(day: TimelineDay, excessMin: number): WarningFix | null {
   const stepCount = Math.floor((day.day.departureMinute - excessMin) / DEPARTURE_STEP_MIN);
   const departureMinute = stepCount * DEPARTURE_STEP_MIN;
-  const startStop = day.origin ?? day.day.stops[0];
-  const sunrise = day.date && startStop && getSunTimes(day.date, startStop).sunrise;
+  const { sunrise } = day;
   const earliestMinute = sunrise ? getMinuteOfDay(sunrise) : UNDATED_EARLIEST_DEPARTURE_MINUTE;
   if (departureMinute < earliestMinute) return null;
   return { kind: 'leaveEarlier', label: 'Leave earlier', dayId: day.day.id, departureMinute };
@@ -67,7 +65,7 @@ export function findLateArrival(day: TimelineDay): RouteWarning[] {
     : resolveLocalTime(
         getCalendarDate(day.departure),
         UNDATED_LATEST_ARRIVAL_MINUTE,
-        entry.stop.timeZone,
+        entry.exit.timeZone,
       );
   const excessMin = countMinutesBetween(deadline, entry.arrival);
   if (excessMin <= 0) return [];

@@ -102,3 +102,31 @@ it('gives the sunset and the next sunrise where the day ends', () => {
 it('gives no sun times without a start date', () => {
   expect(buildTestTimeline(buildItinerary([['polblue']])).days[0].sunset).toBeNull();
 });
+
+describe('a day that ends on a track from the Northern Territory into Western Australia', () => {
+  const points = [
+    { lat: -19.9, lng: 130.5 },
+    { lat: -19.9, lng: 128 },
+  ];
+  const track = buildTestStop('Tanami', {
+    lat: -19.9,
+    lng: 129.25,
+    timeZone: 'Australia/Darwin',
+    category: 'track',
+    track: { lengthKm: 270, points },
+  });
+  const buildDay = (stop) =>
+    buildTestTimeline(buildItinerary([[stop]], { startDate: '2027-07-01' }), {
+      Tanami: { durationMin: 300 },
+    }).days[0];
+
+  it('arrives in the zone of the far end', () => {
+    expect(formatTime(buildDay(track).stops[0].arrival)).toBe('11:30 am');
+  });
+
+  it('has the sunset of the far end', () => {
+    const camp = buildTestStop('Camp', { ...points[1], timeZone: 'Australia/Perth' });
+
+    expect(buildDay(track).sunset).toEqual(buildDay(camp).sunset);
+  });
+});

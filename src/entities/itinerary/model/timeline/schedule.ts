@@ -7,6 +7,7 @@ import {
   type ZonedTime,
 } from '../../lib/zoned-time';
 import type { Day, Itinerary } from '../itinerary';
+import { getStopEnds } from './stop-ends';
 import type { TimelineDay, TimelineLeg, TimelineStop } from './timeline';
 import { sumLegs } from './totals';
 
@@ -22,25 +23,27 @@ function scheduleStops(day: Day, dayDeparture: ZonedTime, context: DayContext): 
   let clock: ZonedTime | null = dayDeparture;
   return day.stops.map((stop, index) => {
     const leg = context.legsByStopId.get(stop.id) ?? null;
+    const { entry, exit } = getStopEnds(stop, previous?.exit ?? null);
     const isLastStop = index === day.stops.length - 1;
     const durationMin = leg?.durationMin ?? null;
     const arrival =
-      clock && durationMin !== null ? addMinutes(clock, durationMin, stop.timeZone) : null;
+      clock && durationMin !== null ? addMinutes(clock, durationMin, exit.timeZone) : null;
     if (leg) clock = arrival && !isLastStop ? addMinutes(arrival, stop.stayDurationMin) : null;
     const { epochMs } = arrival ?? dayDeparture;
-    const previousZone = previous?.stop.timeZone ?? stop.timeZone;
+    const previousZone = (previous?.exit ?? entry).timeZone;
     previous = {
       stop,
       number: (previous?.number ?? 0) + 1,
       dayIndex: day.index,
       leg,
+      exit,
       distanceFromStartKm: (previous?.distanceFromStartKm ?? 0) + (leg?.distanceKm ?? 0),
       arrival,
       departure: clock,
       zoneShiftMin:
-        previousZone === stop.timeZone
+        previousZone === exit.timeZone
           ? 0
-          : getUtcOffsetMin(epochMs, stop.timeZone) - getUtcOffsetMin(epochMs, previousZone),
+          : getUtcOffsetMin(epochMs, exit.timeZone) - getUtcOffsetMin(epochMs, previousZone),
       isOvernight: isLastStop && !context.isFinalDay,
       warnings: [],
     };
@@ -62,13 +65,13 @@ export function scheduleDays(
     const date = addCalendarDays(startDate, isDated ? day.index : 0);
     const isFinalDay = day.index === itinerary.days.length - 1;
     const origin = lastStop;
-    const startStop = day.stops[0] && (origin?.stop ?? day.stops[0]);
-    const departure = startStop && resolveLocalTime(date, day.departureMinute, startStop.timeZone);
+    const start = day.stops[0] && (origin?.exit ?? getStopEnds(day.stops[0], null).entry);
+    const departure = start && resolveLocalTime(date, day.departureMinute, start.timeZone);
     const context = { legsByStopId, origin, isFinalDay };
     const stops = departure ? scheduleStops(day, departure, context) : [];
     lastStop = stops.at(-1) ?? origin;
     const endStop = lastStop?.stop ?? null;
-    const sunLocation = isDated ? endStop : null;
+    const sunLocation = isDated && lastStop ? lastStop.exit : null;
     return {
       day,
       date: isDated ? date : null,
@@ -77,6 +80,7 @@ export function scheduleDays(
       stops,
       totals: sumLegs(stops.map(({ leg }) => leg)),
       overnightStop: isFinalDay ? null : endStop,
+      sunrise: isDated && start ? getSunTimes(date, start).sunrise : null,
       sunset: sunLocation && getSunTimes(date, sunLocation).sunset,
       nextSunrise: sunLocation && getSunTimes(addCalendarDays(date, 1), sunLocation).sunrise,
       warnings: [],

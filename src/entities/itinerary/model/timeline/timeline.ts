@@ -1,7 +1,7 @@
 import type { Leg, RoadDistances } from '@/shared/api';
 
 import type { ZonedTime } from '../../lib/zoned-time';
-import type { Day, Itinerary, PlaceSnapshot, Stop } from '../itinerary';
+import type { Day, Itinerary, PlaceSnapshot, Position, Stop } from '../itinerary';
 
 /**
  * `pending` awaits a route request. `approximate` is a straight line because that request failed
@@ -10,6 +10,8 @@ import type { Day, Itinerary, PlaceSnapshot, Stop } from '../itinerary';
 type LegStatus = 'routed' | 'pending' | 'approximate';
 
 export type TimelineLeg = Leg & { status: LegStatus; dataVersion: string | null };
+
+export type ZonedPosition = Position & { timeZone: string };
 
 export type RouteTotals = RoadDistances & {
   /** Null when `isApproximate`. */
@@ -83,6 +85,8 @@ export type TimelineStop = {
   dayIndex: number;
   /** The leg that ends here. Null for the first stop, unless it is a track. */
   leg: TimelineLeg | null;
+  /** Where `leg` ends: the stop, or the far end of a track. */
+  exit: ZonedPosition;
   distanceFromStartKm: number;
   /** Null when `leg` is null, and from the day's first approximate leg onward. */
   arrival: ZonedTime | null;
@@ -108,6 +112,8 @@ export type TimelineDay = {
   totals: RouteTotals;
   /** Where the night is spent: the last stop, or `origin` on an empty day. Null on the final day. */
   overnightStop: Stop | null;
+  /** Where the day's drive starts. Null when `date` or `departure` is null. */
+  sunrise: ZonedTime | null;
   /** Where the day ends. Null when `date` is null. */
   sunset: ZonedTime | null;
   /** The next morning's, where the day ends. Null when `date` is null. */
