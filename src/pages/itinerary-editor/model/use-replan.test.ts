@@ -1,7 +1,13 @@
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { editItinerary, getItinerary, setTitle, useItinerary } from '@/entities/itinerary';
+import {
+  editItinerary,
+  getItinerary,
+  setStartDate,
+  setTitle,
+  useItinerary,
+} from '@/entities/itinerary';
 import type { Plan } from '@/shared/api';
 import { API_URL, setUpApiServer } from '@test/api-server';
 import { buildItinerary, resetItineraries, seedItinerary } from '@test/itineraries';
@@ -42,4 +48,20 @@ it('asks before replacing an edit that was made during the request', async () =>
 
   expect(await screen.findByText('Try another route?')).toBeOnTheScreen();
   expect(getItinerary(ITINERARY.id)?.title).toBe('Easter');
+});
+
+it('plans for the start date that was set in the editor', async () => {
+  const requests = [];
+  server.use(
+    http.post(`${API_URL}/plans`, async ({ request }) => {
+      requests.push(await request.json());
+      return HttpResponse.json(PLAN);
+    }),
+  );
+  editItinerary(ITINERARY.id, (current) => setStartDate(current, '2027-07-10'));
+
+  await act(renderReplan());
+
+  await waitFor(() => expect(getItinerary(ITINERARY.id)?.title).toBe(PLAN.title));
+  expect(requests).toMatchObject([{ startDate: '2027-07-10' }]);
 });

@@ -1,4 +1,5 @@
 import {
+  CUSTOM_LOCATION_LABEL,
   formatClockTime,
   formatDayDate,
   formatSurface,
@@ -73,7 +74,7 @@ function buildLeg(leg: TimelineLeg, warnings: RouteWarning[], units: Units): Exp
 }
 
 function describeCategory({ placeId, category }: Stop): string {
-  if (placeId === null) return 'Dropped pin';
+  if (placeId === null) return CUSTOM_LOCATION_LABEL;
   return category === 'other' ? 'Point of interest' : CATEGORY_LABELS[category];
 }
 

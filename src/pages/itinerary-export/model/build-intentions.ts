@@ -1,6 +1,5 @@
 import {
   addMinutes,
-  buildWaypoints,
   countCalendarDaysBetween,
   formatClockTime,
   formatDayDate,
@@ -66,7 +65,7 @@ function describeFinish(
 
 function listDayEndPositions({ days, stops }: Timeline): DayEndPosition[] {
   const crossesZones = stops.some((entry) => entry.zoneShiftMin !== 0);
-  const waypointsByStopId = buildWaypoints(stops.map((entry) => entry.stop));
+  const exitsByStopId = new Map(stops.map(({ stop, exit }) => [stop.id, exit]));
   return days.flatMap((day) => {
     const lastEntry = day.stops.at(-1);
     const stop = lastEntry?.stop ?? day.origin;
@@ -78,7 +77,7 @@ function listDayEndPositions({ days, stops }: Timeline): DayEndPosition[] {
       {
         dayText: formatDay(day),
         name: formatWaypointName(stop),
-        coordinatesText: formatCoordinates(waypointsByStopId.get(stop.id) ?? stop),
+        coordinatesText: formatCoordinates(exitsByStopId.get(stop.id) ?? stop),
         dueText,
       },
     ];
