@@ -17,6 +17,7 @@ from sqlalchemy import NullPool, create_engine, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 
+from saltbush.community.duplicate_places import move_posts_of_retired_duplicates
 from saltbush.database import parse_database_url
 from saltbush.geo import State
 from saltbush.geodata.errors import GeodataError
@@ -65,6 +66,7 @@ async def store_places(database_url: str, places: Sequence[PlaceAttributes]) -> 
     engine = create_async_engine(parse_database_url(database_url), poolclass=NullPool)
     async with AsyncSession(engine) as session, session.begin():
         await upsert_imported_places(session, places)
+        await move_posts_of_retired_duplicates(session)
     # Search plans depend on fresh statistics, and on the GIN indexes' pending lists being empty.
     async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
         await connection.exec_driver_sql("VACUUM ANALYZE places, search_terms")
