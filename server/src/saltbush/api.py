@@ -58,7 +58,7 @@ def get_operation_id(route: APIRoute) -> str:
 def create_api() -> FastAPI:
     api = FastAPI(
         title="Saltbush",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_lifespan,
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
