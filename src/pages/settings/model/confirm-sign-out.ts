@@ -4,7 +4,7 @@ import { confirmAction } from '@/shared/ui';
 export function confirmSignOut(unsyncedCount: number, isOffline: boolean): Promise<boolean> {
   const sentences = [
     'Your trips and notes will be hidden on this phone until you sign in again.',
-    isOffline && 'You can’t do that without a signal.',
+    isOffline && 'Signing in needs a signal.',
     unsyncedCount > 0 &&
       `${formatCount(unsyncedCount, 'trip has', 'trips have')} changes that aren’t backed up yet.`,
   ];
