@@ -1,10 +1,10 @@
-import { PROPOSAL } from '../../../../dev/gallery/fixtures/guide';
 import { createProposalItinerary } from './proposal-itinerary';
 
+const PLAN = { title: 'Over the Tops', days: [{ stops: [] }], notes: [], roadPreference: 'any' };
+
 function getStartDate({ isStartDateExact }) {
-  const request = { dayCount: 3, startDate: '2027-07-15' };
-  return createProposalItinerary({ ...PROPOSAL, settings: { request, isStartDateExact } })
-    .startDate;
+  const request = { dayCount: 1, startDate: '2027-07-15' };
+  return createProposalItinerary({ ...PLAN, settings: { request, isStartDateExact } }).startDate;
 }
 
 it('dates the itinerary when the request named a day', () => {
