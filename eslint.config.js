@@ -10,7 +10,7 @@ const MISSING_IN_HERMES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['server', '.data', 'dist', '**/.expo', '**/generated'] },
+  { ignores: ['server', '**/.data', 'dist', '**/.expo', '**/generated'] },
   expoConfig,
   {
     rules: {
