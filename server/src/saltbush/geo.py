@@ -4,11 +4,13 @@ from enum import StrEnum
 from typing import Annotated, Protocol
 
 from pydantic import Field
-from pyproj import Geod
+from pyproj import Geod, Proj
 
 from saltbush.schemas import ApiModel
 
 WGS84 = Geod(ellps="WGS84")
+# Australian Albers, whose scale is within about 3% of true across the country.
+ALBERS = Proj(proj="aea", lat_1=-18, lat_2=-36, lon_0=132, ellps="GRS80", units="km")
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

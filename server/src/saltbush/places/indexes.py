@@ -3,17 +3,14 @@
 from collections.abc import Iterable
 
 import shapely
-from pyproj import Proj
 from shapely.geometry.base import BaseGeometry
 
-from saltbush.geo import Position
-
-AUSTRALIAN_ALBERS = Proj("EPSG:3577")
+from saltbush.geo import ALBERS, Position
 
 
 def project_position(position: Position) -> shapely.Point:
-    """Returns `position` in metres, in which distances are true to a few per cent."""
-    return shapely.Point(AUSTRALIAN_ALBERS(position.lng, position.lat))
+    """Returns `position` in kilometres."""
+    return shapely.Point(ALBERS(position.lng, position.lat))
 
 
 class PointIndex[Item: Position]:
@@ -22,7 +19,7 @@ class PointIndex[Item: Position]:
         self.tree = shapely.STRtree([project_position(item) for item in self.items])
 
     def find_within(self, position: Position, radius_km: float) -> list[Item]:
-        indexes = self.tree.query(project_position(position), "dwithin", radius_km * 1000)
+        indexes = self.tree.query(project_position(position), "dwithin", radius_km)
         return [self.items[index] for index in indexes]
 
     def find_nearest(self, position: Position) -> Item | None:

@@ -5,13 +5,10 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
-from pyproj import Proj
 
-from saltbush.geo import Position
+from saltbush.geo import ALBERS, Position
 from saltbush.routing.osrm import FloatArray
 
-# Australian Albers, whose scale is within about 3% of true across the country.
-ALBERS = Proj(proj="aea", lat_1=-18, lat_2=-36, lon_0=132, ellps="GRS80", units="km")
 # About 20 m.
 SIMPLIFY_TOLERANCE_DEGREES = 0.0002
 

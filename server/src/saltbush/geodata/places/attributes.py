@@ -16,11 +16,11 @@ from saltbush.places.time_zones import MAIN_TIME_ZONES, STATES_BY_TIME_ZONE, fin
 MAX_IMPORTED_IMPORTANCE = 59
 MIN_CHAIN_STATION_COUNT = 3
 GENERIC_NAME = re.compile(
-    r"((free|bush|dispersed|wild) )?camp(ing)? ?(site|ground|area|spot|reserve)?( \d+)?|\d*"
+    r"((free|bush|dispersed|wild) )?camp(ing)? ?(site|ground|area|spot|reserve)?( \d+)?"
     r"|caravan park|rest area|picnic area|lookout|views?|viewing platform|swimming hole|beach"
     r"|waterfall|ruins?|fuel|(petrol|service) station|roadhouse|ampol|bp|caltex|mobil|shell|united"
     r"|diesel|petrol|overnight camping|picnic (table|area \d+)"
-    # One pitch or section of a campground: "Site 24", "Campsite H", "Powered sites".
+    # No name, or one pitch or section of a campground: "Site 24", "Campsite H", "Powered sites".
     r"|(camp ?)?((site|ground|area) )?(no )?[a-z]?\d*|(un|non )?powered .*|campground hosts?"
 )
 
