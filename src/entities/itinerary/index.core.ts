@@ -6,6 +6,7 @@ export {
   formatRouteDistance,
   formatSurface,
   formatTotals,
+  formatTrackDistance,
   MIN_DISPLAYED_KM,
 } from './lib/format-route';
 export {

@@ -6,6 +6,7 @@ import type { FuelPlan, RouteTotals } from '../model/timeline/timeline';
 
 /** A shorter distance is too small to display. */
 export const MIN_DISPLAYED_KM = 0.1;
+const MIN_DISPLAYED_TRACK_KM = 1;
 
 /** Returns "2 days · 5 stops". */
 export function formatItinerarySize(itinerary: Itinerary): string {
@@ -70,4 +71,9 @@ export function describeFuelPlan(plan: FuelPlan, units: Units): { title: string;
     case 'noFuel':
       return { title: 'Carry extra fuel', detail: `${longest} ${range}` };
   }
+}
+
+/** Returns "12 km 4WD track", or null for a distance too short to report. */
+export function formatTrackDistance({ trackKm }: RouteTotals, units: Units): string | null {
+  return trackKm >= MIN_DISPLAYED_TRACK_KM ? `${formatDistance(trackKm, units)} 4WD track` : null;
 }

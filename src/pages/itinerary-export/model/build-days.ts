@@ -5,6 +5,7 @@ import {
   formatSurface,
   formatTimeZone,
   formatTotals,
+  formatTrackDistance,
   formatZoneShift,
   shortenPlaceName,
   type FuelGap,
@@ -39,7 +40,6 @@ import type {
 import { formatWaypointName, summariseNames } from './place-names';
 import { listSurfaceSections } from './surface-sections';
 
-const MIN_REPORTED_TRACK_KM = 1;
 const CATEGORIES_BY_SCENERY: Cover['category'][] = [
   'track',
   'swimming',
@@ -56,10 +56,7 @@ function listWarningTitles(warnings: RouteWarning[], target: RouteWarning['targe
 
 function describeSurface(leg: TimelineLeg, units: Units): string {
   if (leg.distanceKm === 0) return 'No driving';
-  return joinDetails(
-    formatSurface(leg, units),
-    leg.trackKm >= MIN_REPORTED_TRACK_KM && `${formatDistance(leg.trackKm, units)} 4WD track`,
-  );
+  return joinDetails(formatSurface(leg, units), formatTrackDistance(leg, units));
 }
 
 function buildLeg(leg: TimelineLeg, warnings: RouteWarning[], units: Units): ExportLeg {

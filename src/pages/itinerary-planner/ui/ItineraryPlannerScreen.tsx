@@ -49,7 +49,7 @@ function PlanningStatus({
   errorMessage,
 }: Pick<ItineraryPlannerScreenProps, 'isPlanning' | 'errorMessage'>): ReactNode {
   if (errorMessage !== undefined) {
-    return <Notice tone="error" icon="alert-circle-outline" message={errorMessage} />;
+    return <Notice tone="error" message={errorMessage} />;
   }
   return (
     isPlanning && (

@@ -1,4 +1,9 @@
-import { formatSurface, MIN_DISPLAYED_KM, type RouteTotals } from '@/entities/itinerary';
+import {
+  formatSurface,
+  formatTrackDistance,
+  MIN_DISPLAYED_KM,
+  type RouteTotals,
+} from '@/entities/itinerary';
 import { formatDistance, type Units } from '@/shared/lib';
 
 /** Returns "57 km", or "57–125 km" when up to 68 km more has no recorded surface. */
@@ -24,8 +29,8 @@ export function describeLegSurface(leg: RouteTotals, units: Units): string {
   if (leg.isApproximate) return 'Straight line';
   if (leg.distanceKm < MIN_DISPLAYED_KM) return 'Same spot';
   const surface = summariseSurface(leg, units);
-  if (leg.trackKm < 1) return surface;
-  const track = `${formatDistance(leg.trackKm, units)} 4WD track`;
+  const track = formatTrackDistance(leg, units);
+  if (!track) return surface;
   const otherKm = leg.distanceKm - leg.sealedKm - leg.trackKm;
   return otherKm < 1 ? track : `${surface}\n${track}`;
 }
